@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import type { Access } from '../accounts/access';
+
+/** One call of the API. The server, the app's client and `/openapi.json` are all built from these. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** `:name` stands for a field of `params`. */
+  path: string;
+  summary: string;
+  access: Access;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  status: 200 | 201 | 204;
+  reply?: z.ZodType;
+}
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a client passes. */
+export type CallInput<E extends Endpoint> = { [P in Part & keyof E]: z.input<E[P]> };
+
+/** What a handler gets, once the schemas have read it. */
+export type CheckedInput<E extends Endpoint> = { [P in Part & keyof E]: z.output<E[P]> };
+
+export type CallReply<E extends Endpoint> = E extends { reply: z.ZodType }
+  ? z.output<E['reply']>
+  : undefined;
+
+export const errorReply = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorReply = z.output<typeof errorReply>;

@@ -1,0 +1,20 @@
+import { accountEndpoints } from '../accounts/api';
+import { recorderEndpoints } from '../recorders/api';
+import { reportEndpoints } from '../reports/api';
+import { reviewEndpoints } from '../review/api';
+import { tapEndpoints } from '../taps/api';
+import { teamEndpoints } from '../team/api';
+import { timeEndpoints } from '../time/api';
+
+export const endpoints = {
+  ...accountEndpoints,
+  ...teamEndpoints,
+  ...timeEndpoints,
+  ...tapEndpoints,
+  ...recorderEndpoints,
+  ...reportEndpoints,
+  ...reviewEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { countDays } from '../calendar/dates';
+import { toInstant, toSeconds } from '../calendar/instants';
+import { LIMITS } from '../limits';
+
+export const idField = z.guid('This is not a valid id.').toLowerCase();
+
+export const idParams = z.object({ id: idField });
+
+// PostgreSQL can store neither NUL nor half a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export const textField = (missing: string, maxLength: number) =>
+  z
+    .string(missing)
+    .trim()
+    .min(1, missing)
+    .refine((text) => [...text].length <= maxLength, `Use at most ${maxLength} characters.`)
+    .refine((text) => !UNSTORABLE.test(text), 'Remove the unreadable character.')
+    .meta({ maxLength });
+
+export const nameField = textField('Enter a name.', LIMITS.nameLength);
+
+export const reasonField = textField('Give a reason.', LIMITS.noteLength);
+
+const YEAR_OUT_OF_RANGE = 'Use a date in the years 2000 to 2100.';
+const inYearRange = (text: string) =>
+  text >= LIMITS.firstDate && text.slice(0, 10) <= LIMITS.lastDate;
+
+export const dateField = z.iso
+  .date({ error: 'Enter a real date.', abort: true })
+  .refine(inYearRange, YEAR_OUT_OF_RANGE);
+
+/** Any offset comes in, and UTC in whole seconds comes out. */
+export const anyInstantField = z.iso
+  .datetime({ offset: true, error: 'Enter a real date and time.', abort: true })
+  .transform((text) => toInstant(toSeconds(text)));
+
+export const instantField = anyInstantField.refine(inYearRange, YEAR_OUT_OF_RANGE);
+
+/** A time of day as people type it (`9:00`, `9.00`), read as `HH:mm`. */
+export const timeField = z
+  .string('Enter a time.')
+  .trim()
+  .regex(/^([01]?\d|2[0-3])[:.][0-5]\d$/, 'Enter a time, such as 9:00.')
+  .transform((text) => text.replace('.', ':').padStart(5, '0'));
+
+export function checkPeriod(
+  { from, to }: { from?: string; to?: string },
+  context: z.RefinementCtx,
+) {
+  if (!from || !to) return;
+  const refuse = (message: string) => context.addIssue({ code: 'custom', path: ['to'], message });
+  if (from > to) refuse('The last day cannot be before the first.');
+  else if (countDays({ from, to }) > LIMITS.periodDays) {
+    refuse(`A period can be at most ${LIMITS.periodDays} days long.`);
+  }
+}
+
+/** Replies are built from checked values, so these only name the format for the API's readers. */
+export const shown = {
+  id: z.string().meta({ format: 'uuid' }),
+  date: z.string().meta({ format: 'date' }),
+  instant: z.string().meta({ format: 'date-time' }),
+};

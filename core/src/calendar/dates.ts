@@ -1,0 +1,33 @@
+import { DAY, toInstant, toSeconds } from './instants';
+
+/** A calendar date, `YYYY-MM-DD`. These sort as text. */
+export type IsoDate = string;
+
+/** Both ends are included. */
+export interface Period {
+  from: IsoDate;
+  to: IsoDate;
+}
+
+export const addDays = (date: IsoDate, days: number): IsoDate =>
+  toInstant(toSeconds(date) + days * DAY).slice(0, 10);
+
+export const countDays = ({ from, to }: Period): number =>
+  (toSeconds(to) - toSeconds(from)) / DAY + 1;
+
+export const datesIn = (period: Period): IsoDate[] =>
+  Array.from({ length: countDays(period) }, (_, index) => addDays(period.from, index));
+
+/** 0 is Sunday. */
+export const weekdayOf = (date: IsoDate): number => new Date(date).getUTCDay();
+
+export function weekAround(date: IsoDate, weekStart: number): Period {
+  const from = addDays(date, -((weekdayOf(date) - weekStart + 7) % 7));
+  return { from, to: addDays(from, 6) };
+}
+
+export function monthAround(date: IsoDate): Period {
+  const firstOf = (day: IsoDate) => `${day.slice(0, 8)}01`;
+  const from = firstOf(date);
+  return { from, to: addDays(firstOf(addDays(from, 31)), -1) };
+}

@@ -1,0 +1,38 @@
+import { DateTime, IANAZone } from 'luxon';
+import type { IsoDate } from './dates';
+import { DAY, MINUTE, toInstant, type Seconds } from './instants';
+
+export const isTimeZone = (zone: string): boolean => IANAZone.isValidZone(zone);
+
+const lookUpOffset = (at: Seconds, zone: string) =>
+  IANAZone.create(zone).offset(at * 1000) * MINUTE;
+
+// A look-up is slow, so each UTC day's offset is kept. Null marks a day on which the clocks change.
+const dayOffsets = new Map<string, Map<number, number | null>>();
+
+function offsetAt(at: Seconds, zone: string): number {
+  let offsets = dayOffsets.get(zone);
+  if (!offsets) dayOffsets.set(zone, (offsets = new Map()));
+  const day = Math.floor(at / DAY);
+  if (!offsets.has(day)) {
+    const first = lookUpOffset(day * DAY, zone);
+    offsets.set(day, first === lookUpOffset((day + 1) * DAY, zone) ? first : null);
+  }
+  return offsets.get(day) ?? lookUpOffset(at, zone);
+}
+
+/** What the zone's clocks show, as the instant at which UTC clocks show the same. */
+export const wallClock = (at: Seconds, zone: string): Seconds => at + offsetAt(at, zone);
+
+export const localDate = (at: Seconds, zone: string): IsoDate =>
+  toInstant(wallClock(at, zone)).slice(0, 10);
+
+/** `HH:mm` */
+export const localTime = (at: Seconds, zone: string): string =>
+  toInstant(wallClock(at, zone)).slice(11, 16);
+
+/** A time that the clocks skip moves forward, and one that they repeat is the earlier of the two. */
+export function instantAt(date: IsoDate, time: string, zone: string): Seconds {
+  const readings = DateTime.fromISO(`${date}T${time}`, { zone }).getPossibleOffsets();
+  return Math.min(...readings.map((reading) => reading.toSeconds()));
+}

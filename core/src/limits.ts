@@ -1,0 +1,21 @@
+export const LIMITS = {
+  nameLength: 100,
+  noteLength: 1000,
+  emailLength: 254,
+  passwordLength: { min: 8, max: 200 },
+  hourlyRate: 10_000_000,
+  overtimeMultiplier: { min: 1, max: 10 },
+  dailyNormHours: 24,
+  staffPerCompany: 10_000,
+  breaksPerEntry: 20,
+  entryHours: 48,
+  firstDate: '2000-01-01',
+  lastDate: '2100-12-31',
+  periodDays: 731,
+  pageSize: { usual: 100, max: 500 },
+  keysPerPerson: 5,
+  inviteDays: 14,
+  bodyBytes: 1024 * 1024,
+  /** A sheet has 1,048,576 rows, and the first holds the headings. */
+  exportRows: 1_048_575,
+} as const;

@@ -1,0 +1,82 @@
+import { LIMITS } from './limits';
+
+const REFUSALS = {
+  invalid: [400, 'Check the marked fields.'],
+  export_too_large: [
+    400,
+    'This period has more entries than a sheet has rows. Export a shorter one.',
+  ],
+  signed_out: [401, 'Sign in to continue.'],
+  wrong_password: [401, 'Wrong e-mail or password.'],
+  no_access: [403, 'No access'],
+  no_company: [403, 'Create a company or enter an invite code first.'],
+  archived: [403, 'Your staff record is archived. Ask the owner to restore it.'],
+  wrong_pin: [403, 'Wrong PIN. The owner can reset it under Recorders.'],
+  not_found: [404, 'This record does not exist.'],
+  unknown_invite: [404, 'This code is wrong, used or expired. Ask for a new one.'],
+  email_in_use: [409, 'This e-mail already has an account. Sign in instead.'],
+  already_in_company: [409, 'This account already belongs to a company.'],
+  already_linked: [
+    409,
+    'This person has already joined. Unlink their account to invite them again.',
+  ],
+  staff_archived: [409, 'This person is archived. Restore them first.'],
+  owner_stays: [409, 'The owner cannot be archived or unlinked.'],
+  team_full: [400, `A company can have at most ${LIMITS.staffPerCompany} staff.`],
+  entry_overlap: [409, 'This overlaps another entry of the same person.'],
+  entry_running: [409, 'This person is clocked in during that time. End that entry first.'],
+  entry_deleted: [409, 'This entry was saved and has since been deleted.'],
+  tap_not_counted: [409, 'A tap at this time would not count. Add or edit the entry instead.'],
+  too_large: [413, 'This request is larger than the limit of 1 MB.'],
+  too_many: [429, 'Too many tries. Wait a few minutes.'],
+  unavailable: [503, 'The server cannot reach its database. Try again shortly.'],
+} as const;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+interface RefusalDetails {
+  message?: string;
+  /** The input that the message belongs beside. */
+  field?: string;
+  fields?: Record<string, string>;
+  retryAfterSeconds?: number;
+}
+
+/** A broken rule, with the HTTP status and the words that the user gets. */
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+  readonly status: number;
+  readonly fields?: Record<string, string>;
+  readonly retryAfterSeconds?: number;
+
+  constructor(code: RefusalCode, details: RefusalDetails = {}) {
+    const [status, usualMessage] = REFUSALS[code];
+    super(details.message ?? usualMessage);
+    this.code = code;
+    this.status = status;
+    this.fields = details.field ? { [details.field]: this.message } : details.fields;
+    this.retryAfterSeconds = details.retryAfterSeconds;
+  }
+
+  get body() {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+/** Turns a schema's complaints into one refusal, with the first complaint about each field. */
+export function invalidInput(issues: readonly { path: PropertyKey[]; message: string }[]): Refusal {
+  const fields = new Map<string, string>();
+  for (const { path, message } of issues.slice(0, 50)) {
+    const field = path.join('.');
+    if (field && !fields.has(field)) fields.set(field, message);
+  }
+  return new Refusal('invalid', {
+    message: issues[0]?.message,
+    fields: Object.fromEntries(fields),
+  });
+}
+
+export function found<Value>(record: Value | null | undefined): Value {
+  if (record === null || record === undefined) throw new Refusal('not_found');
+  return record;
+}

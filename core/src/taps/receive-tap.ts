@@ -1,0 +1,124 @@
+import { DAY, toSeconds, type Seconds } from '../calendar/instants';
+import { LIMITS } from '../limits';
+import { Refusal } from '../refusal';
+import type { Corrector } from '../time/corrections';
+import { NO_UPDATE, type Author, type SheetUpdate } from '../time/timesheet';
+import type { MissedTap, TapInput } from './api';
+import { judgeToken, type Sighting } from './judge-token';
+import { placeTap, type TapScene } from './place-tap';
+import { isLate, uncounted, type Tap, type TapOutcome } from './tap';
+import { readToken, TOKEN_LIFETIME, type TapToken } from './token';
+
+const LONGEST_WAIT = 30 * DAY;
+
+/** A tap as a recorder hands it in. */
+export interface Arrival extends Tap {
+  token: TapToken | null;
+  queued: boolean;
+  /** Whether the server believes `seenAt`. */
+  timely: boolean;
+}
+
+/** A row of the log. */
+export interface TapRecord extends Tap, TapOutcome {
+  staffId: string | null;
+  /** Null when refused, which leaves the nonce unused. */
+  nonce: string | null;
+  spent: boolean;
+  needsReview: boolean;
+}
+
+export interface TapEffect {
+  record: TapRecord;
+  update: SheetUpdate;
+}
+
+export function readArrival(input: TapInput, now: Seconds, newId: () => string): Arrival {
+  const claimed = input.seenAt ? toSeconds(input.seenAt) : now;
+  const onCalendar =
+    claimed >= toSeconds(LIMITS.firstDate) && claimed <= toSeconds(LIMITS.lastDate);
+  return {
+    id: input.tapId ?? newId(),
+    token: readToken(input.token),
+    via: input.via,
+    queued: input.queued,
+    // A recorder whose clock was reset says 1970. Its refusal is filed under today, where it is seen.
+    seenAt: onCalendar ? claimed : now,
+    arrivedAt: now,
+    timely: claimed <= now + TOKEN_LIFETIME && claimed >= now - LONGEST_WAIT,
+  };
+}
+
+function enter(
+  scene: TapScene,
+  tap: Tap,
+  nonce: string | null,
+  author: Author,
+  newId: () => string,
+): TapEffect {
+  const { outcome, spent, update } = placeTap(scene, tap, author, newId);
+  const needsReview = outcome.reason === 'needs_review';
+  return {
+    record: { ...tap, ...outcome, staffId: scene.sheet.staffId, nonce, spent, needsReview },
+    update,
+  };
+}
+
+/** Judges a recorder's tap and places it. There is no scene if the token names nobody in the company. */
+export function receiveTap(
+  { token, queued, timely, ...tap }: Arrival,
+  known: Omit<Sighting, 'seenAt'> & { scene: TapScene | undefined },
+  newId: () => string,
+): TapEffect {
+  const { scene } = known;
+  const refusal = timely ? judgeToken(token, { ...known, seenAt: tap.seenAt }) : 'bad_time';
+  if (!refusal && token && scene) {
+    return enter(
+      scene,
+      tap,
+      token.nonce,
+      { at: tap.arrivedAt, cause: 'tap', byId: null, reason: null },
+      newId,
+    );
+  }
+  const record = {
+    ...tap,
+    ...uncounted('refused', refusal ?? 'unknown_key'),
+    staffId: scene?.sheet.staffId ?? null,
+    nonce: null,
+    spent: false,
+    // Nobody stood at the recorder to read "Tap again".
+    needsReview: queued || isLate(tap),
+  };
+  return { record, update: NO_UPDATE };
+}
+
+export function addMissedTap(
+  scene: TapScene,
+  missed: Required<MissedTap>,
+  corrector: Corrector,
+  newId: () => string,
+): TapEffect {
+  const tap: Tap = {
+    id: missed.id,
+    via: 'added',
+    seenAt: toSeconds(missed.at),
+    arrivedAt: corrector.at,
+  };
+  if (tap.seenAt > corrector.at) {
+    throw new Refusal('invalid', { field: 'at', message: 'A missed tap cannot be in the future.' });
+  }
+  const effect = enter(
+    scene,
+    tap,
+    null,
+    { ...corrector, cause: 'missed_tap', reason: missed.reason },
+    newId,
+  );
+  if (effect.record.reason === null) return effect;
+  const message =
+    effect.record.reason === 'needs_review'
+      ? 'A tap at this time would clash with a typed or edited entry. Add or edit an entry instead.'
+      : 'This person already clocked in or out within a minute of this time.';
+  throw new Refusal('tap_not_counted', { field: 'at', message });
+}

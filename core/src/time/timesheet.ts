@@ -1,0 +1,94 @@
+import { dequal } from 'dequal/lite';
+import type { IsoDate } from '../calendar/dates';
+import { DAY, toInstant, type Seconds } from '../calendar/instants';
+import type { DatedTerms } from '../team/terms';
+import type { EntryChange } from './api';
+import { countEntries } from './count-entries';
+import type { CountedEntry, Entry, EntryTimes } from './entry';
+
+/** One person's stored entries from some workday date on, with all that counting them needs. */
+export interface Timesheet {
+  staffId: string;
+  zone: string;
+  terms: DatedTerms[];
+  entries: CountedEntry[];
+}
+
+/**
+ * The first workday date that a timesheet must hold for a change at this instant. A stretch can take
+ * in work up to 74 h after its date ends (24 h, a last entry of 48 h, a gap of 2 h), in any zone.
+ */
+export const firstDateAffected = (at: Seconds): IsoDate => toInstant(at - 4 * DAY).slice(0, 10);
+
+/** Who changes a timesheet, when and why. */
+export interface Author extends Pick<EntryChange, 'cause' | 'byId' | 'reason'> {
+  at: Seconds;
+}
+
+export interface HistoryLine
+  extends Author, Pick<EntryChange, 'entryId' | 'staffId' | 'workDate' | 'action'> {
+  before: EntryTimes | null;
+  after: EntryTimes | null;
+}
+
+/** What to store, all or nothing. */
+export interface SheetUpdate {
+  saved: CountedEntry[];
+  removedIds: string[];
+  history: HistoryLine[];
+  /** Taps that must never pair again. */
+  spentTapIds: string[];
+}
+
+export const NO_UPDATE: SheetUpdate = { saved: [], removedIds: [], history: [], spentTapIds: [] };
+
+const timesOf = ({ start, end, breaks }: EntryTimes): EntryTimes => ({ start, end, breaks });
+
+const toldOf = (entry: Entry) => [timesOf(entry), entry.editedBy, entry.editReason];
+
+function historyLine(
+  author: Author,
+  entry: CountedEntry,
+  before?: Entry,
+  after?: Entry,
+): HistoryLine {
+  return {
+    ...author,
+    entryId: entry.id,
+    staffId: entry.staffId,
+    workDate: entry.workDate,
+    action: before ? (after ? 'edited' : 'deleted') : 'created',
+    before: before ? timesOf(before) : null,
+    after: after ? timesOf(after) : null,
+  };
+}
+
+const byId = (entries: CountedEntry[]) => new Map(entries.map((entry) => [entry.id, entry]));
+
+function countChanged(sheet: Timesheet, entries: Entry[]): CountedEntry[] {
+  const stored = byId(sheet.entries);
+  return countEntries(entries, sheet.terms, sheet.zone).filter(
+    (entry) => !dequal(entry, stored.get(entry.id)),
+  );
+}
+
+/** Brings the stored figures in line with the sheet's terms and zone. */
+export const recount = (sheet: Timesheet): SheetUpdate => ({
+  ...NO_UPDATE,
+  saved: countChanged(sheet, sheet.entries),
+});
+
+/** The update that leaves the sheet with these entries, neighbours recounted and history written. */
+export function replaceEntries(sheet: Timesheet, entries: Entry[], author: Author): SheetUpdate {
+  const stored = byId(sheet.entries);
+  const keptIds = new Set(entries.map((entry) => entry.id));
+  const removed = sheet.entries.filter((entry) => !keptIds.has(entry.id));
+  const saved = countChanged(sheet, entries);
+  const history = removed.map((entry) => historyLine(author, entry, entry));
+  for (const entry of saved) {
+    const before = stored.get(entry.id);
+    const onlyRecounted = before && dequal(toldOf(before), toldOf(entry));
+    if (!onlyRecounted) history.push(historyLine(author, entry, before, entry));
+  }
+  return { saved, removedIds: removed.map((entry) => entry.id), history, spentTapIds: [] };
+}
