@@ -25,6 +25,7 @@ const REFUSALS = {
   team_full: [400, `A company can have at most ${LIMITS.staffPerCompany} staff.`],
   entry_overlap: [409, 'This overlaps another entry of the same person.'],
   entry_running: [409, 'This person is clocked in during that time. End that entry first.'],
+  id_in_use: [409, 'Another record has this id.'],
   entry_deleted: [409, 'This entry was saved and has since been deleted.'],
   tap_not_counted: [409, 'A tap at this time would not count. Add or edit the entry instead.'],
   too_large: [413, 'This request is larger than the limit of 1 MB.'],

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import {
+  checkFreeToJoin,
+  linkPerson,
+  newOwner,
+  Refusal,
+  showMe,
+  toInstant,
+  type Endpoints,
+  type UserCaller,
+} from '@tallyshift/core';
+import type { Db } from '../database/connect';
+import type { Call } from '../http/routes';
+import { findInvited, findLinked, lockPerson, savePerson } from '../team/queries';
+import { unlink } from '../team/unlink';
+import { getCompany, readCompany } from './companies';
+
+/** The caller as they stand once their other attempts to join a company have finished. */
+async function lockUser(transaction: Db, caller: UserCaller): Promise<UserCaller> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', caller.user.id)
+    .forNoKeyUpdate()
+    .execute();
+  const person = await findLinked(transaction, caller.user.id);
+  return {
+    ...caller,
+    member: person ? { person, company: await getCompany(transaction, person.companyId) } : null,
+  };
+}
+
+async function leaveFormerCompany(transaction: Db, caller: UserCaller, now: number) {
+  checkFreeToJoin(caller);
+  if (caller.member)
+    await unlink(transaction, caller.member.company.id, caller.member.person.id, now);
+}
+
+export const createCompany = ({ db, caller, body, now }: Call<Endpoints['createCompany']>) =>
+  db.transaction().execute(async (transaction) => {
+    const founder = await lockUser(transaction, caller);
+    const { member, user } = founder;
+    if (member?.person.isOwner && member.company.id === body.id) return member.company;
+    await leaveFormerCompany(transaction, founder, now);
+    const row = await transaction
+      .insertInto('companies')
+      .values({
+        id: body.id ?? randomUUID(),
+        name: body.name,
+        owner_id: user.id,
+        currency: body.currency,
+        week_start: body.weekStart,
+        time_zone: body.timeZone,
+        created_at: toInstant(now),
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+    await savePerson(transaction, newOwner({ id: randomUUID(), companyId: row.id }, user));
+    return readCompany(row);
+  });
+
+export async function redeemInvite({
+  db,
+  rateLimits,
+  caller,
+  body,
+  now,
+}: Call<Endpoints['redeemInvite']>) {
+  checkFreeToJoin(caller);
+  const holder = await rateLimits.guess('invite codes', caller.user.id, () =>
+    findInvited(db, body.code),
+  );
+  return db.transaction().execute(async (transaction) => {
+    await leaveFormerCompany(transaction, await lockUser(transaction, caller), now);
+    const invited = holder && (await lockPerson(transaction, holder.companyId, holder.id));
+    const person = linkPerson(
+      invited?.invite?.code === body.code ? invited : undefined,
+      caller.user,
+      now,
+    );
+    await savePerson(transaction, person);
+    return showMe(
+      caller.user,
+      { person, company: await getCompany(transaction, person.companyId) },
+      now,
+    );
+  });
+}

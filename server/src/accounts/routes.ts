@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, showMe, toInstant, type accountEndpoints, type Company } from '@tallyshift/core';
+import type { Routes } from '../http/routes';
+import { revokeRecorder } from '../recorders/queries';
+import { recountCompany } from '../time/timesheets';
+import { lockCompany, readCompany } from './companies';
+import { createCompany, redeemInvite } from './joining';
+import { hashSecret, matchesSecret } from './secrets';
+import { endSignIn, startSignIn } from './sign-ins';
+
+function ownCompany(company: Company, id: string) {
+  if (company.id !== id) throw new Refusal('not_found');
+  return company;
+}
+
+export const accountRoutes: Routes<typeof accountEndpoints> = {
+  async register({ db, rateLimits, address, body, now }) {
+    await rateLimits.countSignIn(address);
+    const passwordHash = await hashSecret(body.password);
+    const user = await db
+      .insertInto('users')
+      .values({
+        id: randomUUID(),
+        email: body.email,
+        name: body.name,
+        password_hash: passwordHash,
+        created_at: toInstant(now),
+      })
+      .onConflict((conflict) => conflict.column('email').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Refusal('email_in_use', { field: 'email' }));
+    return startSignIn(db, user.id, now);
+  },
+
+  async login({ db, rateLimits, address, body, now }) {
+    await rateLimits.countSignIn(address);
+    const userId = await rateLimits.guess('passwords', `${body.email} ${address}`, async () => {
+      const user = await db
+        .selectFrom('users')
+        .selectAll()
+        .where('email', '=', body.email)
+        .executeTakeFirst();
+      return user && (await matchesSecret(user.password_hash, body.password)) && user.id;
+    });
+    if (!userId) throw new Refusal('wrong_password');
+    return startSignIn(db, userId, now);
+  },
+
+  logout: ({ db, caller, now }) =>
+    caller.kind === 'recorder'
+      ? revokeRecorder(db, caller.company.id, caller.recorderId)
+      : db.transaction().execute((transaction) => endSignIn(transaction, caller.signInId, now)),
+
+  getMe: async ({ caller, now }) => showMe(caller.user, caller.member, now),
+
+  createCompany,
+  redeemInvite,
+
+  getCompany: async ({ caller, params }) => ownCompany(caller.company, params.id),
+
+  changeCompany: ({ db, caller, params, body }) =>
+    db.transaction().execute(async (transaction) => {
+      const before = await lockCompany(transaction, ownCompany(caller.company, params.id).id);
+      const { name, currency, weekStart, timeZone } = { ...before, ...body };
+      const row = await transaction
+        .updateTable('companies')
+        .set({ name, currency, week_start: weekStart, time_zone: timeZone })
+        .where('id', '=', before.id)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      if (timeZone !== before.timeZone) await recountCompany(transaction, before.id);
+      return readCompany(row);
+    }),
+};

@@ -1,0 +1,13 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+
+// The library's default is Argon2id. NFKC, because keyboards differ in how they spell an accent.
+export const hashSecret = (secret: string) => hash(secret.normalize('NFKC'));
+
+export const matchesSecret = (stored: string, secret: string) =>
+  verify(stored, secret.normalize('NFKC'));
+
+export const newToken = () => randomBytes(32).toString('base64url');
+
+/** A token is random and long, so a fast hash is enough. */
+export const hashToken = (token: string) => createHash('sha256').update(token).digest();

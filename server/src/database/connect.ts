@@ -1,0 +1,61 @@
+import { Kysely, PostgresDialect, sql, type PostgresPoolClient, type RawBuilder } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+const types = new pg.TypeOverrides();
+// Left to itself, pg reads a date in the process's zone and a count as text.
+types.setTypeParser(DATE, String);
+types.setTypeParser(TIMESTAMPTZ, String);
+types.setTypeParser(INT8, Number);
+
+const PREPARED = '/* prepared */';
+
+/** Marks a statement of fixed text that runs so often that each connection should plan it only once. */
+export const prepared = <Row>(statement: RawBuilder<Row>) =>
+  sql<Row>`${sql.raw(PREPARED)} ${statement}`;
+
+const statementNames = new Map<string, string>();
+
+function statementName(text: string) {
+  if (!text.startsWith(PREPARED)) return undefined;
+  if (!statementNames.has(text)) statementNames.set(text, `tallyshift_${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+// Kysely names no statement, and pg prepares only named ones.
+const naming = (client: pg.PoolClient) =>
+  ({
+    query: (text: string, values: unknown[]) =>
+      client.query({ name: statementName(text), text, values }),
+    release: (broken?: boolean) => client.release(broken),
+  }) as unknown as PostgresPoolClient;
+
+export function connect(databaseUrl: string, connections: number) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: connections,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    types,
+  });
+  // A cut connection fails its query and the pool replaces it. Unheard, it would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  const dialect = new PostgresDialect({
+    pool: { connect: async () => naming(await pool.connect()), end: () => pool.end() },
+  });
+  return { db: new Kysely<Tables>({ dialect }), pool };
+}
+
+/** Runs work again if a simultaneous request took a unique value first. The second run sees that. */
+export async function retryOnDuplicate<Result>(work: () => Promise<Result>): Promise<Result> {
+  try {
+    return await work();
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === '23505') return work();
+    throw error;
+  }
+}

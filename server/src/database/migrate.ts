@@ -1,0 +1,19 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Db } from './connect';
+import { accountsTeamTime } from './migrations/001-accounts-team-time';
+
+const script = (text: string): Migration => ({
+  up: async (db) => void (await sql.raw(text).execute(db)),
+});
+
+/** A released migration never changes. They run in the order of their names. */
+const migrations = {
+  '001-accounts-team-time': script(accountsTeamTime),
+};
+
+/** Runs under a database lock, so that processes may start together. */
+export async function migrate(db: Db) {
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,110 @@
+import type { Readable } from 'node:stream';
+import {
+  admit,
+  errorReply,
+  invalidInput,
+  type Access,
+  type Admitted,
+  type CallReply,
+  type CheckedInput,
+  type Endpoint,
+  type Seconds,
+} from '@tallyshift/core';
+import type { FastifyInstance } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { findCaller } from '../accounts/callers';
+import type { Db } from '../database/connect';
+import type { RateLimits } from './rate-limits';
+
+export interface Services {
+  db: Db;
+  /** Connections of their own, so that long exports never keep a tap waiting for one. */
+  exportDb: Db;
+  rateLimits: RateLimits;
+}
+
+export type Call<E extends Endpoint> = Services &
+  CheckedInput<E> & { caller: Admitted[E['access']]; now: Seconds; address: string };
+
+/** A reply that is a file. Its name must be plain ASCII, and never a user's text. */
+export class Download {
+  constructor(
+    readonly name: string,
+    readonly type: string,
+    readonly content: Readable,
+  ) {}
+}
+
+type Answer<E extends Endpoint> = E extends { reply: unknown }
+  ? Promise<CallReply<E> | Download>
+  : Promise<void>;
+
+/** One handler for each endpoint of a table. */
+export type Routes<Table extends Record<string, Endpoint>> = {
+  [Name in keyof Table]: (call: Call<Table[Name]>) => Answer<Table[Name]>;
+};
+
+const schemaOf = (
+  name: string,
+  { summary, access, params, query, body, status, reply }: Endpoint,
+) => ({
+  operationId: name,
+  summary,
+  security: access === 'public' ? [] : [{ bearer: [] }],
+  ...(params && { params }),
+  ...(query && { querystring: query }),
+  ...(body && { body }),
+  response: { [status]: reply ?? z.undefined(), default: errorReply },
+});
+
+export function addRoutes<Table extends Record<string, Endpoint>>(
+  app: FastifyInstance,
+  table: Table,
+  routes: Routes<Table>,
+  services: Services,
+  clock: () => Seconds,
+) {
+  app.decorateRequest('caller', null);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input ?? {});
+    return error ? { error: invalidInput(error.issues) } : { value: data };
+  });
+
+  for (const [name, endpoint] of Object.entries(table)) {
+    const handle = routes[name] as (call: unknown) => Promise<unknown>;
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: schemaOf(name, endpoint),
+      // Before the body is read, so that a stranger's input is never even parsed.
+      async onRequest(request) {
+        const caller =
+          endpoint.access === 'public'
+            ? null
+            : await findCaller(services.db, request.headers.authorization, clock());
+        request.setDecorator('caller', admit(endpoint.access, caller));
+      },
+      async handler(request, reply) {
+        const { params, query, body, ip: address } = request;
+        const caller = request.getDecorator<Admitted[Access]>('caller');
+        const answer = await handle({
+          ...services,
+          params,
+          query,
+          body,
+          caller,
+          address,
+          now: clock(),
+        });
+        reply.code(endpoint.status).header('Cache-Control', 'no-store');
+        if (!(answer instanceof Download)) return reply.send(answer);
+        reply
+          .type(answer.type)
+          .header('Content-Disposition', `attachment; filename="${answer.name}"`);
+        return reply.send(answer.content);
+      },
+    });
+  }
+}

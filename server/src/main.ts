@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { buildServer } from './build-server';
+import { readSettings } from './settings';
+
+const webRoot = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+
+try {
+  const settings = readSettings(process.env);
+  const app = await buildServer({
+    databaseUrl: settings.DATABASE_URL,
+    trustProxy: settings.TRUST_PROXY,
+    webRoot: existsSync(`${webRoot}/index.html`) ? webRoot : undefined,
+    logger: true,
+  });
+  await app.listen({ port: settings.PORT, host: settings.HOST });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+} catch (error) {
+  console.error(
+    `Tallyshift could not start.\n${error instanceof AggregateError ? error.errors.join('\n') : error}`,
+  );
+  process.exit(1);
+}

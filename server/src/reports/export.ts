@@ -1,0 +1,82 @@
+import { PassThrough } from 'node:stream';
+import {
+  buildReport,
+  LIMITS,
+  Refusal,
+  type Company,
+  type CountedEntry,
+  type Period,
+  type Seconds,
+} from '@tallyshift/core';
+import { sql } from 'kysely';
+import type { Db } from '../database/connect';
+import { readEntry } from '../time/entry-rows';
+import { selectEntries } from '../time/queries';
+import type { Selection } from '../time/selection';
+import { sumByPerson, type CountedSums } from './queries';
+import { writeWorkbook } from './workbook';
+
+const ROWS_PER_READ = 500;
+
+function* inBatches(people: CountedSums[]) {
+  let batch: CountedSums[] = [];
+  let rows = 0;
+  for (const person of people) {
+    batch.push(person);
+    rows += person.entryCount;
+    if (rows < ROWS_PER_READ) continue;
+    yield batch;
+    batch = [];
+    rows = 0;
+  }
+  yield batch;
+}
+
+async function* readTimesheets(
+  db: Db,
+  selection: Selection,
+  people: CountedSums[],
+  isWanted: () => boolean,
+) {
+  for (const batch of inBatches(people)) {
+    if (!isWanted()) throw new Error('The download was abandoned.');
+    const timesheets = new Map(
+      batch.map(({ staffId, name }) => [staffId, { name, entries: [] as CountedEntry[] }]),
+    );
+    const rows = await selectEntries(db, selection)
+      .where(sql<boolean>`e.staff_id = any(${[...timesheets.keys()]})`)
+      .orderBy('e.starts_at')
+      .execute();
+    for (const row of rows) timesheets.get(row.staff_id)?.entries.push(readEntry(row));
+    yield* timesheets.values();
+  }
+}
+
+/**
+ * Starts a workbook, all of it from one snapshot. Resolves once nothing can refuse it any more.
+ * Writing does not wait for the reader, so a slow one holds the zipped bytes and no connection.
+ */
+export function startExport(db: Db, company: Company, selection: Selection & Period, now: Seconds) {
+  return new Promise<PassThrough>((resolve, reject) => {
+    const stream = new PassThrough().on('error', reject);
+    const write = async (snapshot: Db) => {
+      const people = await sumByPerson(snapshot, selection, now);
+      const rows = people.reduce((count, person) => count + person.entryCount, 0);
+      if (rows > LIMITS.exportRows) throw new Refusal('export_too_large');
+      resolve(stream);
+      const zipped = new PassThrough()
+        .on('data', (chunk) => stream.destroyed || stream.write(chunk))
+        .on('end', () => stream.end());
+      await writeWorkbook(zipped, {
+        report: buildReport(selection, company.currency, people),
+        timesheets: readTimesheets(snapshot, selection, people, () => !stream.destroyed),
+        zone: company.timeZone,
+        now,
+      });
+    };
+    db.transaction()
+      .setIsolationLevel('repeatable read')
+      .execute(write)
+      .catch((error: Error) => stream.destroy(error));
+  });
+}

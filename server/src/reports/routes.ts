@@ -1,0 +1,22 @@
+import { buildReport, WORKBOOK_TYPE, workbookName, type reportEndpoints } from '@tallyshift/core';
+import { Download, type Routes } from '../http/routes';
+import { selectFor } from '../time/selection';
+import { startExport } from './export';
+import { sumByDate, sumByPerson } from './queries';
+
+export const reportRoutes: Routes<typeof reportEndpoints> = {
+  async getReport({ db, exportDb, caller, query, now }) {
+    const selection = await selectFor(db, caller, query);
+    if (query.format !== 'xlsx')
+      return buildReport(query, caller.company.currency, await sumByPerson(db, selection, now));
+    return new Download(
+      workbookName(query),
+      WORKBOOK_TYPE,
+      await startExport(exportDb, caller.company, selection, now),
+    );
+  },
+
+  async getReportDays({ db, caller, query }) {
+    return { items: await sumByDate(db, await selectFor(db, caller, query)) };
+  },
+};

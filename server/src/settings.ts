@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+const BAD_DATABASE =
+  'must be PostgreSQL’s address, such as postgres://user:password@host:5432/tallyshift';
+const BAD_PORT = 'must be a whole number from 0 to 65535';
+
+const settings = z.object({
+  DATABASE_URL: z.string(BAD_DATABASE).regex(/^postgres(ql)?:\/\//, BAD_DATABASE),
+  PORT: z.coerce
+    .number(BAD_PORT)
+    .int(BAD_PORT)
+    .min(0, BAD_PORT)
+    .max(65_535, BAD_PORT)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+});
+
+export function readSettings(environment: NodeJS.ProcessEnv) {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = settings.safeParse(Object.fromEntries(given));
+  if (error)
+    throw new Error(
+      error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join('\n'),
+    );
+  return data;
+}

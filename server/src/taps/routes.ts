@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addMissedTap,
+  answerTap,
+  readArrival,
+  receiveTap,
+  Refusal,
+  toSeconds,
+  type Admitted,
+  type Arrival,
+  type tapEndpoints,
+} from '@tallyshift/core';
+import { retryOnDuplicate, type Db } from '../database/connect';
+import type { Routes } from '../http/routes';
+import { lockIfPresent, withPerson } from '../team/queries';
+import { enrolKey, verifySignature } from './keys';
+import { findAnswered, loadAround, sendToReview, storeTap } from './tap-log';
+
+async function takeTap(transaction: Db, sender: Admitted['door'], arrival: Arrival) {
+  const companyId = sender.company.id;
+  const { token } = arrival;
+  const person =
+    token?.companyId === companyId
+      ? await lockIfPresent(transaction, companyId, token.staffId)
+      : undefined;
+  const { answered, ...known } =
+    token && person
+      ? await loadAround(transaction, person, arrival, token.nonce)
+      : {
+          answered: await findAnswered(transaction, companyId, arrival.id),
+          nonceUsed: false,
+          signer: undefined,
+          scene: undefined,
+        };
+  // The refusal never reached the recorder, which has since told the person "Saved".
+  if (answered?.result === 'refused' && arrival.queued)
+    await sendToReview(transaction, companyId, arrival.id);
+  if (answered) return answerTap(answered, answered.name ?? undefined);
+
+  const effect = receiveTap(arrival, { ...known, companyId, verify: verifySignature }, randomUUID);
+  await storeTap(transaction, sender, effect);
+  return answerTap(effect.record, person?.name);
+}
+
+export const tapRoutes: Routes<typeof tapEndpoints> = {
+  enrolKey: ({ db, caller, body, now }) =>
+    withPerson(db, caller.company.id, caller.person.id, async (transaction, person) => {
+      // The owner may have unlinked the account while this waited for the lock.
+      if (person.account?.id !== caller.user.id) throw new Refusal('no_company');
+      await enrolKey(transaction, person, caller.signInId, body.publicKey, now);
+      return body;
+    }),
+
+  sendTap({ db, caller, body, now }) {
+    const arrival = readArrival(body, now, randomUUID);
+    return retryOnDuplicate(() =>
+      db.transaction().execute((transaction) => takeTap(transaction, caller, arrival)),
+    );
+  },
+
+  addMissedTap: ({ db, caller, body, now }) =>
+    withPerson(db, caller.company.id, body.staffId, async (transaction, person) => {
+      const id = body.id ?? randomUUID();
+      const { answered, scene } = await loadAround(
+        transaction,
+        person,
+        { id, seenAt: toSeconds(body.at) },
+        null,
+      );
+      if (answered) return answerTap(answered, answered.name ?? undefined);
+      const effect = addMissedTap(
+        scene,
+        { ...body, id },
+        { byId: caller.person.id, at: now },
+        randomUUID,
+      );
+      await storeTap(transaction, caller, effect);
+      return answerTap(effect.record, person.name);
+    }),
+};

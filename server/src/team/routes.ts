@@ -1,0 +1,86 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import {
+  archivePerson,
+  changePerson,
+  cutPage,
+  drawInviteCode,
+  found,
+  invitePerson,
+  LIMITS,
+  localDate,
+  managesAnything,
+  newPerson,
+  Refusal,
+  restorePerson,
+  showStaff,
+  toInstant,
+  type teamEndpoints,
+} from '@tallyshift/core';
+import { lockCompany } from '../accounts/companies';
+import { retryOnDuplicate } from '../database/connect';
+import type { Routes } from '../http/routes';
+import { recountPerson } from '../time/timesheets';
+import { countPeople, findInCompany, listPeople, savePerson, withPerson } from './queries';
+import { unlink } from './unlink';
+
+export const teamRoutes: Routes<typeof teamEndpoints> = {
+  async listStaff({ db, caller, query, now }) {
+    const onlyId = managesAnything(caller.person) ? undefined : caller.person.id;
+    const people = await listPeople(db, caller.company.id, query, onlyId);
+    const staff = people.map((person) => showStaff(person, caller, now));
+    return cutPage(staff, query.limit, (last) => last.id);
+  },
+
+  async getStaff({ db, caller, params, now }) {
+    return showStaff(found(await findInCompany(db, caller.company.id, params.id)), caller, now);
+  },
+
+  createStaff: ({ db, caller, body, now }) =>
+    db.transaction().execute(async (transaction) => {
+      const { id: companyId } = await lockCompany(transaction, caller.company.id);
+      const id = body.id ?? randomUUID();
+      const stored = await findInCompany(transaction, companyId, id);
+      if (stored) return showStaff(stored, caller, now);
+      if ((await countPeople(transaction, companyId)) >= LIMITS.staffPerCompany)
+        throw new Refusal('team_full');
+      return showStaff(
+        await savePerson(transaction, newPerson({ id, companyId }, body)),
+        caller,
+        now,
+      );
+    }),
+
+  changeStaff: ({ db, caller, params, body, now }) =>
+    withPerson(db, caller.company.id, params.id, async (transaction, before) => {
+      const today = localDate(now, caller.company.timeZone);
+      const person = await savePerson(transaction, changePerson(before, body, today));
+      await recountPerson(transaction, person, body.termsFrom ?? today);
+      return showStaff(person, caller, now);
+    }),
+
+  archiveStaff: ({ db, caller, params, now }) =>
+    withPerson(db, caller.company.id, params.id, async (transaction, person) => {
+      await savePerson(transaction, archivePerson(person, now));
+    }),
+
+  restoreStaff: ({ db, caller, params, now }) =>
+    withPerson(db, caller.company.id, params.id, async (transaction, person) =>
+      showStaff(await savePerson(transaction, restorePerson(person)), caller, now),
+    ),
+
+  async inviteStaff({ db, caller, params, now }) {
+    const { invite } = await retryOnDuplicate(() =>
+      withPerson(db, caller.company.id, params.id, (transaction, person) =>
+        savePerson(transaction, invitePerson(person, drawInviteCode(randomInt), now)),
+      ),
+    );
+    return { inviteCode: invite.code, inviteExpiresAt: toInstant(invite.expiresAt) };
+  },
+
+  unlinkStaff: ({ db, caller, params, now }) =>
+    db
+      .transaction()
+      .execute(async (transaction) =>
+        showStaff(await unlink(transaction, caller.company.id, params.id, now), caller, now),
+      ),
+};

@@ -1,0 +1,64 @@
+import { showChange, showEntry, toSeconds, type Seconds } from '@tallyshift/core';
+import { sql, type Selectable } from 'kysely';
+import type { Db } from '../database/connect';
+import type { Tables } from '../database/tables';
+import { readEntry, type EntryRow } from './entry-rows';
+import { entriesIn, type Selection } from './selection';
+
+/** The name of the person whose id is in a column. */
+export const nameOf = <Name extends string | null = string>(companyId: string, column: string) =>
+  sql<Name>`(select name from staff where company_id = ${companyId} and id = ${sql.ref(column)})`;
+
+export const selectEntries = (db: Db, selection: Selection) =>
+  db.selectFrom('time_entries as e').selectAll('e').where(entriesIn(selection));
+
+export const selectNamedEntries = (db: Db, selection: Selection) =>
+  selectEntries(db, selection).select(nameOf(selection.companyId, 'e.staff_id').as('staff_name'));
+
+export const showEntryRow = (row: EntryRow & { staff_name: string }, now: Seconds) =>
+  showEntry(readEntry(row), row.staff_name, now);
+
+export async function findEntry(db: Db, companyId: string, id: string, now: Seconds) {
+  const row = await selectNamedEntries(db, { companyId }).where('e.id', '=', id).executeTakeFirst();
+  return row && showEntryRow(row, now);
+}
+
+export const selectChanges = (db: Db, companyId: string) =>
+  db
+    .selectFrom('entry_changes as c')
+    .selectAll('c')
+    .select([
+      nameOf(companyId, 'c.staff_id').as('staff_name'),
+      nameOf<string | null>(companyId, 'c.by_id').as('by_name'),
+    ])
+    .where('c.company_id', '=', companyId);
+
+type ChangeRow = Selectable<Tables['entry_changes']> & {
+  staff_name: string;
+  by_name: string | null;
+};
+
+export const showChangeRow = (row: ChangeRow) =>
+  showChange({
+    id: row.id,
+    entryId: row.entry_id,
+    staffId: row.staff_id,
+    staffName: row.staff_name,
+    workDate: row.work_date,
+    at: toSeconds(row.changed_at),
+    action: row.action,
+    cause: row.cause,
+    byId: row.by_id,
+    byName: row.by_name,
+    reason: row.reason,
+    before: row.before,
+    after: row.after,
+  });
+
+export async function historyOf(db: Db, companyId: string, entryId: string) {
+  const rows = await selectChanges(db, companyId)
+    .where('c.entry_id', '=', entryId)
+    .orderBy('c.position')
+    .execute();
+  return rows.map(showChangeRow);
+}

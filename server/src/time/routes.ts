@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addDays,
+  cutPage,
+  deleteEntry,
+  editEntry,
+  found,
+  localDate,
+  Refusal,
+  showClock,
+  timeCursor,
+  timeScope,
+  toSeconds,
+  typeEntry,
+  type Member,
+  type Seconds,
+  type timeEndpoints,
+  type Timesheet,
+} from '@tallyshift/core';
+import { sql } from 'kysely';
+import type { Db } from '../database/connect';
+import type { Routes } from '../http/routes';
+import { withPerson } from '../team/queries';
+import { readEntry } from './entry-rows';
+import {
+  findEntry,
+  historyOf,
+  selectChanges,
+  selectEntries,
+  selectNamedEntries,
+  showChangeRow,
+  showEntryRow,
+} from './queries';
+import { allOf, pastCursor, selectFor } from './selection';
+import { loadSheet, storeUpdate } from './timesheets';
+
+/** Does work on the timesheet around a stored entry and around where it may move to. */
+async function withSheetOf<Result>(
+  { db, caller, params, now }: { db: Db; caller: Member; params: { id: string }; now: Seconds },
+  newStart: string | undefined,
+  work: (transaction: Db, sheet: Timesheet) => Promise<Result>,
+) {
+  const read = async (source: Db) =>
+    found(await findEntry(source, caller.company.id, params.id, now));
+  return withPerson(
+    db,
+    caller.company.id,
+    (await read(db)).staffId,
+    async (transaction, person) => {
+      // Read again, since it may have moved while this waited for the lock.
+      const { start } = await read(transaction);
+      const earliest = Math.min(toSeconds(start), toSeconds(newStart ?? start));
+      return work(transaction, await loadSheet(transaction, person, earliest));
+    },
+  );
+}
+
+export const timeRoutes: Routes<typeof timeEndpoints> = {
+  async listEntries({ db, caller, query, now }) {
+    const rows = await selectNamedEntries(db, await selectFor(db, caller, query))
+      .where(pastCursor('e.starts_at', 'e.id', query.cursor))
+      .orderBy('e.starts_at', 'desc')
+      .orderBy('e.id', 'desc')
+      .limit(query.limit + 1)
+      .execute();
+    const entries = rows.map((row) => showEntryRow(row, now));
+    return cutPage(entries, query.limit, (last) => timeCursor(last.start, last.id));
+  },
+
+  async getEntry({ db, caller, params, now }) {
+    const entry = found(await findEntry(db, caller.company.id, params.id, now));
+    timeScope(caller.person, entry.staffId);
+    return entry;
+  },
+
+  createEntry: ({ db, caller, body, now }) =>
+    withPerson(db, caller.company.id, body.staffId, async (transaction, person) => {
+      const id = body.id ?? randomUUID();
+      const savedBefore =
+        body.id && (await historyOf(transaction, person.companyId, id)).length > 0;
+      if (!savedBefore) {
+        const sheet = await loadSheet(transaction, person, toSeconds(body.start));
+        await storeUpdate(
+          transaction,
+          person.companyId,
+          typeEntry(sheet, id, body, { byId: caller.person.id, at: now }),
+        );
+      }
+      const entry = await findEntry(transaction, person.companyId, id, now);
+      if (!entry) throw new Refusal('entry_deleted');
+      // The same id, sent at the same moment for someone else, must not overwrite their entry.
+      if (!savedBefore && entry.staffId !== person.id) throw new Refusal('id_in_use');
+      return entry;
+    }),
+
+  editEntry: (call) =>
+    withSheetOf(call, call.body.start, async (transaction, sheet) => {
+      const { caller, params, body, now } = call;
+      await storeUpdate(
+        transaction,
+        caller.company.id,
+        editEntry(sheet, params.id, body, { byId: caller.person.id, at: now }),
+      );
+      return found(await findEntry(transaction, caller.company.id, params.id, now));
+    }),
+
+  deleteEntry: (call) =>
+    withSheetOf(call, undefined, (transaction, sheet) => {
+      const { caller, params, query, now } = call;
+      return storeUpdate(
+        transaction,
+        caller.company.id,
+        deleteEntry(sheet, params.id, query.editReason, { byId: caller.person.id, at: now }),
+      );
+    }),
+
+  async getEntryHistory({ db, caller, params }) {
+    const items = await historyOf(db, caller.company.id, params.id);
+    timeScope(caller.person, found(items[0]).staffId);
+    return { items };
+  },
+
+  async listDeletions({ db, caller, query }) {
+    const { companyId, staffId, from, to } = await selectFor(db, caller, query);
+    const rows = await selectChanges(db, companyId)
+      .where(
+        allOf(
+          sql`c.action = 'deleted'`,
+          staffId && sql`c.staff_id = ${staffId}`,
+          from && sql`c.work_date >= ${from}`,
+          to && sql`c.work_date <= ${to}`,
+          pastCursor('c.changed_at', 'c.id', query.cursor),
+        ),
+      )
+      .orderBy('c.changed_at', 'desc')
+      .orderBy('c.id', 'desc')
+      .limit(query.limit + 1)
+      .execute();
+    return cutPage(rows.map(showChangeRow), query.limit, (last) => timeCursor(last.at, last.id));
+  },
+
+  async getClock({ db, caller, now }) {
+    const { company, person } = caller;
+    const from = addDays(localDate(now, company.timeZone), -1);
+    const rows = await selectEntries(db, {
+      companyId: company.id,
+      staffId: person.id,
+      from,
+      to: addDays(from, 1),
+    }).execute();
+    return showClock(rows.map(readEntry), caller, now);
+  },
+};
