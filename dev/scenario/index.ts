@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './client';
+export * from './clock';
+export * from './device-key';
+export * from './wire';
+export * from './workplace';
