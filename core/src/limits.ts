@@ -15,7 +15,12 @@ export const LIMITS = {
   pageSize: { usual: 100, max: 500 },
   keysPerPerson: 5,
   inviteDays: 14,
+  cellsPerSave: 20_000,
+  cellDays: 92,
+  leaveDays: 60,
+  waitSeconds: 25,
   bodyBytes: 1024 * 1024,
+  largeBodyBytes: 5 * 1024 * 1024,
   /** A sheet has 1,048,576 rows, and the first holds the headings. */
   exportRows: 1_048_575,
 } as const;

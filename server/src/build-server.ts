@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import { endpoints, LIMITS, Refusal } from '@tallyshift/core';
+import { endpoints, LIMITS, Refusal, type Notifier } from '@tallyshift/core';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
 import { accountRoutes } from './accounts/routes';
@@ -12,9 +12,15 @@ import { publishOpenApi } from './http/openapi';
 import { createRateLimits } from './http/rate-limits';
 import { addRoutes } from './http/routes';
 import { serveWebApp } from './http/web-app';
+import { leaveRoutes } from './leave/routes';
+import { openDoorbell } from './notifications/doorbell';
+import { notifying } from './notifications/notifier';
+import { notificationRoutes } from './notifications/routes';
 import { recorderRoutes } from './recorders/routes';
 import { reportRoutes } from './reports/routes';
 import { reviewRoutes } from './review/routes';
+import { cellRoutes } from './schedule/cell-routes';
+import { offTypeRoutes, shiftTypeRoutes } from './schedule/type-routes';
 import { tapRoutes } from './taps/routes';
 import { teamRoutes } from './team/routes';
 import { timeRoutes } from './time/routes';
@@ -28,6 +34,7 @@ export interface ServerOptions {
   /** The addresses of the proxies whose X-Forwarded-For is believed. */
   trustProxy?: boolean | string;
   logger?: boolean;
+  notifier?: Notifier;
 }
 
 const routes = {
@@ -38,6 +45,11 @@ const routes = {
   ...recorderRoutes,
   ...reportRoutes,
   ...reviewRoutes,
+  ...shiftTypeRoutes,
+  ...offTypeRoutes,
+  ...cellRoutes,
+  ...leaveRoutes,
+  ...notificationRoutes,
 };
 
 /** Migrates the database and gives a server that is ready to listen. */
@@ -78,7 +90,16 @@ export async function buildServer(options: ServerOptions) {
     await sql`select 1`.execute(db).catch(() => Promise.reject(new Refusal('unavailable')));
     return { status: 'ok' };
   });
-  const services = { db, exportDb: forExports.db, rateLimits: createRateLimits(pool) };
+  const doorbell = await openDoorbell(databaseUrl);
+  // Before the server waits for requests in flight, so that the waiting ones answer at once.
+  app.addHook('preClose', doorbell.close);
+  const services = {
+    db,
+    exportDb: forExports.db,
+    rateLimits: createRateLimits(pool),
+    doorbell,
+    withNotifier: notifying(options.notifier, app.log),
+  };
   addRoutes(app, endpoints, routes, services, () => Math.floor(clock() / 1000));
   await serveWebApp(app, webRoot);
   return app;

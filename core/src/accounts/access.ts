@@ -34,6 +34,9 @@ export interface Admitted {
   user: UserCaller;
   member: MemberCaller;
   time: MemberCaller;
+  schedule: MemberCaller;
+  /** Someone who manages the schedule or leave. */
+  planner: MemberCaller;
   owner: MemberCaller;
   /** A recorder, or someone who manages time. */
   door: RecorderCaller | MemberCaller;
@@ -41,17 +44,36 @@ export interface Admitted {
 
 export type Access = keyof Admitted;
 
+export type Module = keyof Perms;
+
 type Role = { isOwner: boolean; perms: Perms };
 
-export const manages = (role: Role, module: keyof Perms): boolean =>
-  role.isOwner || role.perms[module];
+/** Whether someone manages any of these modules. */
+export const manages = (role: Role, ...modules: Module[]): boolean =>
+  role.isOwner || modules.some((module) => role.perms[module]);
 
-export const seesAllPay = (role: Role): boolean =>
-  manages(role, 'time') || manages(role, 'schedule');
+export const managesAnything = (role: Role): boolean => manages(role, 'time', 'schedule', 'leave');
 
-export const managesAnything = (role: Role): boolean => seesAllPay(role) || manages(role, 'leave');
+/** A permission for a module that is switched off grants nothing. */
+export const withPermsInForce = <Who extends Role>(who: Who, { modules }: Company): Who => {
+  const inForce = (module: Module) => who.perms[module] && modules[module];
+  return {
+    ...who,
+    perms: { time: inForce('time'), schedule: inForce('schedule'), leave: inForce('leave') },
+  };
+};
 
-function check(access: Access, caller: Caller | null): Admitted[Access] {
+/** The one place that decides who sees whose pay, in lists, reports and files alike. */
+export const seesPayOf = ({ person }: Member, staffId: string): boolean =>
+  person.id === staffId || manages(person, 'time', 'schedule');
+
+/** Takes the pay out of a person's row, unless the viewer may see it. */
+export const guardPay = <Row extends { staffId: string; pay?: number }>(
+  viewer: Member,
+  row: Row,
+): Row => (seesPayOf(viewer, row.staffId) ? row : { ...row, pay: undefined });
+
+function checkRole(access: Access, caller: Caller | null): Admitted[Access] {
   if (access === 'public') return null;
   if (!caller) throw new Refusal('signed_out');
   if (access === 'token') return caller;
@@ -61,24 +83,47 @@ function check(access: Access, caller: Caller | null): Admitted[Access] {
   }
   if (access === 'user') return caller;
   if (!caller.member) throw new Refusal('no_company');
-  const { person } = caller.member;
+  const { company } = caller.member;
+  const person = withPermsInForce(caller.member.person, company);
   if (person.archivedAt !== null) throw new Refusal('archived');
-  const time = manages(person, 'time');
-  const granted = { member: true, time, door: time, owner: person.isOwner };
+  const granted = {
+    member: true,
+    time: manages(person, 'time'),
+    door: manages(person, 'time'),
+    schedule: manages(person, 'schedule'),
+    planner: manages(person, 'schedule', 'leave'),
+    owner: person.isOwner,
+  };
   if (!granted[access]) throw new Refusal('no_access');
-  return { ...caller, ...caller.member };
+  return { ...caller, company, person };
 }
 
 /** Lets a caller through to an endpoint, or refuses with 401 or 403. */
-export const admit = <Level extends Access>(access: Level, caller: Caller | null) =>
-  check(access, caller) as Admitted[Level];
-
-/** Whose time a read covers: one person's id, or undefined for everyone's. */
-export function timeScope(viewer: Person, staffId: string | undefined): string | undefined {
-  if (manages(viewer, 'time')) return staffId;
-  if (staffId && staffId !== viewer.id) throw new Refusal('no_access');
-  return viewer.id;
+export function admit<Level extends Access>(
+  { access, modules }: { access: Level; modules?: Module[] },
+  caller: Caller | null,
+) {
+  const admitted = checkRole(access, caller);
+  const isOn = (module: Module) =>
+    admitted && 'company' in admitted && admitted.company.modules[module];
+  if (modules && !modules.some(isOn)) throw new Refusal('module_off');
+  return admitted as Admitted[Level];
 }
+
+/** Whose records a read covers: one person's id, or undefined for everyone's. */
+export type Scope = (viewer: Person, staffId: string | undefined) => string | undefined;
+
+const openTo =
+  (...modules: Module[]): Scope =>
+  (viewer, staffId) => {
+    if (manages(viewer, ...modules)) return staffId;
+    if (staffId && staffId !== viewer.id) throw new Refusal('no_access');
+    return viewer.id;
+  };
+
+export const timeScope = openTo('time');
+export const cellScope = openTo('schedule', 'leave');
+export const leaveScope = openTo('leave');
 
 /** Someone who was archived may move on to another company. */
 export function checkFreeToJoin({ member }: UserCaller) {

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import type { Endpoint } from '../api/endpoint';
-import { dateField, idField, idParams, nameField, shown } from '../api/fields';
+import {
+  dateField,
+  idField,
+  idParams,
+  moduleFlags,
+  nameField,
+  shown,
+  weekdayField,
+  workDaysField,
+} from '../api/fields';
 import { isTimeZone } from '../calendar/zones';
 import { LIMITS } from '../limits';
 import { staffReply } from '../team/api';
@@ -37,7 +46,6 @@ export const redeemInput = z.object({
 });
 
 const BAD_CURRENCY = 'Enter a currency’s 3 letters, such as USD.';
-const BAD_WEEKDAY = 'Choose a weekday, from 0 (Sunday) to 6.';
 const BAD_ZONE = 'Choose a time zone, such as Europe/Berlin.';
 const settings = {
   name: nameField,
@@ -46,7 +54,9 @@ const settings = {
     .trim()
     .toUpperCase()
     .regex(/^[A-Z]{3}$/, BAD_CURRENCY),
-  weekStart: z.int(BAD_WEEKDAY).min(0, BAD_WEEKDAY).max(6, BAD_WEEKDAY),
+  weekStart: weekdayField,
+  workDays: workDaysField,
+  modules: moduleFlags.partial(),
   timeZone: z.string(BAD_ZONE).trim().refine(isTimeZone, BAD_ZONE),
 };
 
@@ -56,10 +66,13 @@ export const newCompanyInput = z.object({
   currency: settings.currency.default('USD'),
   weekStart: settings.weekStart.default(1),
   timeZone: settings.timeZone.default('UTC'),
+  workDays: settings.workDays.default(null),
 });
+export type NewCompany = z.output<typeof newCompanyInput>;
 
 // Strict, because a setting that was dropped in silence would leave pay other than the owner meant.
 export const companyChangeInput = z.strictObject({ ...settings, termsFrom: dateField }).partial();
+export type CompanyChange = z.output<typeof companyChangeInput>;
 
 const userReply = z.object({ id: shown.id, email: z.string(), name: z.string().nullable() });
 export type User = z.output<typeof userReply>;
@@ -71,6 +84,8 @@ const companyReply = z.object({
   currency: z.string(),
   weekStart: z.number(),
   timeZone: z.string(),
+  workDays: z.array(z.number()).nullable().describe('The usual working weekdays. Null for all.'),
+  modules: moduleFlags,
   hasRecorderPin: z.boolean(),
   createdAt: shown.instant,
 });

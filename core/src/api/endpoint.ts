@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Access } from '../accounts/access';
+import type { Access, Module } from '../accounts/access';
 
 /** One call of the API. The server, the app's client and `/openapi.json` are all built from these. */
 export interface Endpoint {
@@ -8,12 +8,23 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** It answers only while one of these is switched on. */
+  modules?: Module[];
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  bodyBytes?: number;
   status: 200 | 201 | 204;
   reply?: z.ZodType;
 }
+
+export const inModules = <Table extends Record<string, Endpoint>>(
+  modules: Module[],
+  table: Table,
+) =>
+  Object.fromEntries(
+    Object.entries(table).map(([name, endpoint]) => [name, { ...endpoint, modules }]),
+  ) as unknown as Table;
 
 type Part = 'params' | 'query' | 'body';
 

@@ -1,7 +1,10 @@
 import { accountEndpoints } from '../accounts/api';
+import { leaveEndpoints } from '../leave/api';
+import { notificationEndpoints } from '../notifications/api';
 import { recorderEndpoints } from '../recorders/api';
 import { reportEndpoints } from '../reports/api';
 import { reviewEndpoints } from '../review/api';
+import { cellEndpoints, offTypeEndpoints, shiftTypeEndpoints } from '../schedule/api';
 import { tapEndpoints } from '../taps/api';
 import { teamEndpoints } from '../team/api';
 import { timeEndpoints } from '../time/api';
@@ -14,6 +17,11 @@ export const endpoints = {
   ...recorderEndpoints,
   ...reportEndpoints,
   ...reviewEndpoints,
+  ...shiftTypeEndpoints,
+  ...offTypeEndpoints,
+  ...cellEndpoints,
+  ...leaveEndpoints,
+  ...notificationEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

@@ -10,18 +10,36 @@ export const idParams = z.object({ id: idField });
 // PostgreSQL can store neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-export const textField = (missing: string, maxLength: number) =>
+const textField = (missing: string, minLength: 0 | 1, maxLength: number) =>
   z
     .string(missing)
     .trim()
-    .min(1, missing)
+    .min(minLength, missing)
     .refine((text) => [...text].length <= maxLength, `Use at most ${maxLength} characters.`)
     .refine((text) => !UNSTORABLE.test(text), 'Remove the unreadable character.')
     .meta({ maxLength });
 
-export const nameField = textField('Enter a name.', LIMITS.nameLength);
+export const nameField = textField('Enter a name.', 1, LIMITS.nameLength);
 
-export const reasonField = textField('Give a reason.', LIMITS.noteLength);
+export const reasonField = textField('Give a reason.', 1, LIMITS.noteLength);
+
+export const noteField = textField('A note is text.', 0, LIMITS.noteLength);
+
+const BAD_WEEKDAY = 'Choose a weekday, from 0 (Sunday) to 6.';
+export const weekdayField = z.int(BAD_WEEKDAY).min(0, BAD_WEEKDAY).max(6, BAD_WEEKDAY);
+
+export const workDaysField = z
+  .array(weekdayField)
+  .min(1, 'Choose at least one day.')
+  .overwrite((days) => [...new Set(days)].sort())
+  .nullable();
+
+/** A yes or no for each module: a person's permissions, or the company's switches. */
+export const moduleFlags = z.object({
+  time: z.boolean(),
+  schedule: z.boolean(),
+  leave: z.boolean(),
+});
 
 const YEAR_OUT_OF_RANGE = 'Use a date in the years 2000 to 2100.';
 const inYearRange = (text: string) =>
@@ -45,17 +63,16 @@ export const timeField = z
   .regex(/^([01]?\d|2[0-3])[:.][0-5]\d$/, 'Enter a time, such as 9:00.')
   .transform((text) => text.replace('.', ':').padStart(5, '0'));
 
-export function checkPeriod(
-  { from, to }: { from?: string; to?: string },
-  context: z.RefinementCtx,
-) {
-  if (!from || !to) return;
-  const refuse = (message: string) => context.addIssue({ code: 'custom', path: ['to'], message });
-  if (from > to) refuse('The last day cannot be before the first.');
-  else if (countDays({ from, to }) > LIMITS.periodDays) {
-    refuse(`A period can be at most ${LIMITS.periodDays} days long.`);
-  }
-}
+export const checkPeriodOf =
+  (maxDays: number) =>
+  ({ from, to }: { from?: string; to?: string }, context: z.RefinementCtx) => {
+    if (!from || !to) return;
+    const refuse = (message: string) => context.addIssue({ code: 'custom', path: ['to'], message });
+    if (from > to) refuse('The last day cannot be before the first.');
+    else if (countDays({ from, to }) > maxDays) refuse(`Choose at most ${maxDays} days.`);
+  };
+
+export const checkPeriod = checkPeriodOf(LIMITS.periodDays);
 
 /** Replies are built from checked values, so these only name the format for the API's readers. */
 export const shown = {

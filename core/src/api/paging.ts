@@ -11,6 +11,11 @@ export const limitField = z.coerce
   .max(LIMITS.pageSize.max, PAGE_SIZE)
   .default(LIMITS.pageSize.usual);
 
+/** The query of a list whose cursor is the last item's id. */
+export const idListQuery = z.object({ limit: limitField, cursor: idField.optional() });
+
+export const positionField = z.string().regex(/^\d{1,15}$/, 'Pass a value that this list gave.');
+
 export const timeCursor = (at: string, id: string) => `${at}_${id}`;
 
 const timeCursorField = z
@@ -41,4 +46,16 @@ export function cutPage<Item>(rows: Item[], limit: number, cursorOf: (last: Item
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items[limit - 1] : undefined;
   return { items, nextCursor: last ? cursorOf(last) : null };
+}
+
+/** One page of a short list that is at hand whole. */
+export function pageAfter<Item extends { id: string }>(
+  all: Item[],
+  { limit, cursor }: z.output<typeof idListQuery>,
+) {
+  return cutPage(
+    all.slice(all.findIndex((item) => item.id === cursor) + 1),
+    limit,
+    (last) => last.id,
+  );
 }

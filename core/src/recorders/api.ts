@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { Endpoint } from '../api/endpoint';
+import { inModules, type Endpoint } from '../api/endpoint';
 import { idField, idParams, nameField, shown } from '../api/fields';
-import { limitField, pageOf } from '../api/paging';
+import { idListQuery, pageOf } from '../api/paging';
 
 const BAD_PIN = 'Enter 4 digits.';
 export const pinInput = z.object({ pin: z.string(BAD_PIN).regex(/^\d{4}$/, BAD_PIN) });
@@ -30,7 +30,7 @@ const rosterReply = z.object({
 });
 export type Roster = z.output<typeof rosterReply>;
 
-export const recorderEndpoints = {
+export const recorderEndpoints = inModules(['time'], {
   createRecorder: {
     method: 'POST',
     path: '/recorders',
@@ -45,7 +45,7 @@ export const recorderEndpoints = {
     path: '/recorders',
     summary: 'The recorders in use, oldest first',
     access: 'owner',
-    query: z.object({ limit: limitField, cursor: idField.optional() }),
+    query: idListQuery,
     status: 200,
     reply: pageOf(recorderReply),
   },
@@ -73,4 +73,4 @@ export const recorderEndpoints = {
     status: 200,
     reply: rosterReply,
   },
-} as const satisfies Record<string, Endpoint>;
+} as const satisfies Record<string, Endpoint>);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Endpoint } from '../api/endpoint';
+import { inModules, type Endpoint } from '../api/endpoint';
 import { checkPeriod, dateField, idField, shown } from '../api/fields';
 import type { Period } from '../calendar/dates';
 
@@ -41,7 +41,7 @@ const reportDay = z.object({
 });
 export type ReportDay = z.output<typeof reportDay>;
 
-export const reportEndpoints = {
+export const reportEndpoints = inModules(['time'], {
   getReport: {
     method: 'GET',
     path: '/reports',
@@ -60,4 +60,4 @@ export const reportEndpoints = {
     status: 200,
     reply: z.object({ items: z.array(reportDay) }),
   },
-} as const satisfies Record<string, Endpoint>;
+} as const satisfies Record<string, Endpoint>);

@@ -1,4 +1,4 @@
-import type { Terms } from '../team/terms';
+import { normSeconds, type Terms } from '../team/terms';
 
 /** An amount with nothing rounded: seconds × rate × multiplier, the last two in ten-thousandths. */
 export type ExactPay = bigint;
@@ -15,6 +15,8 @@ export function payFor(regularSeconds: number, overtimeSeconds: number, terms: T
     regularSeconds * SCALE + overtimeSeconds * scaled(terms.overtimeMultiplier);
   return BigInt(weightedSeconds) * BigInt(scaled(terms.hourlyRate));
 }
+
+export const dayOffPay = (terms: Terms): ExactPay => payFor(normSeconds(terms), 0, terms);
 
 /** Rounds half up. */
 export const toCents = (pay: ExactPay): bigint => (pay + CENT / 2n) / CENT;

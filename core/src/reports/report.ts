@@ -1,18 +1,32 @@
-import type { Period } from '../calendar/dates';
+import { termsOn } from '../calendar/dated';
+import type { IsoDate, Period } from '../calendar/dates';
 import { toHours } from '../calendar/instants';
+import type { DatedTerms } from '../team/terms';
 import type { Report, ReportFigures } from './api';
-import { centsToAmount, toCents, type ExactPay } from './money';
+import { centsToAmount, dayOffPay, toCents, type ExactPay } from './money';
 
-/** The sums of one person's stored entries in a period. */
+/** The sums of one person's entries and paid days off in a period. */
 export interface PersonSums {
   staffId: string;
   name: string;
   workedSeconds: number;
   overtimeSeconds: number;
   unpaidBreakSeconds: number;
+  paidOffDays: number;
   missingClockOuts: number;
   pay: ExactPay;
 }
+
+/** Adds paid days off to the sums of a person's entries. Each pays its date's norm at its date's rate. */
+export const withPaidDays = <Sums extends { pay: ExactPay }>(
+  sums: Sums,
+  dates: IsoDate[],
+  terms: DatedTerms[],
+) => ({
+  ...sums,
+  paidOffDays: dates.length,
+  pay: dates.reduce((pay, date) => pay + dayOffPay(termsOn(terms, date)), sums.pay),
+});
 
 function figuresOf(people: PersonSums[]): ReportFigures {
   const total = (field: Exclude<keyof PersonSums, 'staffId' | 'name' | 'pay'>) =>
@@ -21,8 +35,7 @@ function figuresOf(people: PersonSums[]): ReportFigures {
     workedHours: toHours(total('workedSeconds')),
     overtimeHours: toHours(total('overtimeSeconds')),
     unpaidBreakHours: toHours(total('unpaidBreakSeconds')),
-    // Days off exist only in a schedule, and Tallyshift keeps none.
-    paidOffDays: 0,
+    paidOffDays: total('paidOffDays'),
     missingClockOuts: total('missingClockOuts'),
     pay: centsToAmount(people.reduce((cents, person) => cents + toCents(person.pay), 0n)),
   };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Endpoint } from '../api/endpoint';
+import { inModules, type Endpoint } from '../api/endpoint';
 import { idParams, shown } from '../api/fields';
 import { pageOf, timeListQuery } from '../api/paging';
 import { tapReason } from '../taps/api';
@@ -7,7 +7,14 @@ import { entryChangeReply, entryReply } from '../time/api';
 
 const reviewItem = z.object({
   id: shown.id.describe('The id of the entry, tap or change.'),
-  kind: z.enum(['missing_clock_out', 'long_workday', 'held_tap', 'refused_tap', 'own_change']),
+  kind: z.enum([
+    'missing_clock_out',
+    'long_workday',
+    'held_tap',
+    'refused_tap',
+    'own_change',
+    'own_paid_days',
+  ]),
   staffId: shown.id.nullable().describe('Null for a refused token that names nobody here.'),
   staffName: z.string().nullable(),
   at: shown.instant.describe('An entry’s end or else start, a tap’s time seen, a change’s time.'),
@@ -15,10 +22,14 @@ const reviewItem = z.object({
   entry: entryReply.optional(),
   tap: z.object({ reason: tapReason, recorderName: z.string().nullable() }).optional(),
   change: entryChangeReply.optional(),
+  dates: z
+    .array(shown.date)
+    .optional()
+    .describe('The paid days off that a delegate gave or took from themselves.'),
 });
 export type ReviewItem = z.output<typeof reviewItem>;
 
-export const reviewEndpoints = {
+export const reviewEndpoints = inModules(['time'], {
   listReviewItems: {
     method: 'GET',
     path: '/review-items',
@@ -36,4 +47,4 @@ export const reviewEndpoints = {
     params: idParams,
     status: 204,
   },
-} as const satisfies Record<string, Endpoint>;
+} as const satisfies Record<string, Endpoint>);

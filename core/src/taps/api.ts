@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Endpoint } from '../api/endpoint';
+import { inModules, type Endpoint } from '../api/endpoint';
 import { anyInstantField, idField, instantField, reasonField, shown } from '../api/fields';
 
 export const tapReason = z.enum([
@@ -56,7 +56,7 @@ const tapKeyInput = z.object({
     .regex(/^[0-9a-f]{64}$/, BAD_KEY),
 });
 
-export const tapEndpoints = {
+export const tapEndpoints = inModules(['time'], {
   enrolKey: {
     method: 'POST',
     path: '/tap-keys',
@@ -84,4 +84,4 @@ export const tapEndpoints = {
     status: 201,
     reply: tapAnswer,
   },
-} as const satisfies Record<string, Endpoint>;
+} as const satisfies Record<string, Endpoint>);

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import type { Endpoint } from '../api/endpoint';
-import { dateField, idField, idParams, nameField, shown } from '../api/fields';
-import { limitField, pageOf } from '../api/paging';
+import {
+  dateField,
+  idField,
+  idParams,
+  moduleFlags,
+  nameField,
+  shown,
+  workDaysField,
+} from '../api/fields';
+import { idListQuery, pageOf } from '../api/paging';
 import { typedNumber } from '../api/typed-numbers';
 import { LIMITS } from '../limits';
 import { hasFourDecimals } from '../reports/money';
@@ -24,7 +32,7 @@ const terms = {
   ),
 };
 
-const perms = z.object({ time: z.boolean(), schedule: z.boolean(), leave: z.boolean() });
+const perms = moduleFlags;
 export type Perms = z.output<typeof perms>;
 
 export const newStaffInput = z.object({
@@ -34,11 +42,18 @@ export const newStaffInput = z.object({
   overtimeMultiplier: terms.overtimeMultiplier.default(USUAL_TERMS.overtimeMultiplier),
   dailyNormHours: terms.dailyNormHours.default(USUAL_TERMS.dailyNormHours),
   perms: perms.partial().optional(),
+  workDays: workDaysField.optional(),
 });
 export type NewStaff = z.output<typeof newStaffInput>;
 
 export const staffChangeInput = z
-  .object({ name: nameField, ...terms, perms: perms.partial(), termsFrom: dateField })
+  .object({
+    name: nameField,
+    ...terms,
+    perms: perms.partial(),
+    workDays: workDaysField,
+    termsFrom: dateField,
+  })
   .partial();
 export type StaffChange = z.output<typeof staffChangeInput>;
 
@@ -59,6 +74,7 @@ export const staffReply = z.object({
   perms,
   isOwner: z.boolean(),
   status: staffStatus,
+  workDays: z.array(z.number()).nullable().describe('Null for the company’s.'),
   ...termsReply.partial().shape,
   terms: z
     .array(termsReply.extend({ from: shown.date }))
@@ -72,11 +88,7 @@ export const staffReply = z.object({
 });
 export type Staff = z.output<typeof staffReply>;
 
-const staffListQuery = z.object({
-  status: staffStatus.optional(),
-  limit: limitField,
-  cursor: idField.optional(),
-});
+const staffListQuery = idListQuery.extend({ status: staffStatus.optional() });
 export type StaffListQuery = z.output<typeof staffListQuery>;
 
 const byOwner = { access: 'owner', params: idParams } as const;

@@ -14,6 +14,7 @@ export interface Person {
   isOwner: boolean;
   perms: Perms;
   terms: DatedTerms[];
+  workDays: number[] | null;
   account: { id: string; email: string } | null;
   invite: { code: string; expiresAt: Seconds } | null;
   archivedAt: Seconds | null;
@@ -32,6 +33,7 @@ export const newPerson = (key: PersonKey, input: NewStaff): Person => ({
   isOwner: false,
   perms: { time: false, schedule: false, leave: false, ...input.perms },
   terms: firstTerms(input),
+  workDays: input.workDays ?? null,
   account: null,
   invite: null,
   archivedAt: null,
@@ -53,6 +55,7 @@ export const changePerson = (person: Person, change: StaffChange, today: IsoDate
   name: change.name ?? person.name,
   perms: person.isOwner ? person.perms : { ...person.perms, ...change.perms },
   terms: changeTerms(person.terms, change, today),
+  workDays: change.workDays === undefined ? person.workDays : change.workDays,
 });
 
 export function archivePerson(person: Person, now: Seconds): Person {

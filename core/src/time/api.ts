@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Endpoint } from '../api/endpoint';
+import { inModules, type Endpoint } from '../api/endpoint';
 import { idField, idParams, instantField, reasonField, shown } from '../api/fields';
 import { pageOf, timeListQuery } from '../api/paging';
 import { TAP_VIAS } from './entry';
@@ -78,7 +78,7 @@ export type ClockStatus = z.output<typeof clockReply>;
 
 const oneEntry = { path: '/time-entries/:id', params: idParams } as const;
 
-export const timeEndpoints = {
+export const timeEndpoints = inModules(['time'], {
   listEntries: {
     method: 'GET',
     path: '/time-entries',
@@ -148,4 +148,4 @@ export const timeEndpoints = {
     status: 200,
     reply: clockReply,
   },
-} as const satisfies Record<string, Endpoint>;
+} as const satisfies Record<string, Endpoint>);

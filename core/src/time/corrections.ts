@@ -9,6 +9,7 @@ import {
   overlap,
   RUNNING_LIMIT,
   tapIdsOf,
+  typedEntry,
   type Entry,
   type EntryTimes,
 } from './entry';
@@ -72,16 +73,7 @@ export function typeEntry(
   input: NewEntry,
   corrector: Corrector,
 ): SheetUpdate {
-  const entry: Entry = {
-    id,
-    staffId: sheet.staffId,
-    ...checkedTimes(readTimes(input)),
-    source: 'manual',
-    editedBy: null,
-    editReason: null,
-    startTap: null,
-    endTap: null,
-  };
+  const entry = typedEntry(id, sheet.staffId, checkedTimes(readTimes(input)));
   checkFits(entry, sheet.entries, sheet.zone, corrector.at);
   return replaceEntries(sheet, [...sheet.entries, entry], typedBy(corrector, input.editReason));
 }

@@ -1,7 +1,8 @@
+import { termsOn } from '../calendar/dated';
 import { HOUR, type Seconds } from '../calendar/instants';
 import { localDate } from '../calendar/zones';
 import { payFor } from '../reports/money';
-import { termsOn, type DatedTerms, type Terms } from '../team/terms';
+import { normSeconds, type DatedTerms, type Terms } from '../team/terms';
 import {
   byStart,
   isCorrected,
@@ -18,7 +19,7 @@ const PLAUSIBLE_OVERTIME = 4 * HOUR;
 const isClosed = (entry: Entry): entry is Entry & { end: Seconds } => entry.end !== null;
 
 function countWorkday({ date, work }: Workday<Entry>, terms: Terms): CountedEntry[] {
-  const norm = Math.round(terms.dailyNormHours * HOUR);
+  const norm = normSeconds(terms);
   let workedSoFar = 0;
   const counted = work.map((entry) => {
     const worked = workedSeconds(entry);

@@ -47,6 +47,17 @@ export interface CountedEntry extends Entry {
   overlong: boolean;
 }
 
+export const typedEntry = (id: string, staffId: string, times: EntryTimes): Entry => ({
+  id,
+  staffId,
+  ...times,
+  source: 'manual',
+  editedBy: null,
+  editReason: null,
+  startTap: null,
+  endTap: null,
+});
+
 export const isCorrected = (entry: Entry): boolean =>
   entry.source === 'manual' || entry.editedBy !== null;
 

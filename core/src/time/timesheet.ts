@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import type { IsoDate } from '../calendar/dates';
 import { DAY, toInstant, type Seconds } from '../calendar/instants';
+import { indexById } from '../collections';
 import type { DatedTerms } from '../team/terms';
 import type { EntryChange } from './api';
 import { countEntries } from './count-entries';
@@ -63,10 +64,8 @@ function historyLine(
   };
 }
 
-const byId = (entries: CountedEntry[]) => new Map(entries.map((entry) => [entry.id, entry]));
-
 function countChanged(sheet: Timesheet, entries: Entry[]): CountedEntry[] {
-  const stored = byId(sheet.entries);
+  const stored = indexById(sheet.entries);
   return countEntries(entries, sheet.terms, sheet.zone).filter(
     (entry) => !dequal(entry, stored.get(entry.id)),
   );
@@ -80,7 +79,7 @@ export const recount = (sheet: Timesheet): SheetUpdate => ({
 
 /** The update that leaves the sheet with these entries, neighbours recounted and history written. */
 export function replaceEntries(sheet: Timesheet, entries: Entry[], author: Author): SheetUpdate {
-  const stored = byId(sheet.entries);
+  const stored = indexById(sheet.entries);
   const keptIds = new Set(entries.map((entry) => entry.id));
   const removed = sheet.entries.filter((entry) => !keptIds.has(entry.id));
   const saved = countChanged(sheet, entries);

@@ -10,8 +10,22 @@ export const readCompany = (row: Tables['companies']): Company => ({
   currency: row.currency,
   weekStart: row.week_start,
   timeZone: row.time_zone,
+  workDays: row.work_days,
+  modules: row.modules,
   hasRecorderPin: row.recorder_pin_hash !== null,
   createdAt: asInstant(row.created_at),
+});
+
+export const companyRow = (company: Company): Omit<Tables['companies'], 'recorder_pin_hash'> => ({
+  id: company.id,
+  name: company.name,
+  owner_id: company.ownerId,
+  currency: company.currency,
+  week_start: company.weekStart,
+  time_zone: company.timeZone,
+  work_days: company.workDays,
+  modules: company.modules,
+  created_at: company.createdAt,
 });
 
 const selectCompany = (db: Db, id: string) =>

@@ -1,19 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import {
   checkFreeToJoin,
+  FIRST_OFF_TYPES,
   linkPerson,
+  newCompany,
+  newOffType,
   newOwner,
   Refusal,
   showMe,
-  toInstant,
   type Endpoints,
   type UserCaller,
 } from '@tallyshift/core';
 import type { Db } from '../database/connect';
 import type { Call } from '../http/routes';
+import { saveOffType } from '../schedule/types';
 import { findInvited, findLinked, lockPerson, savePerson } from '../team/queries';
 import { unlink } from '../team/unlink';
-import { getCompany, readCompany } from './companies';
+import { companyRow, getCompany } from './companies';
 
 /** The caller as they stand once their other attempts to join a company have finished. */
 async function lockUser(transaction: Db, caller: UserCaller): Promise<UserCaller> {
@@ -36,33 +39,39 @@ async function leaveFormerCompany(transaction: Db, caller: UserCaller, now: numb
     await unlink(transaction, caller.member.company.id, caller.member.person.id, now);
 }
 
-export const createCompany = ({ db, caller, body, now }: Call<Endpoints['createCompany']>) =>
+export const createCompany = ({
+  db,
+  withNotifier,
+  caller,
+  body,
+  now,
+}: Call<Endpoints['createCompany']>) =>
   db.transaction().execute(async (transaction) => {
     const founder = await lockUser(transaction, caller);
     const { member, user } = founder;
     if (member?.person.isOwner && member.company.id === body.id) return member.company;
     await leaveFormerCompany(transaction, founder, now);
-    const row = await transaction
+    const company = newCompany(body.id ?? randomUUID(), body, user.id, now);
+    await transaction
       .insertInto('companies')
-      .values({
-        id: body.id ?? randomUUID(),
-        name: body.name,
-        owner_id: user.id,
-        currency: body.currency,
-        week_start: body.weekStart,
-        time_zone: body.timeZone,
-        created_at: toInstant(now),
-      })
+      .values(companyRow(company))
       .onConflict((conflict) => conflict.doNothing())
-      .returningAll()
+      .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-    await savePerson(transaction, newOwner({ id: randomUUID(), companyId: row.id }, user));
-    return readCompany(row);
+    const owner = await savePerson(
+      transaction,
+      newOwner({ id: randomUUID(), companyId: company.id }, user),
+    );
+    for (const type of FIRST_OFF_TYPES)
+      await saveOffType(transaction, company.id, newOffType(randomUUID(), type));
+    withNotifier((notifier) => notifier.register(owner.id));
+    return company;
   });
 
 export async function redeemInvite({
   db,
   rateLimits,
+  withNotifier,
   caller,
   body,
   now,
@@ -80,6 +89,7 @@ export async function redeemInvite({
       now,
     );
     await savePerson(transaction, person);
+    withNotifier((notifier) => notifier.register(person.id));
     return showMe(
       caller.user,
       { person, company: await getCompany(transaction, person.companyId) },

@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, showMe, toInstant, type accountEndpoints, type Company } from '@tallyshift/core';
+import {
+  changeCompany,
+  Refusal,
+  showMe,
+  toInstant,
+  type accountEndpoints,
+  type Company,
+} from '@tallyshift/core';
 import type { Routes } from '../http/routes';
 import { revokeRecorder } from '../recorders/queries';
 import { recountCompany } from '../time/timesheets';
-import { lockCompany, readCompany } from './companies';
+import { companyRow } from './companies';
+import { withCompany } from './company-work';
 import { createCompany, redeemInvite } from './joining';
 import { hashSecret, matchesSecret } from './secrets';
 import { endSignIn, startSignIn } from './sign-ins';
@@ -58,17 +66,15 @@ export const accountRoutes: Routes<typeof accountEndpoints> = {
 
   getCompany: async ({ caller, params }) => ownCompany(caller.company, params.id),
 
-  changeCompany: ({ db, caller, params, body }) =>
-    db.transaction().execute(async (transaction) => {
-      const before = await lockCompany(transaction, ownCompany(caller.company, params.id).id);
-      const { name, currency, weekStart, timeZone } = { ...before, ...body };
-      const row = await transaction
+  changeCompany: (call) =>
+    withCompany(call, async ({ transaction, company: before }) => {
+      const company = changeCompany(ownCompany(before, call.params.id), call.body);
+      await transaction
         .updateTable('companies')
-        .set({ name, currency, week_start: weekStart, time_zone: timeZone })
-        .where('id', '=', before.id)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      if (timeZone !== before.timeZone) await recountCompany(transaction, before.id);
-      return readCompany(row);
+        .set(companyRow(company))
+        .where('id', '=', company.id)
+        .execute();
+      if (company.timeZone !== before.timeZone) await recountCompany(transaction, company.id);
+      return company;
     }),
 };

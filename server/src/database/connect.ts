@@ -59,3 +59,10 @@ export async function retryOnDuplicate<Result>(work: () => Promise<Result>): Pro
     throw error;
   }
 }
+
+/** Runs reads that must agree with each other. */
+export const inSnapshot = <Result>(db: Db, read: (snapshot: Db) => Promise<Result>) =>
+  db.transaction().setIsolationLevel('repeatable read').execute(read);
+
+/** For a list in a JSON column, which pg would send as an SQL array. */
+export const asJson = <Value>(value: Value) => sql<Value>`${JSON.stringify(value)}`;

@@ -1,6 +1,7 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Db } from './connect';
 import { accountsTeamTime } from './migrations/001-accounts-team-time';
+import { scheduleLeave } from './migrations/002-schedule-leave';
 
 const script = (text: string): Migration => ({
   up: async (db) => void (await sql.raw(text).execute(db)),
@@ -9,6 +10,7 @@ const script = (text: string): Migration => ({
 /** A released migration never changes. They run in the order of their names. */
 const migrations = {
   '001-accounts-team-time': script(accountsTeamTime),
+  '002-schedule-leave': script(scheduleLeave),
 };
 
 /** Runs under a database lock, so that processes may start together. */

@@ -11,11 +11,10 @@ import type {
   TapReason,
 } from '@tallyshift/core';
 import type { Generated } from 'kysely';
+import type { PlanningTables } from './planning-tables';
+import type { Timestamp } from './timestamps';
 
-/** Written with `toInstant`, and read with `toSeconds`. */
-type Timestamp = string;
-
-export interface Tables {
+export interface Tables extends PlanningTables {
   users: {
     id: string;
     email: string;
@@ -31,6 +30,8 @@ export interface Tables {
     currency: string;
     week_start: number;
     time_zone: string;
+    work_days: number[] | null;
+    modules: Perms;
     recorder_pin_hash: string | null;
     created_at: Timestamp;
   };
@@ -42,6 +43,7 @@ export interface Tables {
     is_owner: boolean;
     perms: Perms;
     terms: DatedTerms[];
+    work_days: number[] | null;
     invite_code: string | null;
     invite_expires_at: Timestamp | null;
     archived_at: Timestamp | null;

@@ -1,5 +1,8 @@
 import { toInstant, toSeconds, type Seconds } from '@tallyshift/core';
 
+/** Written with `toInstant`, and read with `toSeconds`. */
+export type Timestamp = string;
+
 export const secondsOrNull = (timestamp: string | null) =>
   timestamp === null ? null : toSeconds(timestamp);
 

@@ -15,6 +15,8 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { findCaller } from '../accounts/callers';
 import type { Db } from '../database/connect';
+import type { Doorbell } from '../notifications/doorbell';
+import type { WithNotifier } from '../notifications/notifier';
 import type { RateLimits } from './rate-limits';
 
 export interface Services {
@@ -22,6 +24,8 @@ export interface Services {
   /** Connections of their own, so that long exports never keep a tap waiting for one. */
   exportDb: Db;
   rateLimits: RateLimits;
+  doorbell: Doorbell;
+  withNotifier: WithNotifier;
 }
 
 export type Call<E extends Endpoint> = Services &
@@ -77,6 +81,7 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
     app.route({
       method: endpoint.method,
       url: endpoint.path,
+      bodyLimit: endpoint.bodyBytes,
       schema: schemaOf(name, endpoint),
       // Before the body is read, so that a stranger's input is never even parsed.
       async onRequest(request) {
@@ -84,7 +89,7 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
           endpoint.access === 'public'
             ? null
             : await findCaller(services.db, request.headers.authorization, clock());
-        request.setDecorator('caller', admit(endpoint.access, caller));
+        request.setDecorator('caller', admit(endpoint, caller));
       },
       async handler(request, reply) {
         const { params, query, body, ip: address } = request;

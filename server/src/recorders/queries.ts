@@ -2,7 +2,7 @@ import { Refusal, toInstant, type Roster, type Seconds } from '@tallyshift/core'
 import { sql } from 'kysely';
 import type { Db } from '../database/connect';
 import { asInstant } from '../database/timestamps';
-import { nameOf } from '../time/queries';
+import { nameOf } from '../team/queries';
 
 const updateRecorder = (db: Db, companyId: string, id: string) =>
   db.updateTable('recorders').where('company_id', '=', companyId).where('id', '=', id);

@@ -9,11 +9,11 @@ import {
   type Seconds,
 } from '@tallyshift/core';
 import { sql } from 'kysely';
-import type { Db } from '../database/connect';
+import { inSnapshot, type Db } from '../database/connect';
+import type { Selection } from '../database/selection';
 import { readEntry } from '../time/entry-rows';
 import { selectEntries } from '../time/queries';
-import type { Selection } from '../time/selection';
-import { sumByPerson, type CountedSums } from './queries';
+import { readPaidDays, sumByPerson, type CountedSums } from './queries';
 import { writeWorkbook } from './workbook';
 
 const ROWS_PER_READ = 500;
@@ -41,7 +41,7 @@ async function* readTimesheets(
   for (const batch of inBatches(people)) {
     if (!isWanted()) throw new Error('The download was abandoned.');
     const timesheets = new Map(
-      batch.map(({ staffId, name }) => [staffId, { name, entries: [] as CountedEntry[] }]),
+      batch.map(({ staffId, name }) => [staffId, { staffId, name, entries: [] as CountedEntry[] }]),
     );
     const rows = await selectEntries(db, selection)
       .where(sql<boolean>`e.staff_id = any(${[...timesheets.keys()]})`)
@@ -61,8 +61,10 @@ export function startExport(db: Db, company: Company, selection: Selection & Per
     const stream = new PassThrough().on('error', reject);
     const write = async (snapshot: Db) => {
       const people = await sumByPerson(snapshot, selection, now);
-      const rows = people.reduce((count, person) => count + person.entryCount, 0);
-      if (rows > LIMITS.exportRows) throw new Refusal('export_too_large');
+      const rowsOf = (sheet: 'entryCount' | 'paidOffDays') =>
+        people.reduce((rows, person) => rows + person[sheet], 0);
+      if (Math.max(rowsOf('entryCount'), rowsOf('paidOffDays')) > LIMITS.exportRows)
+        throw new Refusal('export_too_large');
       resolve(stream);
       const zipped = new PassThrough()
         .on('data', (chunk) => stream.destroyed || stream.write(chunk))
@@ -70,13 +72,11 @@ export function startExport(db: Db, company: Company, selection: Selection & Per
       await writeWorkbook(zipped, {
         report: buildReport(selection, company.currency, people),
         timesheets: readTimesheets(snapshot, selection, people, () => !stream.destroyed),
+        paidDays: await readPaidDays(snapshot, selection),
         zone: company.timeZone,
         now,
       });
     };
-    db.transaction()
-      .setIsolationLevel('repeatable read')
-      .execute(write)
-      .catch((error: Error) => stream.destroy(error));
+    inSnapshot(db, write).catch((error: Error) => stream.destroy(error));
   });
 }

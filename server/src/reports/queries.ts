@@ -2,13 +2,18 @@ import {
   RUNNING_LIMIT,
   toHours,
   toInstant,
+  withPaidDays,
+  type DatedTerms,
+  type IsoDate,
   type PersonSums,
   type ReportDay,
   type Seconds,
 } from '@tallyshift/core';
 import { sql } from 'kysely';
 import type { Db } from '../database/connect';
-import { entriesIn, type Selection } from '../time/selection';
+import type { Selection } from '../database/selection';
+import { cellsIn } from '../schedule/cells';
+import { entriesIn } from '../time/queries';
 
 /** The condition on `time_entries as e`. */
 export const missingClockOut = (now: Seconds) =>
@@ -16,22 +21,57 @@ export const missingClockOut = (now: Seconds) =>
 
 export type CountedSums = PersonSums & { entryCount: number };
 
-/** By name. */
+const paidCells = (selection: Selection) => sql`schedule_cells c where ${cellsIn(selection)}
+  and c.off_type_id = any(array(select id from off_types where company_id = ${selection.companyId} and paid))`;
+
+type SumsRow = Omit<CountedSums, 'pay' | 'paidOffDays'> & {
+  pay: string;
+  paidDates: IsoDate[] | null;
+  terms: DatedTerms[];
+};
+
+/** Of each person with an entry or a paid day off, by name. */
 export async function sumByPerson(
   db: Db,
   selection: Selection,
   now: Seconds,
 ): Promise<CountedSums[]> {
-  const { rows } = await sql<Omit<CountedSums, 'pay'> & { pay: string }>`
-    select s.name, sums.* from (
-      select e.staff_id as "staffId", count(*) as "entryCount", sum(e.exact_pay) as pay,
-        sum(e.worked_seconds) as "workedSeconds", sum(e.overtime_seconds) as "overtimeSeconds",
-        sum(e.unpaid_break_seconds) as "unpaidBreakSeconds",
-        count(*) filter (where ${missingClockOut(now)}) as "missingClockOuts"
-      from time_entries e where ${entriesIn(selection)} group by e.staff_id
-    ) sums join staff s on s.company_id = ${selection.companyId} and s.id = sums."staffId"
+  const { rows } = await sql<SumsRow>`
+    select s.id as "staffId", s.name, s.terms, days_off.dates as "paidDates",
+      coalesce(entries, 0) as "entryCount", coalesce(pay, 0) as pay,
+      coalesce(worked, 0) as "workedSeconds", coalesce(overtime, 0) as "overtimeSeconds",
+      coalesce(breaks, 0) as "unpaidBreakSeconds", coalesce(missing, 0) as "missingClockOuts"
+    from (
+      select e.staff_id, count(*) as entries, sum(e.exact_pay) as pay, sum(e.worked_seconds) as worked,
+        sum(e.overtime_seconds) as overtime, sum(e.unpaid_break_seconds) as breaks,
+        count(*) filter (where ${missingClockOut(now)}) as missing
+      from time_entries e where ${entriesIn(selection)} group by 1
+    ) work
+    full join (select c.staff_id, json_agg(c.date) as dates from ${paidCells(selection)} group by 1) days_off
+      using (staff_id)
+    join staff s on s.company_id = ${selection.companyId} and s.id = staff_id
     order by s.name, s.id`.execute(db);
-  return rows.map((row) => ({ ...row, pay: BigInt(row.pay) }));
+  return rows.map((row) =>
+    withPaidDays({ ...row, pay: BigInt(row.pay) }, row.paidDates ?? [], row.terms),
+  );
+}
+
+export interface PaidDays {
+  staffId: string;
+  name: string;
+  terms: DatedTerms[];
+  days: [date: IsoDate, typeName: string][];
+}
+
+/** By name, and each person's days by date. */
+export async function readPaidDays(db: Db, selection: Selection) {
+  const { rows } = await sql<PaidDays>`
+    select s.id as "staffId", s.name, s.terms, json_agg(json_build_array(c.date, t.name) order by c.date) as days
+    from (select c.* from ${paidCells(selection)}) c
+    join staff s on s.company_id = c.company_id and s.id = c.staff_id
+    join off_types t on t.company_id = c.company_id and t.id = c.off_type_id
+    group by s.company_id, s.id order by s.name, s.id`.execute(db);
+  return rows;
 }
 
 export async function sumByDate(db: Db, selection: Selection): Promise<ReportDay[]> {

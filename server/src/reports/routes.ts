@@ -1,12 +1,18 @@
-import { buildReport, WORKBOOK_TYPE, workbookName, type reportEndpoints } from '@tallyshift/core';
+import {
+  buildReport,
+  timeScope,
+  WORKBOOK_TYPE,
+  workbookName,
+  type reportEndpoints,
+} from '@tallyshift/core';
 import { Download, type Routes } from '../http/routes';
-import { selectFor } from '../time/selection';
+import { selectFor } from '../team/select-for';
 import { startExport } from './export';
 import { sumByDate, sumByPerson } from './queries';
 
 export const reportRoutes: Routes<typeof reportEndpoints> = {
   async getReport({ db, exportDb, caller, query, now }) {
-    const selection = await selectFor(db, caller, query);
+    const selection = await selectFor(db, caller, query, timeScope);
     if (query.format !== 'xlsx')
       return buildReport(query, caller.company.currency, await sumByPerson(db, selection, now));
     return new Download(
@@ -17,6 +23,6 @@ export const reportRoutes: Routes<typeof reportEndpoints> = {
   },
 
   async getReportDays({ db, caller, query }) {
-    return { items: await sumByDate(db, await selectFor(db, caller, query)) };
+    return { items: await sumByDate(db, await selectFor(db, caller, query, timeScope)) };
   },
 };

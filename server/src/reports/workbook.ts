@@ -1,9 +1,13 @@
 import type { Writable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
+  dayOffPay,
+  found,
   isMissingClockOut,
   MINUTE,
+  normSeconds,
   rowPayer,
+  termsOn,
   toHours,
   toSeconds,
   wallClock,
@@ -13,6 +17,7 @@ import {
   type Seconds,
 } from '@tallyshift/core';
 import ExcelJS from 'exceljs';
+import type { PaidDays } from './queries';
 import { addSheet, dayNumber, type Column } from './sheets';
 
 const ROWS_PER_TURN = 25;
@@ -20,7 +25,8 @@ const ROWS_PER_TURN = 25;
 interface WorkbookContent {
   report: Report;
   /** Each person of the report in turn, with their entries by start. */
-  timesheets: AsyncIterable<{ name: string; entries: CountedEntry[] }>;
+  timesheets: AsyncIterable<{ staffId: string; name: string; entries: CountedEntry[] }>;
+  paidDays: PaidDays[];
   zone: string;
   now: Seconds;
 }
@@ -33,7 +39,7 @@ function noteOn(entry: CountedEntry, now: Seconds): string | null {
 
 export async function writeWorkbook(
   stream: Writable,
-  { report, timesheets, zone, now }: WorkbookContent,
+  { report, timesheets, paidDays, zone, now }: WorkbookContent,
 ) {
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
     stream,
@@ -59,9 +65,10 @@ export async function writeWorkbook(
     pay,
     ['Note', 'text', 36],
   ]);
+  const payers = new Map(report.people.map(({ staffId }) => [staffId, rowPayer()]));
   let written = 0;
   for await (const person of timesheets) {
-    const payOf = rowPayer();
+    const payOf = found(payers.get(person.staffId));
     for (const entry of person.entries) {
       entrySheet.addRow([
         person.name,
@@ -80,7 +87,28 @@ export async function writeWorkbook(
   }
   entrySheet.finish();
 
-  addSheet(workbook, 'Paid days off', [name, date, ['Type', 'text', 20], hours, pay]).finish();
+  const daySheet = addSheet(workbook, 'Paid days off', [
+    name,
+    date,
+    ['Type', 'text', 20],
+    hours,
+    pay,
+  ]);
+  for (const person of paidDays) {
+    const payOf = found(payers.get(person.staffId));
+    for (const [day, typeName] of person.days) {
+      const terms = termsOn(person.terms, day);
+      daySheet.addRow([
+        person.name,
+        dayNumber(toSeconds(day)),
+        typeName,
+        toHours(normSeconds(terms)),
+        payOf(dayOffPay(terms)),
+      ]);
+    }
+    await nextTurn();
+  }
+  daySheet.finish();
 
   const summary = addSheet(workbook, 'Summary', [
     name,

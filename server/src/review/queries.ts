@@ -8,25 +8,28 @@ import {
 } from '@tallyshift/core';
 import { sql } from 'kysely';
 import type { Db } from '../database/connect';
+import { allOf, pastCursor } from '../database/selection';
 import { missingClockOut } from '../reports/queries';
-import { nameOf } from '../time/queries';
-import { allOf, pastCursor } from '../time/selection';
+import { nameOf } from '../team/queries';
 
 /** All that the member could review, dismissed or not. Nothing is stored: a fixed item is simply gone. */
 const candidates = ({ company, person }: Member, now: Seconds) => sql`(
   select e.id, case when e.overlong then 'long_workday' else 'missing_clock_out' end as kind,
     e.staff_id, coalesce(e.ends_at, e.starts_at) as at, e.work_date as date,
-    e.id as entry_id, null as reason, null::uuid as recorder_id
+    e.id as entry_id, null as reason, null::uuid as recorder_id, null::text[] as dates
   from time_entries e
   where e.company_id = ${company.id} and (e.overlong or ${missingClockOut(now)})
   union all
   select id, case when result = 'refused' then 'refused_tap' else 'held_tap' end,
-    staff_id, seen_at, seen_on, null, reason, recorder_id
+    staff_id, seen_at, seen_on, null, reason, recorder_id, null
   from taps where company_id = ${company.id} and needs_review
   union all
-  select id, 'own_change', staff_id, changed_at, work_date, entry_id, null, null
+  select id, 'own_change', staff_id, changed_at, work_date, entry_id, null, null, null
   from entry_changes
   where ${person.isOwner} and company_id = ${company.id} and by_id = staff_id and by_id <> ${person.id}
+  union all
+  select id, 'own_paid_days', staff_id, changed_at, dates[1]::date, null, null, null, dates
+  from own_paid_days where ${person.isOwner} and company_id = ${company.id}
 ) item`;
 
 interface ItemRow {
@@ -39,6 +42,7 @@ interface ItemRow {
   entry_id: string | null;
   reason: TapReason | null;
   recorder_name: string | null;
+  dates: string[] | null;
 }
 
 /** The number of open items, and one page of them with a row to spare. */
@@ -49,7 +53,7 @@ export async function listOpenItems(db: Db, member: Member, query: TimeListQuery
     sql`not exists (select from review_dismissals d
       where d.company_id = ${companyId} and d.item_id = item.id and d.item_at = item.at)`,
     staffId && sql`item.staff_id = ${staffId}`,
-    from && sql`item.date >= ${from}`,
+    from && sql`coalesce(item.dates[cardinality(item.dates)]::date, item.date) >= ${from}`,
     to && sql`item.date <= ${to}`,
   );
   const { rows } = await sql<{ total: number; page: ItemRow[] | null }>`

@@ -16,7 +16,7 @@ import {
 import { sql } from 'kysely';
 import { prepared, type Db } from '../database/connect';
 import type { Tables } from '../database/tables';
-import { nameOf } from '../time/queries';
+import { nameOf } from '../team/queries';
 import { readSheet, sheetColumns, storing, type SheetRow } from '../time/timesheets';
 
 /** The first answer to a tap, and whose tap it was. */

@@ -1,6 +1,6 @@
-import { found, toSeconds, type Person, type StaffListQuery } from '@tallyshift/core';
+import { found, indexById, toSeconds, type Person, type StaffListQuery } from '@tallyshift/core';
 import { sql } from 'kysely';
-import { prepared, type Db } from '../database/connect';
+import { asJson, prepared, type Db } from '../database/connect';
 import type { Tables } from '../database/tables';
 import { instantOrNull, secondsOrNull } from '../database/timestamps';
 
@@ -13,6 +13,7 @@ export const readPerson = (row: PersonRow): Person => ({
   isOwner: row.is_owner,
   perms: row.perms,
   terms: row.terms,
+  workDays: row.work_days,
   account: row.user_id ? { id: row.user_id, email: row.email } : null,
   invite:
     row.invite_code && row.invite_expires_at
@@ -20,6 +21,10 @@ export const readPerson = (row: PersonRow): Person => ({
       : null,
   archivedAt: secondsOrNull(row.archived_at),
 });
+
+/** The name of the person whose id is in a column. */
+export const nameOf = <Name extends string | null = string>(companyId: string, column: string) =>
+  sql<Name>`(select name from staff where company_id = ${companyId} and id = ${sql.ref(column)})`;
 
 const email = sql<string>`coalesce((select email from users where users.id = staff.user_id), '')`;
 
@@ -41,6 +46,26 @@ export const findInCompany = (db: Db, companyId: string, id: string) =>
 export const findLinked = (db: Db, userId: string) => findPerson(db, { user_id: userId });
 
 export const findInvited = (db: Db, code: string) => findPerson(db, { invite_code: code });
+
+/** The people whom some records are about, or else everyone, by name. */
+export async function readPeople(db: Db, companyId: string, records?: { staffId: string }[]) {
+  const everyone = selectPeople(db)
+    .where('company_id', '=', companyId)
+    .orderBy('name')
+    .orderBy('id');
+  const ids = [...new Set(records?.map((record) => record.staffId))];
+  const rows = await (
+    records ? everyone.where(sql<boolean>`id = any(${ids})`) : everyone
+  ).execute();
+  return indexById(rows.map(readPerson));
+}
+
+export async function readApprovers(db: Db, companyId: string) {
+  const rows = await selectPeople(db)
+    .where(sql<boolean>`company_id = ${companyId} and perms @> '{"leave": true}'`)
+    .execute();
+  return rows.map(readPerson);
+}
 
 /** Every write to a person or to their time takes this lock first. */
 export async function lockIfPresent(transaction: Db, companyId: string, id: string) {
@@ -81,7 +106,8 @@ export async function savePerson<Saved extends Person>(transaction: Db, person: 
     user_id: person.account?.id ?? null,
     is_owner: person.isOwner,
     perms: person.perms,
-    terms: sql<Person['terms']>`${JSON.stringify(person.terms)}`,
+    terms: asJson(person.terms),
+    work_days: person.workDays,
     invite_code: person.invite?.code ?? null,
     invite_expires_at: instantOrNull(person.invite?.expiresAt ?? null),
     archived_at: instantOrNull(person.archivedAt),

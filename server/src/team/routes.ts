@@ -17,10 +17,20 @@ import {
   type teamEndpoints,
 } from '@tallyshift/core';
 import { lockCompany } from '../accounts/companies';
+import { withCompany } from '../accounts/company-work';
 import { retryOnDuplicate } from '../database/connect';
 import type { Routes } from '../http/routes';
+import { cancelPending } from '../leave/queries';
+import { clearCellsAfterToday } from '../schedule/cells';
 import { recountPerson } from '../time/timesheets';
-import { countPeople, findInCompany, listPeople, savePerson, withPerson } from './queries';
+import {
+  countPeople,
+  findInCompany,
+  listPeople,
+  lockPerson,
+  savePerson,
+  withPerson,
+} from './queries';
 import { unlink } from './unlink';
 
 export const teamRoutes: Routes<typeof teamEndpoints> = {
@@ -58,9 +68,13 @@ export const teamRoutes: Routes<typeof teamEndpoints> = {
       return showStaff(person, caller, now);
     }),
 
-  archiveStaff: ({ db, caller, params, now }) =>
-    withPerson(db, caller.company.id, params.id, async (transaction, person) => {
+  archiveStaff: (call) =>
+    withCompany(call, async (work) => {
+      const { transaction, company, now } = work;
+      const person = await lockPerson(transaction, company.id, call.params.id);
       await savePerson(transaction, archivePerson(person, now));
+      await clearCellsAfterToday(work, person.id);
+      await cancelPending(transaction, company.id, person.id);
     }),
 
   restoreStaff: ({ db, caller, params, now }) =>

@@ -1,13 +1,22 @@
-import { showChange, showEntry, toSeconds, type Seconds } from '@tallyshift/core';
+import { addDays, showChange, showEntry, toSeconds, type Seconds } from '@tallyshift/core';
 import { sql, type Selectable } from 'kysely';
 import type { Db } from '../database/connect';
+import { allOf, type Selection } from '../database/selection';
 import type { Tables } from '../database/tables';
+import { nameOf } from '../team/queries';
 import { readEntry, type EntryRow } from './entry-rows';
-import { entriesIn, type Selection } from './selection';
 
-/** The name of the person whose id is in a column. */
-export const nameOf = <Name extends string | null = string>(companyId: string, column: string) =>
-  sql<Name>`(select name from staff where company_id = ${companyId} and id = ${sql.ref(column)})`;
+/**
+ * The condition on `time_entries as e`. The indexes are on the start, so that is bounded too: in
+ * any zone, it lies between a day before its workday's date and three days after.
+ */
+export const entriesIn = ({ companyId, staffId, from, to }: Selection) =>
+  allOf(
+    sql`e.company_id = ${companyId}`,
+    staffId && sql`e.staff_id = ${staffId}`,
+    from && sql`e.work_date >= ${from} and e.starts_at >= ${`${addDays(from, -1)}T00:00Z`}`,
+    to && sql`e.work_date <= ${to} and e.starts_at < ${`${addDays(to, 3)}T00:00Z`}`,
+  );
 
 export const selectEntries = (db: Db, selection: Selection) =>
   db.selectFrom('time_entries as e').selectAll('e').where(entriesIn(selection));

@@ -19,8 +19,10 @@ import {
 } from '@tallyshift/core';
 import { sql } from 'kysely';
 import type { Db } from '../database/connect';
+import { allOf, pastCursor } from '../database/selection';
 import type { Routes } from '../http/routes';
 import { withPerson } from '../team/queries';
+import { selectFor } from '../team/select-for';
 import { readEntry } from './entry-rows';
 import {
   findEntry,
@@ -31,7 +33,6 @@ import {
   showChangeRow,
   showEntryRow,
 } from './queries';
-import { allOf, pastCursor, selectFor } from './selection';
 import { loadSheet, storeUpdate } from './timesheets';
 
 /** Does work on the timesheet around a stored entry and around where it may move to. */
@@ -57,7 +58,7 @@ async function withSheetOf<Result>(
 
 export const timeRoutes: Routes<typeof timeEndpoints> = {
   async listEntries({ db, caller, query, now }) {
-    const rows = await selectNamedEntries(db, await selectFor(db, caller, query))
+    const rows = await selectNamedEntries(db, await selectFor(db, caller, query, timeScope))
       .where(pastCursor('e.starts_at', 'e.id', query.cursor))
       .orderBy('e.starts_at', 'desc')
       .orderBy('e.id', 'desc')
@@ -121,7 +122,7 @@ export const timeRoutes: Routes<typeof timeEndpoints> = {
   },
 
   async listDeletions({ db, caller, query }) {
-    const { companyId, staffId, from, to } = await selectFor(db, caller, query);
+    const { companyId, staffId, from, to } = await selectFor(db, caller, query, timeScope);
     const rows = await selectChanges(db, companyId)
       .where(
         allOf(

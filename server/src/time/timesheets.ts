@@ -17,7 +17,7 @@ import { prepared, type Db } from '../database/connect';
 import type { Tables } from '../database/tables';
 import { lockEveryone } from '../team/queries';
 import { entryRow, readEntry, type EntryRow } from './entry-rows';
-import { entriesIn } from './selection';
+import { entriesIn } from './queries';
 
 export interface SheetRow {
   zone: string;
