@@ -18,6 +18,7 @@ export const LIMITS = {
   cellsPerSave: 20_000,
   cellDays: 92,
   leaveDays: 60,
+  fillDays: 31,
   waitSeconds: 25,
   bodyBytes: 1024 * 1024,
   largeBodyBytes: 5 * 1024 * 1024,

@@ -3,7 +3,6 @@ import helmet from '@fastify/helmet';
 import { endpoints, LIMITS, Refusal, type Notifier } from '@tallyshift/core';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
-import { accountRoutes } from './accounts/routes';
 import { connect } from './database/connect';
 import { migrate } from './database/migrate';
 import { answerError } from './http/errors';
@@ -12,18 +11,9 @@ import { publishOpenApi } from './http/openapi';
 import { createRateLimits } from './http/rate-limits';
 import { addRoutes } from './http/routes';
 import { serveWebApp } from './http/web-app';
-import { leaveRoutes } from './leave/routes';
 import { openDoorbell } from './notifications/doorbell';
 import { notifying } from './notifications/notifier';
-import { notificationRoutes } from './notifications/routes';
-import { recorderRoutes } from './recorders/routes';
-import { reportRoutes } from './reports/routes';
-import { reviewRoutes } from './review/routes';
-import { cellRoutes } from './schedule/cell-routes';
-import { offTypeRoutes, shiftTypeRoutes } from './schedule/type-routes';
-import { tapRoutes } from './taps/routes';
-import { teamRoutes } from './team/routes';
-import { timeRoutes } from './time/routes';
+import { routes } from './routes';
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -36,21 +26,6 @@ export interface ServerOptions {
   logger?: boolean;
   notifier?: Notifier;
 }
-
-const routes = {
-  ...accountRoutes,
-  ...teamRoutes,
-  ...timeRoutes,
-  ...tapRoutes,
-  ...recorderRoutes,
-  ...reportRoutes,
-  ...reviewRoutes,
-  ...shiftTypeRoutes,
-  ...offTypeRoutes,
-  ...cellRoutes,
-  ...leaveRoutes,
-  ...notificationRoutes,
-};
 
 /** Migrates the database and gives a server that is ready to listen. */
 export async function buildServer(options: ServerOptions) {

@@ -7,6 +7,7 @@ import {
   instantAt,
   localDate,
   localTime,
+  newCompany,
   placeTap,
   toInstant,
   typeEntry,
@@ -26,7 +27,7 @@ const reading = (seconds) => `${localDate(seconds, ZONE).slice(5)} ${localTime(s
 export function onePerson(terms = {}) {
   const sheet = {
     staffId: 'ana',
-    zone: ZONE,
+    company: newCompany('bakery', { timeZone: ZONE, weekStart: 1 }, 'owner', 0),
     terms: firstTerms({ hourlyRate: 20, ...USUAL_TERMS, ...terms }),
     entries: [],
   };

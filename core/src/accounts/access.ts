@@ -64,8 +64,12 @@ export const withPermsInForce = <Who extends Role>(who: Who, { modules }: Compan
 };
 
 /** The one place that decides who sees whose pay, in lists, reports and files alike. */
-export const seesPayOf = ({ person }: Member, staffId: string): boolean =>
-  person.id === staffId || manages(person, 'time', 'schedule');
+export const seesPayOf = (
+  { person, company }: { person: Role & { id: string }; company: Company },
+  staffId: string,
+): boolean =>
+  person.id === staffId ||
+  (company.hidePayFromDelegates ? person.isOwner : manages(person, 'time', 'schedule'));
 
 /** Takes the pay out of a person's row, unless the viewer may see it. */
 export const guardPay = <Row extends { staffId: string; pay?: number }>(

@@ -10,6 +10,7 @@ import {
   weekdayField,
   workDaysField,
 } from '../api/fields';
+import { typedNumber } from '../api/typed-numbers';
 import { isTimeZone } from '../calendar/zones';
 import { LIMITS } from '../limits';
 import { staffReply } from '../team/api';
@@ -57,6 +58,23 @@ const settings = {
   weekStart: weekdayField,
   workDays: workDaysField,
   modules: moduleFlags.partial(),
+  weeklyOvertimeHours: typedNumber
+    .refine((hours) => hours > 0 && hours <= 168, 'Enter more than 0 hours, and at most 168.')
+    .nullable(),
+  autoBreak: z
+    .object({
+      afterHours: typedNumber.refine(
+        (hours) => hours > 0 && hours <= 24,
+        'Enter more than 0 hours, and at most 24.',
+      ),
+      minutes: typedNumber.refine(
+        (minutes) => Number.isInteger(minutes) && minutes >= 1 && minutes <= 480,
+        'Enter whole minutes, from 1 to 480.',
+      ),
+    })
+    .nullable(),
+  lockedThrough: dateField.nullable(),
+  hidePayFromDelegates: z.boolean(),
   timeZone: z.string(BAD_ZONE).trim().refine(isTimeZone, BAD_ZONE),
 };
 
@@ -77,12 +95,23 @@ export type CompanyChange = z.output<typeof companyChangeInput>;
 const userReply = z.object({ id: shown.id, email: z.string(), name: z.string().nullable() });
 export type User = z.output<typeof userReply>;
 
+const payRulesReply = z.object({
+  weekStart: z.number(),
+  weeklyOvertimeHours: z.number().nullable(),
+  autoBreak: z.object({ afterHours: z.number(), minutes: z.number() }).nullable(),
+});
+
 const companyReply = z.object({
   id: shown.id,
   name: z.string(),
   ownerId: shown.id.describe('The owner’s user id.'),
   currency: z.string(),
-  weekStart: z.number(),
+  ...payRulesReply.shape,
+  payRules: z
+    .array(payRulesReply.extend({ from: shown.date }))
+    .describe('Those three from each date on, oldest first. The fields above show the last.'),
+  lockedThrough: shown.date.nullable(),
+  hidePayFromDelegates: z.boolean(),
   timeZone: z.string(),
   workDays: z.array(z.number()).nullable().describe('The usual working weekdays. Null for all.'),
   modules: moduleFlags,

@@ -1,4 +1,6 @@
 import { accountEndpoints } from '../accounts/api';
+import { attendanceEndpoints } from '../attendance/api';
+import { correctionEndpoints } from '../correction-requests/api';
 import { leaveEndpoints } from '../leave/api';
 import { notificationEndpoints } from '../notifications/api';
 import { recorderEndpoints } from '../recorders/api';
@@ -22,6 +24,8 @@ export const endpoints = {
   ...cellEndpoints,
   ...leaveEndpoints,
   ...notificationEndpoints,
+  ...attendanceEndpoints,
+  ...correctionEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

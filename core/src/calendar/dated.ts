@@ -9,17 +9,17 @@ export const termsOn = <Terms extends { from: IsoDate }>(history: Terms[], date:
 
 /**
  * Each given field takes its value from the chosen date on, or else from the usual one, in place of
- * any later change to that field.
+ * any later change to that field. `shownDate` is the date whose values replies show.
  */
 export function changeDated<Terms extends { from: IsoDate }>(
   history: Terms[],
   given: Partial<Terms>,
   chosenDate: IsoDate | undefined,
-  today: IsoDate,
-  usualDate = today,
+  shownDate: IsoDate,
+  usualDate = shownDate,
 ): Terms[] {
   const from = chosenDate ?? usualDate;
-  const current = termsOn(history, today);
+  const current = termsOn(history, shownDate);
   const values = Object.fromEntries(
     // A form that sends every field back must not cancel a change that is already planned.
     Object.entries(given).filter(

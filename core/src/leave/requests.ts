@@ -5,6 +5,7 @@ import { Refusal } from '../refusal';
 import type { OffType } from '../schedule/api';
 import { emptyCell, type Cell } from '../schedule/cell';
 import type { Person } from '../team/person';
+import { checkUnlocked } from '../time/lock';
 import type { LeaveDecision, LeaveRequest, NewLeave } from './api';
 
 /** The person whose leave it is, with their cells in its span. */
@@ -78,8 +79,9 @@ export function decideRequest(
     status === 'cancelled' && request.status === 'approved' && manages(decider, 'leave');
   if (!mayDecide(decider, request) && (revoking || !ownCancel)) throw new Refusal('no_access');
   if (request.status !== 'pending' && !revoking) {
-    throw new Refusal('leave_decided', { message: `This request is already ${request.status}.` });
+    throw new Refusal('already_decided', { message: `This request is already ${request.status}.` });
   }
+  if (revoking || status !== 'cancelled') checkUnlocked(absentee.company, request.from);
 
   const decided = {
     ...request,

@@ -4,7 +4,7 @@ import { idParams, shown } from '../api/fields';
 import { limitField, pageOf, positionField } from '../api/paging';
 import { LIMITS } from '../limits';
 
-const kind = z.enum(['schedule', 'leaveNew', 'leaveDecision']);
+const kind = z.enum(['schedule', 'leaveNew', 'leaveDecision', 'correctionDecision']);
 
 const notificationReply = z.object({
   id: shown.id,

@@ -1,6 +1,7 @@
 import { manages } from '../accounts/access';
 import type { IsoDate } from '../calendar/dates';
 import { groupByPerson } from '../collections';
+import type { CorrectionRequest } from '../correction-requests/api';
 import type { LeaveRequest } from '../leave/api';
 import { found } from '../refusal';
 import type { ShiftType } from '../schedule/api';
@@ -89,5 +90,23 @@ export const decisionNotices = (request: LeaveRequest): Notice[] =>
           refId: request.id,
           title: `Your leave was ${request.status}`,
           text: describeLeave(request),
+        },
+      ];
+
+export const correctionNotices = ({
+  id,
+  staffId,
+  status,
+  workDate,
+}: CorrectionRequest): Notice[] =>
+  status === 'withdrawn'
+    ? []
+    : [
+        {
+          staffId,
+          kind: 'correctionDecision',
+          refId: id,
+          title: `Your correction was ${status}`,
+          text: `Your time on ${dayName(workDate)}`,
         },
       ];

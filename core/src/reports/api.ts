@@ -21,7 +21,7 @@ const figures = z.object({
   unpaidBreakHours: z.number(),
   paidOffDays: z.number(),
   missingClockOuts: z.number(),
-  pay: z.number(),
+  pay: z.number().optional().describe('Only for those who may see all the pay that it holds.'),
 });
 export type ReportFigures = z.output<typeof figures>;
 

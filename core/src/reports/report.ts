@@ -1,3 +1,4 @@
+import { guardPay, type Member } from '../accounts/access';
 import { termsOn } from '../calendar/dated';
 import type { IsoDate, Period } from '../calendar/dates';
 import { toHours } from '../calendar/instants';
@@ -48,4 +49,14 @@ export function buildReport({ from, to }: Period, currency: string, sums: Person
     ...figuresOf([person]),
   }));
   return { from, to, currency, people, totals: figuresOf(sums) };
+}
+
+export function showReport(report: Report, viewer: Member): Report {
+  const people = report.people.map((person) => guardPay(viewer, person));
+  const seesAll = people.every((person) => person.pay !== undefined);
+  return {
+    ...report,
+    people,
+    totals: { ...report.totals, pay: seesAll ? report.totals.pay : undefined },
+  };
 }

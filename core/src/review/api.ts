@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { inModules, type Endpoint } from '../api/endpoint';
 import { idParams, shown } from '../api/fields';
 import { pageOf, timeListQuery } from '../api/paging';
+import { correctionReply } from '../correction-requests/api';
 import { tapReason } from '../taps/api';
 import { entryChangeReply, entryReply } from '../time/api';
 
@@ -14,6 +15,7 @@ const reviewItem = z.object({
     'refused_tap',
     'own_change',
     'own_paid_days',
+    'correction_request',
   ]),
   staffId: shown.id.nullable().describe('Null for a refused token that names nobody here.'),
   staffName: z.string().nullable(),
@@ -21,6 +23,8 @@ const reviewItem = z.object({
   date: shown.date.describe('The workday that it bears on, which `from` and `to` select by.'),
   entry: entryReply.optional(),
   tap: z.object({ reason: tapReason, recorderName: z.string().nullable() }).optional(),
+  plannedEnd: shown.instant.optional().describe('Of the shift that a missing clock-out was for.'),
+  correction: correctionReply.optional().describe('It is accepted or declined, never dismissed.'),
   change: entryChangeReply.optional(),
   dates: z
     .array(shown.date)

@@ -1,6 +1,7 @@
 import type { IsoDate } from '../calendar/dates';
 import { found, Refusal } from '../refusal';
 import type { Person } from '../team/person';
+import { checkUnlocked, type Lock } from '../time/lock';
 import type { CellChange } from './api';
 import { cellId, emptyCell, typeIdOf, type Cell } from './cell';
 import type { ScheduleTypes } from './types';
@@ -11,16 +12,18 @@ interface Schedule {
   types: ScheduleTypes;
   people: Map<string, Person>;
   today: IsoDate;
+  company: Lock;
 }
 
 function cellFor(
   change: CellChange,
   stored: Cell | undefined,
-  { types, people, today }: Schedule,
+  { types, people, today, company }: Schedule,
 ): Cell {
   const { name, archivedAt } = found(people.get(change.staffId));
   const { date, kind, typeId } = change;
   const field = cellId(change);
+  checkUnlocked(company, date, field);
   if (stored?.leaveRequestId) {
     throw new Refusal('leave_cell', {
       field,

@@ -5,34 +5,24 @@ import { found } from '../refusal';
 import { centsToAmount, dayOffPay, toCents } from '../reports/money';
 import type { Person } from '../team/person';
 import { countEntries } from '../time/count-entries';
-import { typedEntry, type EntryTimes } from '../time/entry';
+import { typedEntry } from '../time/entry';
+import { firstDateCounted, type CountingRules } from '../time/pay-rules';
 import type { PersonSummary } from './api';
 import { typeIdOf, type Cell } from './cell';
-import { plannedTimes, type ScheduleTypes } from './types';
+import { shiftPlanner } from './planned';
+import type { ScheduleTypes } from './types';
 
 /** A summary needs the cells from this date on, since earlier shifts bear on its overtime. */
-export const firstCellAffecting = (from: IsoDate): IsoDate => addDays(from, -4);
+export const firstCellAffecting = ({ payRules }: CountingRules, from: IsoDate): IsoDate =>
+  addDays(firstDateCounted(payRules, addDays(from, -1)), -3);
 
 /** Gives the function that sums up one person's cells from a date on, by the rules of worked time. */
-export function summariser(types: ScheduleTypes, zone: string, from: IsoDate) {
-  // Zone look-ups are slow, and many people share a shift.
-  const known = new Map<string, EntryTimes>();
-  function timesOf(typeId: string, date: IsoDate) {
-    const times =
-      known.get(typeId + date) ?? plannedTimes(found(types.shift.get(typeId)), date, zone);
-    known.set(typeId + date, times);
-    return times;
-  }
-
-  return (
-    person: Pick<Person, 'id' | 'name' | 'terms'>,
-    cells: Cell[],
-  ): PersonSummary & { plannedSeconds: number } => {
-    const planned = cells.flatMap(({ date, shiftTypeId, offTypeId }) =>
-      shiftTypeId && !offTypeId ? typedEntry(date, person.id, timesOf(shiftTypeId, date)) : [],
-    );
+export function summariser(types: ScheduleTypes, rules: CountingRules, from: IsoDate) {
+  const plan = shiftPlanner(types.shift, rules);
+  return (person: Pick<Person, 'id' | 'name' | 'terms'>, cells: Cell[]): PersonSummary => {
+    const planned = plan(cells).map((shift) => typedEntry(shift.date, person.id, shift));
     // Each planned entry has its cell's date as its id.
-    const shifts = countEntries(planned, person.terms, zone).filter((shift) => shift.id >= from);
+    const shifts = countEntries(planned, person.terms, rules).filter((shift) => shift.id >= from);
     let pay = shifts.reduce((sum, shift) => sum + shift.pay, 0n);
     const counts: Record<string, number> = {};
     for (const cell of cells.filter(({ date }) => date >= from)) {
@@ -45,7 +35,6 @@ export function summariser(types: ScheduleTypes, zone: string, from: IsoDate) {
       staffId: person.id,
       name: person.name,
       counts,
-      plannedSeconds,
       plannedHours: toHours(plannedSeconds),
       overtimeHours: toHours(shifts.reduce((sum, shift) => sum + shift.overtimeSeconds, 0)),
       pay: centsToAmount(toCents(pay)),

@@ -1,10 +1,8 @@
-import { changeDated, termsOn } from '../calendar/dated';
-import { addDays, type IsoDate } from '../calendar/dates';
+import { changeDated } from '../calendar/dated';
+import type { IsoDate } from '../calendar/dates';
 import { DAY, MINUTE } from '../calendar/instants';
-import { instantAt } from '../calendar/zones';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-import type { EntryTimes } from '../time/entry';
 import type {
   NewOffType,
   NewShiftType,
@@ -80,26 +78,4 @@ export function changeOffType(
   if (changed.paid !== type.paid && usedOn.some((date) => date <= today))
     throw new Refusal('paid_flag_fixed', { field: 'paid' });
   return changed;
-}
-
-/** A shift on a date, as the entry that working it would give. */
-export function plannedTimes(
-  type: ShiftType,
-  date: IsoDate,
-  zone: string,
-): EntryTimes & { end: number } {
-  const times = termsOn(type.times, date);
-  const start = instantAt(date, times.start, zone);
-  // A short shift can vanish in the hour that the clocks skip.
-  const end = Math.max(
-    start,
-    instantAt(addDays(date, Number(endsNextDay(times))), times.end, zone),
-  );
-  const pause = Math.min(times.unpaidBreakMin * MINUTE, end - start);
-  const midway = start + Math.floor((end - start - pause) / 2 / MINUTE) * MINUTE;
-  return {
-    start,
-    end,
-    breaks: pause > 0 ? [{ start: midway, end: midway + pause, paid: false }] : [],
-  };
 }

@@ -10,6 +10,7 @@ import {
   type EntryTimes,
 } from '../time/entry';
 import {
+  breaksLock,
   NO_UPDATE,
   replaceEntries,
   type Author,
@@ -111,7 +112,8 @@ export function placeTap(
     ({ entryId, after }) =>
       after && entries.some((other) => other.id !== entryId && clash(after, other)),
   );
-  if (clashes || (length === null && followsHeldTap(scene, tap))) return ignore('needs_review');
+  if (clashes || breaksLock(sheet, update) || (length === null && followsHeldTap(scene, tap)))
+    return ignore('needs_review');
 
   return {
     outcome: {

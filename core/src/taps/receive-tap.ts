@@ -118,7 +118,7 @@ export function addMissedTap(
   if (effect.record.reason === null) return effect;
   const message =
     effect.record.reason === 'needs_review'
-      ? 'A tap at this time would clash with a typed or edited entry. Add or edit an entry instead.'
+      ? 'A tap at this time would change a typed, edited or locked entry. Add or edit an entry instead.'
       : 'This person already clocked in or out within a minute of this time.';
   throw new Refusal('tap_not_counted', { field: 'at', message });
 }

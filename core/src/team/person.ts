@@ -3,6 +3,7 @@ import type { IsoDate } from '../calendar/dates';
 import { DAY, type Seconds } from '../calendar/instants';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
+import { checkUnlocked, type Lock } from '../time/lock';
 import type { NewStaff, Perms, StaffChange, StaffStatus } from './api';
 import { changeTerms, firstTerms, USUAL_TERMS, type DatedTerms } from './terms';
 
@@ -57,6 +58,10 @@ export const changePerson = (person: Person, change: StaffChange, today: IsoDate
   terms: changeTerms(person.terms, change, today),
   workDays: change.workDays === undefined ? person.workDays : change.workDays,
 });
+
+export function checkTermsUnlocked(company: Lock, { termsFrom }: StaffChange) {
+  if (termsFrom) checkUnlocked(company, termsFrom, 'termsFrom');
+}
 
 export function archivePerson(person: Person, now: Seconds): Person {
   if (person.isOwner) throw new Refusal('owner_stays');

@@ -4,13 +4,11 @@ import { idField, idParams, instantField, reasonField, shown } from '../api/fiel
 import { pageOf, timeListQuery } from '../api/paging';
 import { TAP_VIAS } from './entry';
 
-const times = {
-  start: instantField,
-  end: instantField.nullable(),
-  breaks: z.array(
-    z.object({ start: instantField, end: instantField, paid: z.boolean().default(false) }),
-  ),
-};
+export const breaksField = z.array(
+  z.object({ start: instantField, end: instantField, paid: z.boolean().default(false) }),
+);
+
+const times = { start: instantField, end: instantField.nullable(), breaks: breaksField };
 
 const newEntryInput = z.object({
   id: idField.optional(),
@@ -25,7 +23,7 @@ export type NewEntry = z.output<typeof newEntryInput>;
 const entryEditInput = z.object(times).partial().extend({ editReason: reasonField });
 export type EntryEdit = z.output<typeof entryEditInput>;
 
-const timesReply = z.object({
+export const timesReply = z.object({
   start: shown.instant,
   end: shown.instant.nullable(),
   breaks: z.array(z.object({ start: shown.instant, end: shown.instant, paid: z.boolean() })),

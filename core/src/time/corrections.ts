@@ -14,7 +14,8 @@ import {
   type EntryTimes,
 } from './entry';
 import { readTimes, showTimes, timesProblems } from './entry-times';
-import { replaceEntries, type Author, type SheetUpdate, type Timesheet } from './timesheet';
+import { lockRefusal } from './lock';
+import { breaksLock, replaceEntries, type SheetUpdate, type Timesheet } from './timesheet';
 
 /** The manager who makes a correction, and when. */
 export interface Corrector {
@@ -56,27 +57,48 @@ function checkFits(entry: Entry, others: Entry[], zone: string, now: Seconds) {
   }
 }
 
-const typedBy = (corrector: Corrector, reason?: string): Author => ({
-  ...corrector,
-  cause: 'typed',
-  reason: reason ?? null,
-});
+function correct(sheet: Timesheet, entries: Entry[], corrector: Corrector, reason?: string) {
+  const update = replaceEntries(sheet, entries, {
+    ...corrector,
+    cause: 'typed',
+    reason: reason ?? null,
+  });
+  if (breaksLock(sheet, update)) throw lockRefusal(sheet.company, 'start');
+  return update;
+}
 
 function takeOut(sheet: Timesheet, id: string) {
   const stored = found(sheet.entries.find((entry) => entry.id === id));
   return { stored, others: sheet.entries.filter((entry) => entry !== stored) };
 }
 
-export function typeEntry(
+export function typeEntries(
+  sheet: Timesheet,
+  typed: Entry[],
+  corrector: Corrector,
+  reason?: string,
+): SheetUpdate {
+  const entries: Entry[] = [...sheet.entries];
+  for (const given of typed) {
+    const entry = { ...given, ...checkedTimes(given) };
+    checkFits(entry, entries, sheet.company.timeZone, corrector.at);
+    entries.push(entry);
+  }
+  return correct(sheet, entries, corrector, reason);
+}
+
+export const typeEntry = (
   sheet: Timesheet,
   id: string,
   input: NewEntry,
   corrector: Corrector,
-): SheetUpdate {
-  const entry = typedEntry(id, sheet.staffId, checkedTimes(readTimes(input)));
-  checkFits(entry, sheet.entries, sheet.zone, corrector.at);
-  return replaceEntries(sheet, [...sheet.entries, entry], typedBy(corrector, input.editReason));
-}
+): SheetUpdate =>
+  typeEntries(
+    sheet,
+    [typedEntry(id, sheet.staffId, readTimes(input))],
+    corrector,
+    input.editReason,
+  );
 
 export function editEntry(
   sheet: Timesheet,
@@ -91,8 +113,8 @@ export function editEntry(
     editedBy: corrector.byId,
     editReason: edit.editReason,
   };
-  checkFits(entry, others, sheet.zone, corrector.at);
-  const update = replaceEntries(sheet, [...others, entry], typedBy(corrector, edit.editReason));
+  checkFits(entry, others, sheet.company.timeZone, corrector.at);
+  const update = correct(sheet, [...others, entry], corrector, edit.editReason);
   return { ...update, spentTapIds: tapIdsOf(stored) };
 }
 
@@ -104,7 +126,7 @@ export function deleteEntry(
 ): SheetUpdate {
   const { stored, others } = takeOut(sheet, id);
   return {
-    ...replaceEntries(sheet, others, typedBy(corrector, reason)),
+    ...correct(sheet, others, corrector, reason),
     spentTapIds: tapIdsOf(stored),
   };
 }

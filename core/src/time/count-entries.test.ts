@@ -3,12 +3,14 @@ import { describe, expect, test } from 'vitest';
 import { at, onePerson, ZONE } from '../../../test/support/one-person';
 import { PAY_CASES } from '../../../test/support/pay-cases';
 import {
+  changeCompany,
   changeTerms,
   countEntries,
-  firstDateAffected,
+  firstDateToLoad,
   HOUR,
   recount,
   rowPayer,
+  sheetAround,
   toCents,
   toHours,
 } from '..';
@@ -18,10 +20,11 @@ const sum = (entries, field) =>
 
 test.each(PAY_CASES)(
   '$name',
-  ({ entries, rate = 20, change, dates, hours, overtime, pay, rows }) => {
+  ({ entries, rate = 20, change, settings, dates, hours, overtime, pay, rows }) => {
     const { sheet, type, store } = onePerson({ hourlyRate: rate });
     for (const entry of entries) type(...entry);
     sheet.terms = changeTerms(sheet.terms, change ?? {}, '2026-12-31');
+    sheet.company = changeCompany(sheet.company, settings ?? {}, at('12-31 12:00'));
     store(recount(sheet));
 
     expect(toHours(sum(sheet.entries, 'workedSeconds'))).toBe(hours);
@@ -127,13 +130,24 @@ test('counting from the first affected date gives what counting everything gives
   const gap = fc.oneof(fc.constant(0), minutes(2), minutes(14), minutes(120));
   const length = fc.oneof(minutes(10), fc.constantFrom(23.9 * HOUR, 48 * HOUR));
   const zones = fc.constantFrom(ZONE, 'Pacific/Kiritimati', 'Etc/GMT+12');
-  const { terms } = onePerson().sheet;
+  const { terms, company: usual } = onePerson().sheet;
+  const setting = fc.record({
+    termsFrom: fc.integer({ min: 10, max: 30 }).map((day) => `2026-03-${day}`),
+    weekStart: fc.nat(6),
+    weeklyOvertimeHours: fc.constantFrom(null, 10, 25),
+    autoBreak: fc.constantFrom(null, { afterHours: 4, minutes: 90 }),
+  });
+  const companies = fc
+    .tuple(zones, fc.array(setting, { maxLength: 3 }))
+    .map(([timeZone, settings]) =>
+      settings.reduce((company, next) => changeCompany(company, next, 0), { ...usual, timeZone }),
+    );
   fc.assert(
     fc.property(
       fc.array(fc.tuple(gap, length), { minLength: 5, maxLength: 30 }),
       fc.nat(),
-      zones,
-      (shape, pick, zone) => {
+      companies,
+      (shape, pick, company) => {
         let time = at('03-01 00:00');
         const all = shape.map(([rest, work], id) => ({
           id,
@@ -147,16 +161,13 @@ test('counting from the first affected date gives what counting everything gives
         const stored = countEntries(
           all.filter((entry) => entry !== added),
           terms,
-          zone,
+          company,
         );
-        const from = firstDateAffected(added.start);
-        const recounted = countEntries(
-          [...stored.filter((entry) => entry.workDate >= from), added],
-          terms,
-          zone,
-        );
-        expect([...stored.filter((entry) => entry.workDate < from), ...recounted]).toEqual(
-          countEntries(all, terms, zone),
+        const loaded = stored.filter((entry) => entry.workDate >= firstDateToLoad(added.start));
+        const { entries } = sheetAround(added.start, { company, entries: loaded });
+        const recounted = countEntries([...entries, added], terms, company);
+        expect([...stored.filter((entry) => !entries.includes(entry)), ...recounted]).toEqual(
+          countEntries(all, terms, company),
         );
       },
     ),

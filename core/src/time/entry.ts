@@ -47,10 +47,16 @@ export interface CountedEntry extends Entry {
   overlong: boolean;
 }
 
-export const typedEntry = (id: string, staffId: string, times: EntryTimes): Entry => ({
+export const typedEntry = (
+  id: string,
+  staffId: string,
+  { start, end, breaks }: EntryTimes,
+): Entry => ({
   id,
   staffId,
-  ...times,
+  start,
+  end,
+  breaks,
   source: 'manual',
   editedBy: null,
   editReason: null,

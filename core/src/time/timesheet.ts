@@ -1,25 +1,36 @@
 import { dequal } from 'dequal/lite';
-import type { IsoDate } from '../calendar/dates';
+import { addDays, type IsoDate } from '../calendar/dates';
 import { DAY, toInstant, type Seconds } from '../calendar/instants';
 import { indexById } from '../collections';
 import type { DatedTerms } from '../team/terms';
 import type { EntryChange } from './api';
 import { countEntries } from './count-entries';
 import type { CountedEntry, Entry, EntryTimes } from './entry';
+import { isLocked, type Lock } from './lock';
+import { firstDateCounted, type CountingRules } from './pay-rules';
 
 /** One person's stored entries from some workday date on, with all that counting them needs. */
 export interface Timesheet {
   staffId: string;
-  zone: string;
+  company: CountingRules & Lock;
   terms: DatedTerms[];
   entries: CountedEntry[];
 }
 
 /**
- * The first workday date that a timesheet must hold for a change at this instant. A stretch can take
- * in work up to 74 h after its date ends (24 h, a last entry of 48 h, a gap of 2 h), in any zone.
+ * The first workday date whose figures a change at this instant can alter. A stretch can take in
+ * work up to 74 h after its date ends (24 h, a last entry of 48 h, a gap of 2 h), in any zone.
  */
 export const firstDateAffected = (at: Seconds): IsoDate => toInstant(at - 4 * DAY).slice(0, 10);
+
+/** From which workday date to read entries for a change, before the company's rules are known. */
+export const firstDateToLoad = (at: Seconds): IsoDate => addDays(firstDateAffected(at), -6);
+
+/** Drops the entries of a week that was read only in part, since they would be recounted wrongly. */
+export function sheetAround(at: Seconds, loaded: Timesheet): Timesheet {
+  const first = firstDateCounted(loaded.company.payRules, firstDateAffected(at));
+  return { ...loaded, entries: loaded.entries.filter((entry) => entry.workDate >= first) };
+}
 
 /** Who changes a timesheet, when and why. */
 export interface Author extends Pick<EntryChange, 'cause' | 'byId' | 'reason'> {
@@ -66,7 +77,7 @@ function historyLine(
 
 function countChanged(sheet: Timesheet, entries: Entry[]): CountedEntry[] {
   const stored = indexById(sheet.entries);
-  return countEntries(entries, sheet.terms, sheet.zone).filter(
+  return countEntries(entries, sheet.terms, sheet.company).filter(
     (entry) => !dequal(entry, stored.get(entry.id)),
   );
 }
@@ -90,4 +101,15 @@ export function replaceEntries(sheet: Timesheet, entries: Entry[], author: Autho
     if (!onlyRecounted) history.push(historyLine(author, entry, before, entry));
   }
   return { saved, removedIds: removed.map((entry) => entry.id), history, spentTapIds: [] };
+}
+
+/** Whether an update writes to a locked date, or moves an entry or its figures off one. */
+export function breaksLock(
+  { company, entries }: Timesheet,
+  { saved, removedIds }: SheetUpdate,
+): boolean {
+  const touched = new Set([...removedIds, ...saved.map((entry) => entry.id)]);
+  return [...saved, ...entries].some(
+    (entry) => touched.has(entry.id) && isLocked(company, entry.workDate),
+  );
 }

@@ -4,7 +4,7 @@ import { localDate } from '../calendar/zones';
 import { byStart } from './entry';
 
 const STRETCH_GAP = 2 * HOUR;
-const NIGHT_REST = 11 * HOUR;
+export const NIGHT_REST = 11 * HOUR;
 
 interface Span {
   start: Seconds;
@@ -13,10 +13,13 @@ interface Span {
 
 interface Stretch<Work> extends Span {
   work: Work[];
+  gapSeconds: number;
 }
 
-export interface Workday<Work> extends Stretch<Work> {
+export interface Workday<Work> {
   date: IsoDate;
+  end: Seconds;
+  stretches: Stretch<Work>[];
 }
 
 function stretchesOf<Work extends Span>(spans: Work[]): Stretch<Work>[] {
@@ -25,9 +28,10 @@ function stretchesOf<Work extends Span>(spans: Work[]): Stretch<Work>[] {
     const last = stretches.at(-1);
     if (last && span.start - last.end < STRETCH_GAP && span.start - last.start < DAY) {
       last.work.push(span);
+      last.gapSeconds += span.start - last.end;
       last.end = span.end;
     } else {
-      stretches.push({ start: span.start, end: span.end, work: [span] });
+      stretches.push({ start: span.start, end: span.end, work: [span], gapSeconds: 0 });
     }
   }
   return stretches;
@@ -42,10 +46,10 @@ export function workdaysOf<Work extends Span>(spans: Work[], zone: string): Work
     const last = workdays.at(-1);
     // Two nights can start on one date, at 00:02 and at 23:56, and are still two workdays.
     if (last?.date === date && !(passesMidnight && stretch.start - last.end >= NIGHT_REST)) {
-      last.work.push(...stretch.work);
+      last.stretches.push(stretch);
       last.end = stretch.end;
     } else {
-      workdays.push({ ...stretch, date });
+      workdays.push({ date, end: stretch.end, stretches: [stretch] });
     }
   }
   return workdays;

@@ -1,5 +1,5 @@
-import { found, type Company } from '@tallyshift/core';
-import type { Db } from '../database/connect';
+import { found, withPayRules, type Company } from '@tallyshift/core';
+import { asJson, type Db } from '../database/connect';
 import type { Tables } from '../database/tables';
 import { asInstant } from '../database/timestamps';
 
@@ -8,7 +8,9 @@ export const readCompany = (row: Tables['companies']): Company => ({
   name: row.name,
   ownerId: row.owner_id,
   currency: row.currency,
-  weekStart: row.week_start,
+  ...withPayRules(row.pay_rules),
+  lockedThrough: row.locked_through,
+  hidePayFromDelegates: row.hide_pay_from_delegates,
   timeZone: row.time_zone,
   workDays: row.work_days,
   modules: row.modules,
@@ -16,12 +18,14 @@ export const readCompany = (row: Tables['companies']): Company => ({
   createdAt: asInstant(row.created_at),
 });
 
-export const companyRow = (company: Company): Omit<Tables['companies'], 'recorder_pin_hash'> => ({
+export const companyRow = (company: Company) => ({
   id: company.id,
   name: company.name,
   owner_id: company.ownerId,
   currency: company.currency,
-  week_start: company.weekStart,
+  pay_rules: asJson(company.payRules),
+  locked_through: company.lockedThrough,
+  hide_pay_from_delegates: company.hidePayFromDelegates,
   time_zone: company.timeZone,
   work_days: company.workDays,
   modules: company.modules,

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
   changeCompany,
+  checkNoneRunning,
+  firstDateOutdated,
   Refusal,
   showMe,
   toInstant,
@@ -9,6 +11,8 @@ import {
 } from '@tallyshift/core';
 import type { Routes } from '../http/routes';
 import { revokeRecorder } from '../recorders/queries';
+import { lockEveryone } from '../team/queries';
+import { listRunning } from '../time/queries';
 import { recountCompany } from '../time/timesheets';
 import { companyRow } from './companies';
 import { withCompany } from './company-work';
@@ -68,13 +72,19 @@ export const accountRoutes: Routes<typeof accountEndpoints> = {
 
   changeCompany: (call) =>
     withCompany(call, async ({ transaction, company: before }) => {
-      const company = changeCompany(ownCompany(before, call.params.id), call.body);
+      const company = changeCompany(ownCompany(before, call.params.id), call.body, call.now);
       await transaction
         .updateTable('companies')
         .set(companyRow(company))
         .where('id', '=', company.id)
         .execute();
-      if (company.timeZone !== before.timeZone) await recountCompany(transaction, company.id);
+      const outdatedFrom = firstDateOutdated(before, company);
+      if (outdatedFrom) await recountCompany(transaction, company.id, outdatedFrom);
+      if (company.lockedThrough !== before.lockedThrough) {
+        // Taps and edits under way finish first, and later ones see the lock.
+        await lockEveryone(transaction, company.id);
+        checkNoneRunning(company, await listRunning(transaction, company.id, call.now));
+      }
       return company;
     }),
 };

@@ -2,6 +2,7 @@ import { Migrator, sql, type Migration } from 'kysely';
 import type { Db } from './connect';
 import { accountsTeamTime } from './migrations/001-accounts-team-time';
 import { scheduleLeave } from './migrations/002-schedule-leave';
+import { payRulesLockCorrections } from './migrations/003-pay-rules-lock-corrections';
 
 const script = (text: string): Migration => ({
   up: async (db) => void (await sql.raw(text).execute(db)),
@@ -11,6 +12,7 @@ const script = (text: string): Migration => ({
 const migrations = {
   '001-accounts-team-time': script(accountsTeamTime),
   '002-schedule-leave': script(scheduleLeave),
+  '003-pay-rules-lock-corrections': script(payRulesLockCorrections),
 };
 
 /** Runs under a database lock, so that processes may start together. */

@@ -15,3 +15,11 @@ export const allOf = (...conditions: (RawBuilder<unknown> | '' | undefined)[]) =
 /** The condition for the rows after a cursor, in a list that runs from the latest back. */
 export const pastCursor = (time: string, id: string, cursor: TimeListQuery['cursor']) =>
   allOf(cursor && sql`(${sql.ref(time)}, ${sql.ref(id)}) < (${cursor.at}, ${cursor.id})`);
+
+/** The condition on a table that has `staff_id` and `work_date`. */
+export const workdaysIn = ({ staffId, from, to }: Selection) =>
+  allOf(
+    staffId && sql`staff_id = ${staffId}`,
+    from && sql`work_date >= ${from}`,
+    to && sql`work_date <= ${to}`,
+  );

@@ -1,5 +1,7 @@
 import type {
   Break,
+  Company,
+  CorrectionRequest,
   DatedTerms,
   Entry,
   EntryChange,
@@ -28,7 +30,9 @@ export interface Tables extends PlanningTables {
     name: string;
     owner_id: string;
     currency: string;
-    week_start: number;
+    pay_rules: Company['payRules'];
+    locked_through: IsoDate | null;
+    hide_pay_from_delegates: boolean;
     time_zone: string;
     work_days: number[] | null;
     modules: Perms;
@@ -118,6 +122,15 @@ export interface Tables extends PlanningTables {
     reason: string | null;
     before: EntryTimes | null;
     after: EntryTimes | null;
+  };
+  correction_requests: Pick<CorrectionRequest, 'id' | 'before' | 'wanted' | 'note' | 'status'> & {
+    company_id: string;
+    staff_id: string;
+    entry_id: string | null;
+    work_date: IsoDate;
+    decided_by: string | null;
+    decision_note: string | null;
+    created_at: Timestamp;
   };
   review_dismissals: {
     company_id: string;

@@ -3,12 +3,14 @@ import {
   buildReport,
   LIMITS,
   Refusal,
-  type Company,
+  showReport,
   type CountedEntry,
+  type Member,
   type Period,
   type Seconds,
 } from '@tallyshift/core';
 import { sql } from 'kysely';
+import { readPlanned } from '../attendance/queries';
 import { inSnapshot, type Db } from '../database/connect';
 import type { Selection } from '../database/selection';
 import { readEntry } from '../time/entry-rows';
@@ -56,7 +58,8 @@ async function* readTimesheets(
  * Starts a workbook, all of it from one snapshot. Resolves once nothing can refuse it any more.
  * Writing does not wait for the reader, so a slow one holds the zipped bytes and no connection.
  */
-export function startExport(db: Db, company: Company, selection: Selection & Period, now: Seconds) {
+export function startExport(db: Db, viewer: Member, selection: Selection & Period, now: Seconds) {
+  const { company } = viewer;
   return new Promise<PassThrough>((resolve, reject) => {
     const stream = new PassThrough().on('error', reject);
     const write = async (snapshot: Db) => {
@@ -70,7 +73,8 @@ export function startExport(db: Db, company: Company, selection: Selection & Per
         .on('data', (chunk) => stream.destroyed || stream.write(chunk))
         .on('end', () => stream.end());
       await writeWorkbook(zipped, {
-        report: buildReport(selection, company.currency, people),
+        report: showReport(buildReport(selection, company.currency, people), viewer),
+        planned: await readPlanned(snapshot, company, selection),
         timesheets: readTimesheets(snapshot, selection, people, () => !stream.destroyed),
         paidDays: await readPaidDays(snapshot, selection),
         zone: company.timeZone,

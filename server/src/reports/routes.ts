@@ -1,5 +1,6 @@
 import {
   buildReport,
+  showReport,
   timeScope,
   WORKBOOK_TYPE,
   workbookName,
@@ -13,13 +14,15 @@ import { sumByDate, sumByPerson } from './queries';
 export const reportRoutes: Routes<typeof reportEndpoints> = {
   async getReport({ db, exportDb, caller, query, now }) {
     const selection = await selectFor(db, caller, query, timeScope);
-    if (query.format !== 'xlsx')
-      return buildReport(query, caller.company.currency, await sumByPerson(db, selection, now));
-    return new Download(
-      workbookName(query),
-      WORKBOOK_TYPE,
-      await startExport(exportDb, caller.company, selection, now),
-    );
+    if (query.format === 'xlsx') {
+      return new Download(
+        workbookName(query),
+        WORKBOOK_TYPE,
+        await startExport(exportDb, caller, selection, now),
+      );
+    }
+    const sums = await sumByPerson(db, selection, now);
+    return showReport(buildReport(query, caller.company.currency, sums), caller);
   },
 
   async getReportDays({ db, caller, query }) {

@@ -11,6 +11,15 @@ const CELL_FORMATS = {
 
 export type Column = [heading: string, format: keyof typeof CELL_FORMATS, width: number];
 
+export const sharedColumns = (currency: string) =>
+  ({
+    name: ['Name', 'text', 28],
+    date: ['Date', 'date', 12],
+    hours: ['Hours', 'amount', 11],
+    overtime: ['Overtime', 'amount', 11],
+    pay: [`Pay (${currency})`, 'amount', 18],
+  }) satisfies Record<string, Column>;
+
 type CellValue = string | number | null;
 
 const DAY_NUMBER_OF_1970 = 25_569;

@@ -27,8 +27,9 @@ async function sheetsOf(bytes) {
 
 test.each(PAY_CASES)(
   'report and workbook: $name',
-  async ({ entries, rate = 20, change, hours, overtime, pay, rows }) => {
-    const { owner, add, typeEntry } = await openCompany(backend);
+  async ({ entries, rate = 20, change, settings, hours, overtime, pay, rows }) => {
+    const { company, owner, add, typeEntry } = await openCompany(backend);
+    await owner.api.changeCompany({ id: company.id, ...settings });
     const ana = await add('Ana', { hourlyRate: rate });
     // Latest first, so that each entry must recount those after it.
     for (const [start, end, breaks] of entries.toReversed())

@@ -12,18 +12,21 @@ import {
   toSeconds,
   wallClock,
   type CountedEntry,
+  type PlannedReport,
   type Report,
-  type ReportFigures,
   type Seconds,
 } from '@tallyshift/core';
 import ExcelJS from 'exceljs';
 import type { PaidDays } from './queries';
-import { addSheet, dayNumber, type Column } from './sheets';
+import { addSheet, dayNumber, sharedColumns } from './sheets';
+import { addSummary } from './summary-sheet';
 
 const ROWS_PER_TURN = 25;
 
 interface WorkbookContent {
+  /** A person whose pay it leaves out gets empty Pay cells. */
   report: Report;
+  planned: PlannedReport;
   /** Each person of the report in turn, with their entries by start. */
   timesheets: AsyncIterable<{ staffId: string; name: string; entries: CountedEntry[] }>;
   paidDays: PaidDays[];
@@ -39,7 +42,7 @@ function noteOn(entry: CountedEntry, now: Seconds): string | null {
 
 export async function writeWorkbook(
   stream: Writable,
-  { report, timesheets, paidDays, zone, now }: WorkbookContent,
+  { report, planned, timesheets, paidDays, zone, now }: WorkbookContent,
 ) {
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
     stream,
@@ -47,11 +50,7 @@ export async function writeWorkbook(
     useSharedStrings: true,
   });
   workbook.creator = workbook.lastModifiedBy = 'Tallyshift';
-  const name: Column = ['Name', 'text', 28];
-  const date: Column = ['Date', 'date', 12];
-  const hours: Column = ['Hours', 'amount', 11];
-  const overtime: Column = ['Overtime', 'amount', 11];
-  const pay: Column = [`Pay (${report.currency})`, 'amount', 18];
+  const { name, date, hours, overtime, pay } = sharedColumns(report.currency);
   const companyTime = (at: Seconds) => dayNumber(wallClock(at, zone));
 
   const entrySheet = addSheet(workbook, 'Entries', [
@@ -65,7 +64,12 @@ export async function writeWorkbook(
     pay,
     ['Note', 'text', 36],
   ]);
-  const payers = new Map(report.people.map(({ staffId }) => [staffId, rowPayer()]));
+  const payers = new Map(
+    report.people.map((person) => [
+      person.staffId,
+      person.pay === undefined ? () => null : rowPayer(),
+    ]),
+  );
   let written = 0;
   for await (const person of timesheets) {
     const payOf = found(payers.get(person.staffId));
@@ -110,25 +114,6 @@ export async function writeWorkbook(
   }
   daySheet.finish();
 
-  const summary = addSheet(workbook, 'Summary', [
-    name,
-    hours,
-    overtime,
-    pay,
-    ['Unpaid breaks (h)', 'amount', 18],
-    ['Paid days off', 'count', 14],
-    ['Missing clock-outs', 'count', 19],
-  ]);
-  const cellsOf = (figures: ReportFigures) => [
-    figures.workedHours,
-    figures.overtimeHours,
-    figures.pay,
-    figures.unpaidBreakHours,
-    figures.paidOffDays,
-    figures.missingClockOuts,
-  ];
-  for (const person of report.people) summary.addRow([person.name, ...cellsOf(person)]);
-  summary.addTotal(['Total', ...cellsOf(report.totals)]);
-  summary.finish();
+  addSummary(workbook, report, planned);
   await workbook.commit();
 }

@@ -30,6 +30,9 @@ const candidates = ({ company, person }: Member, now: Seconds) => sql`(
   union all
   select id, 'own_paid_days', staff_id, changed_at, dates[1]::date, null, null, null, dates
   from own_paid_days where ${person.isOwner} and company_id = ${company.id}
+  union all
+  select id, 'correction_request', staff_id, created_at, work_date, null, null, null, null
+  from correction_requests where company_id = ${company.id} and status = 'pending'
 ) item`;
 
 interface ItemRow {
@@ -71,7 +74,8 @@ export async function listOpenItems(db: Db, member: Member, query: TimeListQuery
 /** Whether there is such an item. */
 export async function dismissItem(db: Db, member: Member, id: string, now: Seconds) {
   const { rows } = await sql`
-    with chosen as (select id, at from ${candidates(member, now)} where id = ${id}),
+    with chosen as (select id, at from ${candidates(member, now)} 
+      where id = ${id} and kind <> 'correction_request'),
     dismissed as (
       insert into review_dismissals (company_id, item_id, item_at, dismissed_by, dismissed_at)
       select ${member.company.id}, id, at, ${member.person.id}, ${toInstant(now)} from chosen

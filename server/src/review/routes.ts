@@ -1,5 +1,6 @@
 import {
   cutPage,
+  indexById,
   Refusal,
   timeCursor,
   timeScope,
@@ -7,6 +8,8 @@ import {
   type ReviewItem,
 } from '@tallyshift/core';
 import { sql } from 'kysely';
+import { readPlannedEnds } from '../attendance/planned-ends';
+import { readCorrections } from '../correction-requests/queries';
 import { inSnapshot } from '../database/connect';
 import { asInstant } from '../database/timestamps';
 import type { Routes } from '../http/routes';
@@ -29,6 +32,10 @@ export const reviewRoutes: Routes<typeof reviewEndpoints> = {
         .execute();
       const entries = new Map(entryRows.map((row) => [row.id, showEntryRow(row, now)]));
       const changes = new Map(changeRows.map((row) => [row.id, showChangeRow(row)]));
+      const asked = sql`id = any(${rows.map((row) => row.id)})`;
+      const corrections = indexById(await readCorrections(snapshot, companyId, asked));
+      const open = [...entries.values()].filter((entry) => entry.missingClockOut);
+      const plannedEnds = await readPlannedEnds(snapshot, caller.company, open);
 
       const items = rows.map((row): ReviewItem => ({
         id: row.id,
@@ -38,6 +45,8 @@ export const reviewRoutes: Routes<typeof reviewEndpoints> = {
         at: asInstant(row.at),
         date: row.date,
         entry: entries.get(row.id),
+        plannedEnd: plannedEnds.get(row.id),
+        correction: corrections.get(row.id),
         change: changes.get(row.id),
         dates: row.dates ?? undefined,
         tap: row.reason ? { reason: row.reason, recorderName: row.recorder_name } : undefined,

@@ -8,28 +8,25 @@ import {
   type CellChange,
   type cellEndpoints,
 } from '@tallyshift/core';
-import { sql } from 'kysely';
 import { withCompany, type MemberCall } from '../accounts/company-work';
 import { inSnapshot } from '../database/connect';
 import type { Routes } from '../http/routes';
 import { listUnseenBy } from '../notifications/queries';
 import { readPeople } from '../team/queries';
 import { selectFor } from '../team/select-for';
-import { flagOwnPaidDays, readCells, storeCells } from './cells';
+import { cellsAt, flagOwnPaidDays, readCells, storeCells } from './cells';
 import { readSummaries } from './summaries';
 import { readTypes } from './types';
 
 const save = (call: MemberCall, changes: CellChange[]) =>
   withCompany(call, async (work) => {
     const { transaction, company, actor, today } = work;
-    const named = sql`(c.staff_id, c.date) in (select * from unnest(
-      ${changes.map((change) => change.staffId)}::uuid[], ${changes.map((change) => change.date)}::date[]))`;
-    const stored = await readCells(transaction, { companyId: company.id }, named);
+    const stored = await readCells(transaction, { companyId: company.id }, cellsAt(changes));
     const people = await readPeople(transaction, company.id, changes);
     const types = await readTypes(transaction, company.id);
 
     const { cells, ownPaidDates } = planSave(
-      { cells: stored, people, types, today },
+      { cells: stored, people, types, today, company },
       changes,
       actor,
     );

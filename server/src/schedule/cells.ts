@@ -1,4 +1,4 @@
-import { toInstant, type Cell, type IsoDate, type Seconds } from '@tallyshift/core';
+import { toInstant, type Cell, type CellPlace, type IsoDate, type Seconds } from '@tallyshift/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyWork } from '../accounts/company-work';
 import type { Db } from '../database/connect';
@@ -12,6 +12,9 @@ export const cellsIn = ({ companyId, staffId, from, to }: Selection) =>
     from && sql`c.date >= ${from}`,
     to && sql`c.date <= ${to}`,
   );
+
+export const cellsAt = (places: CellPlace[]) => sql`(c.staff_id, c.date) in (select * from unnest(
+  ${places.map((place) => place.staffId)}::uuid[], ${places.map((place) => place.date)}::date[]))`;
 
 /** By date. */
 export async function readCells(db: Db, selection: Selection, condition?: RawBuilder<unknown>) {

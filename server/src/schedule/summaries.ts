@@ -15,18 +15,14 @@ import { readTypes } from './types';
 export async function readSummaries(snapshot: Db, company: Company, selection: Selection & Period) {
   const cells = await readCells(snapshot, {
     ...selection,
-    from: firstCellAffecting(selection.from),
+    from: firstCellAffecting(company, selection.from),
   });
   const people = await readPeople(
     snapshot,
     company.id,
     cells.filter((cell) => cell.date >= selection.from),
   );
-  const summarise = summariser(
-    await readTypes(snapshot, company.id),
-    company.timeZone,
-    selection.from,
-  );
+  const summarise = summariser(await readTypes(snapshot, company.id), company, selection.from);
   const cellsOf = groupByPerson(cells);
   return [...people.values()].map((person) => summarise(person, cellsOf.get(person.id) ?? []));
 }

@@ -67,7 +67,7 @@ export async function loadAround(
 
   const row = found(rows[0]);
   const scene: TapScene = {
-    sheet: readSheet(person, row),
+    sheet: readSheet(person, tap.seenAt, row),
     log: row.log ?? [],
     correctedMeanwhile: row.corrected?.flat().filter((times) => times !== null) ?? [],
   };

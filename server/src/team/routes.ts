@@ -2,12 +2,12 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   archivePerson,
   changePerson,
+  checkTermsUnlocked,
   cutPage,
   drawInviteCode,
   found,
   invitePerson,
   LIMITS,
-  localDate,
   managesAnything,
   newPerson,
   Refusal,
@@ -60,12 +60,13 @@ export const teamRoutes: Routes<typeof teamEndpoints> = {
       );
     }),
 
-  changeStaff: ({ db, caller, params, body, now }) =>
-    withPerson(db, caller.company.id, params.id, async (transaction, before) => {
-      const today = localDate(now, caller.company.timeZone);
-      const person = await savePerson(transaction, changePerson(before, body, today));
-      await recountPerson(transaction, person, body.termsFrom ?? today);
-      return showStaff(person, caller, now);
+  changeStaff: (call) =>
+    withCompany(call, async ({ transaction, company, today, now }) => {
+      const before = await lockPerson(transaction, company.id, call.params.id);
+      checkTermsUnlocked(company, call.body);
+      const person = await savePerson(transaction, changePerson(before, call.body, today));
+      await recountPerson(transaction, person, call.body.termsFrom ?? today);
+      return showStaff(person, call.caller, now);
     }),
 
   archiveStaff: (call) =>

@@ -32,6 +32,11 @@ export async function findEntry(db: Db, companyId: string, id: string, now: Seco
   return row && showEntryRow(row, now);
 }
 
+export async function listRunning(db: Db, companyId: string, now: Seconds) {
+  const open = await selectNamedEntries(db, { companyId }).where('e.ends_at', 'is', null).execute();
+  return open.map((row) => showEntryRow(row, now)).filter((entry) => !entry.missingClockOut);
+}
+
 export const selectChanges = (db: Db, companyId: string) =>
   db
     .selectFrom('entry_changes as c')

@@ -17,9 +17,8 @@ import {
   type timeEndpoints,
   type Timesheet,
 } from '@tallyshift/core';
-import { sql } from 'kysely';
 import type { Db } from '../database/connect';
-import { allOf, pastCursor } from '../database/selection';
+import { pastCursor, workdaysIn } from '../database/selection';
 import type { Routes } from '../http/routes';
 import { withPerson } from '../team/queries';
 import { selectFor } from '../team/select-for';
@@ -122,17 +121,11 @@ export const timeRoutes: Routes<typeof timeEndpoints> = {
   },
 
   async listDeletions({ db, caller, query }) {
-    const { companyId, staffId, from, to } = await selectFor(db, caller, query, timeScope);
-    const rows = await selectChanges(db, companyId)
-      .where(
-        allOf(
-          sql`c.action = 'deleted'`,
-          staffId && sql`c.staff_id = ${staffId}`,
-          from && sql`c.work_date >= ${from}`,
-          to && sql`c.work_date <= ${to}`,
-          pastCursor('c.changed_at', 'c.id', query.cursor),
-        ),
-      )
+    const selection = await selectFor(db, caller, query, timeScope);
+    const rows = await selectChanges(db, selection.companyId)
+      .where('c.action', '=', 'deleted')
+      .where(workdaysIn(selection))
+      .where(pastCursor('c.changed_at', 'c.id', query.cursor))
       .orderBy('c.changed_at', 'desc')
       .orderBy('c.id', 'desc')
       .limit(query.limit + 1)

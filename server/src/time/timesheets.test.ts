@@ -32,6 +32,7 @@ test('stored figures equal freshly counted ones after any edits, taps, terms and
       'remove',
       'terms',
       'zone',
+      'rules',
     ),
     ago: fc.noBias(fc.nat(9 * 96)).map((quarters) => quarters * 900),
     hours: fc.noBias(fc.integer({ min: 1, max: 14 })),
@@ -60,6 +61,14 @@ test('stored figures equal freshly counted ones after any edits, taps, terms and
               dailyNormHours: hours,
               termsFrom: localDate(at, 'UTC'),
             }),
+          rules: () =>
+            api.changeCompany({
+              id: company.id,
+              weekStart: pick % 7,
+              weeklyOvertimeHours: hours,
+              autoBreak: { afterHours: 3, minutes: 45 },
+              termsFrom: localDate(at, 'UTC'),
+            }),
           zone: () =>
             api.changeCompany({
               id: company.id,
@@ -70,7 +79,7 @@ test('stored figures equal freshly counted ones after any edits, taps, terms and
 
         const me = await api.getMe();
         const stored = await storedEntries(company.id);
-        expect(stored).toEqual(countEntries(stored, me.staff.terms, me.company.timeZone));
+        expect(stored).toEqual(countEntries(stored, me.staff.terms, me.company));
       }
     }),
     { seed: 21, numRuns: 15, endOnFailure: true },

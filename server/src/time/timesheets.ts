@@ -1,7 +1,8 @@
 import {
-  firstDateAffected,
-  LIMITS,
+  firstDateToLoad,
+  found,
   recount,
+  sheetAround,
   toInstant,
   toSeconds,
   type HistoryLine,
@@ -10,7 +11,6 @@ import {
   type Seconds,
   type SheetUpdate,
   type Timesheet,
-  found,
 } from '@tallyshift/core';
 import { sql, type Insertable } from 'kysely';
 import { prepared, type Db } from '../database/connect';
@@ -20,32 +20,32 @@ import { entryRow, readEntry, type EntryRow } from './entry-rows';
 import { entriesIn } from './queries';
 
 export interface SheetRow {
-  zone: string;
+  company: Timesheet['company'];
   entries: EntryRow[] | null;
 }
 
 /**
  * The columns that load what a change at this instant can touch. Read them under the person's
- * lock, the zone too, since a change of zone may have been holding that lock.
+ * lock, the company's rules too, since a change to them may have been holding that lock.
  */
 export const sheetColumns = ({ companyId, id }: Person, changeAt: Seconds) => sql`
-  (select time_zone from companies where id = ${companyId}) as zone,
+  (select json_build_object('timeZone', time_zone, 'payRules', pay_rules, 'lockedThrough', locked_through)
+   from companies where id = ${companyId}) as company,
   (select json_agg(to_jsonb(e) || jsonb_build_object('exact_pay', e.exact_pay::text) order by e.starts_at)
    from time_entries e
-   where ${entriesIn({ companyId, staffId: id, from: firstDateAffected(changeAt) })}) as entries`;
+   where ${entriesIn({ companyId, staffId: id, from: firstDateToLoad(changeAt) })}) as entries`;
 
-export const readSheet = (person: Person, { zone, entries }: SheetRow): Timesheet => ({
-  staffId: person.id,
-  zone,
-  terms: person.terms,
-  entries: entries?.map(readEntry) ?? [],
-});
+export const readSheet = (
+  { id, terms }: Person,
+  changeAt: Seconds,
+  { company, entries }: SheetRow,
+) => sheetAround(changeAt, { staffId: id, company, terms, entries: entries?.map(readEntry) ?? [] });
 
 export async function loadSheet(transaction: Db, person: Person, changeAt: Seconds) {
   const { rows } = await prepared(sql<SheetRow>`select ${sheetColumns(person, changeAt)}`).execute(
     transaction,
   );
-  return readSheet(person, found(rows[0]));
+  return readSheet(person, changeAt, found(rows[0]));
 }
 
 const historyRow = (companyId: string, line: HistoryLine): Insertable<Tables['entry_changes']> => ({
@@ -103,8 +103,8 @@ export async function recountPerson(transaction: Db, person: Person, from: IsoDa
   await storeUpdate(transaction, person.companyId, recount(sheet));
 }
 
-export async function recountCompany(transaction: Db, companyId: string) {
+export async function recountCompany(transaction: Db, companyId: string, from: IsoDate) {
   for (const person of await lockEveryone(transaction, companyId)) {
-    await recountPerson(transaction, person, LIMITS.firstDate);
+    await recountPerson(transaction, person, from);
   }
 }
