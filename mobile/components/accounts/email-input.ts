@@ -1,0 +1,9 @@
+export const EMAIL_INPUT = {
+  label: 'E-mail',
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+} as const;

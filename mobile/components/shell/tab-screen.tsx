@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Avatar, Screen, Touchable, type ScreenOptions } from '@/components/ui';
+import { radius } from '@/constants/theme';
+import { useMember } from '@/hooks/use-standing';
+import { useWideWindow } from '@/hooks/use-wide-window';
+
+/** The frame of a tab. Its head ends with the user's initials, which open the account. */
+export function TabScreen({ actions, ...screen }: ScreenOptions) {
+  const { staff, company } = useMember();
+  const rail = useWideWindow();
+  return (
+    <Screen
+      subtitle={company.name}
+      edges={['top', 'right', rail ? 'bottom' : 'left']}
+      actions={
+        <>
+          {actions}
+          <Touchable
+            aria-label="Account"
+            onPress={() => router.push('/account')}
+            style={styles.account}
+          >
+            <Avatar name={staff.name} />
+          </Touchable>
+        </>
+      }
+      {...screen}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  account: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+});

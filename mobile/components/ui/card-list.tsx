@@ -1,0 +1,40 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '@/constants/theme';
+
+interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
+  /** Runs when the list is pulled down. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+/** A long list that mounts only what is in view. It fills a screen that has `scroll={false}`. */
+export function CardList<Item>({ onRefresh, ...list }: Props<Item>) {
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = () => {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  };
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        ItemSeparatorComponent={Gap}
+        keyboardShouldPersistTaps="handled"
+        // Otherwise a new first row would arrive above the top edge, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        refreshing={refreshing}
+        onRefresh={onRefresh && refresh}
+        {...list}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, marginHorizontal: -space.lg },
+  content: { paddingHorizontal: space.lg, paddingBottom: sizes.addButton + space.xxxl },
+  gap: { height: space.sm },
+});

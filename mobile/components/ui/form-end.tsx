@@ -1,0 +1,32 @@
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import type { FormProgress } from '@/hooks/use-saving-form';
+import { Button } from './button';
+import { ConfirmationSheet } from './confirmation-sheet';
+import { FailureNotice } from './notice';
+
+interface Props {
+  form: FormProgress;
+  label: string;
+  /** False for a form that is quicker to fill in again than to be asked about. */
+  guarded?: boolean;
+}
+
+/** Ends a form: why saving failed, its button, and the question before typed text is discarded. */
+export function FormEnd({ form, label, guarded = true }: Props) {
+  const leaving = useLeaveGuard(guarded && form.unsaved);
+  return (
+    <>
+      <FailureNotice error={form.failure} onRetry={form.submit} />
+      <Button label={label} busy={form.saving} onPress={form.submit} />
+      <ConfirmationSheet
+        open={leaving.asked}
+        title="Discard changes?"
+        message="What you entered here has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={leaving.leave}
+        onClose={leaving.stay}
+      />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, sizes, space, type Tone } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { explainFailure } from '@/lib/api/failure';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const ICONS: Record<Tone, IconName> = {
+  accent: 'lightbulb',
+  success: 'check-circle',
+  danger: 'error',
+  info: 'info',
+  warning: 'warning',
+  neutral: 'info',
+};
+
+interface Props {
+  tone: Tone;
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Makes the row lead somewhere. */
+  onPress?: () => void;
+  /** A button at the right, for a row that is not one itself. */
+  action?: ReactNode;
+}
+
+/** A tinted row that says something about the screen it is on. */
+export function Notice({ tone, title, detail, icon = ICONS[tone], onPress, action }: Props) {
+  const palette = usePalette();
+  const look = [styles.row, { backgroundColor: palette[`${tone}Tint`] }];
+  const words = (
+    <>
+      <Icon name={icon} color={tone} />
+      <View
+        style={styles.words}
+        {...(tone === 'danger' && { role: 'alert', 'aria-live': 'polite' })}
+      >
+        <Text variant="label" color={tone}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color={tone}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={look}>
+      {words}
+      <Icon name="chevron-right" color={tone} />
+    </Touchable>
+  ) : (
+    <View style={look}>
+      {words}
+      {action}
+    </View>
+  );
+}
+
+interface FailureOptions {
+  error: Error | null | undefined;
+  onRetry: () => void;
+  busy?: boolean;
+}
+
+/** Says why a call failed, with Retry where trying again can help. Without an error it is nothing. */
+export function FailureNotice({ error, onRetry, busy }: FailureOptions) {
+  if (!error) return null;
+  const { retry, ...words } = explainFailure(error);
+  return (
+    <Notice
+      tone="danger"
+      {...words}
+      action={
+        retry && <Button label="Retry" variant="danger" compact busy={busy} onPress={onRetry} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, sizes, space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { useWideWindow } from '@/hooks/use-wide-window';
+import { GlyphButton } from './button';
+import { OnCardContext } from './surface';
+import { Text } from './text';
+
+export interface SheetState {
+  open: boolean;
+  onClose: () => void;
+}
+
+interface Props extends SheetState {
+  title: string;
+  /** Takes the full height and leaves scrolling to its child, as a long list needs. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+/** Lies at the bottom of a phone's screen, and in the middle of a wide window. */
+export function Sheet({ open, onClose, title, tall, children }: Props) {
+  const { card, scrim } = usePalette();
+  const insets = useSafeAreaInsets();
+  const wide = useWideWindow();
+  return (
+    <Modal
+      visible={open}
+      onRequestClose={onClose}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.stage,
+          wide && styles.centre,
+          { backgroundColor: scrim, paddingTop: insets.top + space.xxl },
+        ]}
+      >
+        <View
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            wide && styles.dialog,
+            { backgroundColor: card, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.head}>
+            <Text role="heading" aria-level={2} variant="sheetTitle" style={styles.fill}>
+              {title}
+            </Text>
+            <GlyphButton icon="close" label="Close" color="muted" onPress={onClose} />
+          </View>
+          <OnCardContext value>
+            {tall ? (
+              <View style={[styles.content, styles.list]}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </OnCardContext>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centre: { justifyContent: 'center' },
+  sheet: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: sizes.column.regular,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  tall: { height: 640 },
+  dialog: { maxWidth: sizes.column.narrow, borderRadius: radius.sheet, marginBottom: space.xxl },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.lg,
+    paddingLeft: space.xl,
+    paddingRight: space.sm,
+  },
+  fill: { flex: 1 },
+  content: { gap: space.md, padding: space.xl, paddingTop: space.xs },
+  list: { flex: 1, paddingBottom: 0 },
+});

@@ -1,0 +1,39 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { typeScale, type ColorName } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorName;
+  /** Figures of equal width, for times and money. */
+  tabular?: boolean;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  tabular,
+  centered,
+  style,
+  ...rest
+}: Props) {
+  const palette = usePalette();
+  return (
+    <NativeText
+      style={[
+        typeScale[variant],
+        { color: palette[color] },
+        tabular && styles.tabular,
+        centered && styles.centered,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,129 @@
+// The app config needs these two colours as well, and it can import only JSON.
+import launch from './brand.json';
+
+const white = '#FFFFFF';
+
+const inBothThemes = {
+  /** Icons, charts, the active tab and the add button. Too light for small text. */
+  brand: launch.brand,
+  brandFill: '#D2470B',
+  dangerFill: '#D92D20',
+  onFill: white,
+};
+
+const dark = {
+  ...inBothThemes,
+  page: launch.night,
+  card: '#1C1C1E',
+  raised: '#2C2C2E',
+  text: white,
+  muted: 'rgba(255, 255, 255, 0.6)',
+  line: 'rgba(255, 255, 255, 0.1)',
+  outline: '#818187',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  accent: '#FF8A5C',
+  accentTint: '#3A1A0D',
+  success: '#62D7A5',
+  successTint: '#12382B',
+  danger: '#FF8984',
+  dangerTint: '#3F2222',
+  info: '#45BDF0',
+  infoTint: '#0F2732',
+  warning: '#FACC15',
+  warningTint: '#3A300A',
+  neutral: '#C7C7CC',
+  neutralTint: '#2C2C2E',
+};
+
+export type Palette = typeof dark;
+export type ColorName = keyof Palette;
+
+/** A meaning, with a text colour of that name and a `…Tint` to put it on. */
+export type Tone = 'accent' | 'success' | 'danger' | 'info' | 'warning' | 'neutral';
+
+const light: Palette = {
+  ...inBothThemes,
+  page: '#F2F2F7',
+  card: white,
+  raised: '#E5E5EA',
+  text: '#11181C',
+  muted: 'rgba(17, 24, 28, 0.65)',
+  line: 'rgba(17, 24, 28, 0.1)',
+  outline: '#808086',
+  scrim: 'rgba(0, 0, 0, 0.4)',
+  accent: '#AE3C0D',
+  accentTint: '#FCE9DF',
+  success: '#0B6B49',
+  successTint: '#DDF5E9',
+  danger: '#B42318',
+  dangerTint: '#FDECEA',
+  info: '#0B5F85',
+  infoTint: '#DDF1FB',
+  warning: '#7A5300',
+  warningTint: '#FBF0D3',
+  neutral: '#48484A',
+  neutralTint: '#E5E5EA',
+};
+
+export const palettes = { dark, light };
+export type Scheme = keyof typeof palettes;
+
+/** The clock card and the recorder, under white text in both themes. */
+export const heroGradient = ['#B8400E', '#281504'] as const;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, vast: 48 } as const;
+
+export const radius = {
+  field: 8,
+  track: 11,
+  pill: 12,
+  button: 14,
+  card: 16,
+  sheet: 26,
+  tabBar: 28,
+  round: 999,
+} as const;
+
+export const sizes = {
+  target: 44,
+  row: 48,
+  button: 50,
+  addButton: 56,
+  rail: 96,
+  /** From this window width the tab bar is a side rail. */
+  wideWindow: 900,
+  /** How wide a screen's content may grow. */
+  column: { narrow: 440, regular: 680, wide: 1080, full: '100%' },
+} as const;
+
+export const fonts = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+
+const face = (weight: keyof typeof fonts, fontSize: number, lineHeight: number) => ({
+  fontFamily: fonts[weight],
+  fontSize,
+  lineHeight,
+});
+
+export const typeScale = {
+  display: { ...face('bold', 36, 44), letterSpacing: -0.6 },
+  welcome: { ...face('semibold', 28, 34), letterSpacing: -0.5 },
+  title: { ...face('bold', 26, 32), letterSpacing: -0.5 },
+  figure: { ...face('semibold', 21, 26), letterSpacing: -0.3 },
+  sheetTitle: { ...face('bold', 20, 26), letterSpacing: -0.3 },
+  heading: face('semibold', 18, 24),
+  button: face('semibold', 17, 22),
+  strong: face('medium', 16, 22),
+  body: face('regular', 16, 22),
+  action: face('semibold', 15, 20),
+  label: face('medium', 14, 20),
+  note: face('regular', 14, 20),
+  detail: face('regular', 13, 18),
+  small: face('medium', 12, 16),
+  caption: { ...face('semibold', 12, 16), letterSpacing: 0.8, textTransform: 'uppercase' },
+  tiny: face('semibold', 11, 14),
+} as const;

@@ -1,0 +1,6 @@
+// First, because Fast Refresh in a browser depends on it.
+import '@expo/metro-runtime';
+import { deviceAdapters } from './lib/device/device-adapters';
+import { startApp } from './lib/start-app';
+
+startApp(deviceAdapters);

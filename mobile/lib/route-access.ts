@@ -1,0 +1,56 @@
+import { manages, managesAnything, type Company, type Staff, type User } from '@tallyshift/core';
+
+/** Who holds the device. Each stage has routes of its own, and no others exist for it. */
+export type Standing =
+  | { stage: 'visitor' }
+  | { stage: 'newcomer'; user?: User; archived?: true }
+  | { stage: 'recorder' }
+  | { stage: 'member'; user: User; company: Company; staff: Staff };
+
+type Stage = Standing['stage'];
+
+const everyone = () => true;
+const owner = (staff: Staff) => staff.isOwner;
+const timeManagers = (staff: Staff) => manages(staff, 'time');
+
+/**
+ * Every route by its file's name, with the stage that it belongs to or the members who may open it.
+ * A stage starts on its first route. A route that is not listed opens for nobody.
+ */
+const STACK: Record<string, Exclude<Stage, 'member'> | ((staff: Staff) => boolean)> = {
+  'sign-in': 'visitor',
+  register: 'visitor',
+
+  welcome: 'newcomer',
+  'new-company': 'newcomer',
+  join: 'newcomer',
+
+  index: everyone,
+  '(tabs)': everyone,
+  '+not-found': everyone,
+  account: everyone,
+  'person/new': owner,
+  'person/[id]/index': owner,
+  'person/[id]/edit': owner,
+  'company-settings': owner,
+  permissions: owner,
+};
+
+/** The routes inside `(tabs)`. A member has the tabs that they may open. */
+const TABS: Record<string, (staff: Staff) => boolean> = {
+  time: timeManagers,
+  'my-time': (staff) => !timeManagers(staff),
+  team: owner,
+  more: managesAnything,
+};
+
+export const routesByStage = Object.entries(STACK).map(([name, rule]) => ({
+  name,
+  stage: typeof rule === 'string' ? rule : 'member',
+}));
+
+export function mayOpen(standing: Standing, route: string) {
+  const rule = STACK[route] ?? TABS[route];
+  if (typeof rule !== 'function') return rule === standing.stage;
+  return standing.stage === 'member' && rule(standing.staff);
+}

@@ -1,0 +1,49 @@
+import { openAppearanceStore } from '@/stores/appearance-store';
+import { openSignInStore, type Credential } from '@/stores/sign-in-store';
+import { ME_KEY } from './accounts-api';
+import type { Adapters } from './adapters';
+import { buildClient } from './api/client';
+import { openConnection } from './api/connection';
+import { openQueryCache } from './query-cache';
+import { openServerClock } from './server-clock';
+
+/** Builds everything that screens share, with what the device had kept already read back. */
+export async function openServices(adapters: Adapters) {
+  const { transport, storage, radio } = adapters;
+  const [signIn, appearance, clock, { queryClient, forget }] = await Promise.all([
+    openSignInStore(storage),
+    openAppearanceStore(storage),
+    openServerClock(adapters),
+    openQueryCache(storage.plain),
+  ]);
+
+  /** Signs the device in, out, or over to a recorder. Nothing read before it stays. */
+  async function setCredential(credential: Credential | null) {
+    await Promise.all([forget(), signIn.setState({ credential })]);
+  }
+
+  const connection = openConnection({
+    transport,
+    clock,
+    currentToken: () => signIn.getState().credential?.token,
+    onRefusal({ code, status }) {
+      if (code === 'signed_out') void setCredential(null);
+      // The user's permissions may have changed, and the tabs and the guard follow them.
+      if (status === 403)
+        void queryClient.invalidateQueries({ queryKey: ME_KEY }, { cancelRefetch: false });
+    },
+  });
+
+  return {
+    api: buildClient(connection),
+    now: clock.now,
+    queryClient,
+    signIn,
+    setCredential,
+    appearance,
+    storage,
+    radio,
+  };
+}
+
+export type Services = Awaited<ReturnType<typeof openServices>>;

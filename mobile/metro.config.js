@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The QR decoder ships with the app.
+config.resolver.assetExts.push('wasm');
+
+// The web build has the app's configuration written into it, so a new address needs a new cache.
+config.cacheVersion = JSON.stringify([process.env.API_URL, process.env.APP_URL]);
+
+module.exports = config;

@@ -1,0 +1,11 @@
+import type { DeviceStorage } from '@/lib/adapters';
+import { keptStore } from './kept-store';
+
+/** A device is signed in as a user or as a recorder, never as both. */
+export interface Credential {
+  kind: 'user' | 'recorder';
+  token: string;
+}
+
+export const openSignInStore = ({ secret }: DeviceStorage) =>
+  keptStore<{ credential: Credential | null }>(secret, 'sign-in', { credential: null });
