@@ -9,6 +9,8 @@ const inBothThemes = {
   brandFill: '#D2470B',
   dangerFill: '#D92D20',
   onFill: white,
+  /** A surface on the gradient. */
+  veil: 'rgba(255, 255, 255, 0.14)',
 };
 
 const dark = {
@@ -70,6 +72,36 @@ export type Scheme = keyof typeof palettes;
 
 /** The clock card and the recorder, under white text in both themes. */
 export const heroGradient = ['#B8400E', '#281504'] as const;
+
+/** A QR code is dark on light in both themes, or cameras would not read it. */
+export const codeColors = { ink: launch.night, paper: white };
+
+/** What the editor offers for a shift type. */
+export const shiftColours = {
+  Amber: '#F5B83D',
+  Sky: '#56B9F2',
+  Indigo: '#5856D6',
+  Green: '#4CC98A',
+  Coral: '#FF8A66',
+  Pink: '#F28DC0',
+  Teal: '#0E7C86',
+  Lime: '#B5D94C',
+  Purple: '#9440C2',
+  Red: '#C9333F',
+} as const;
+
+/** Day-off types take these in turn. They are greyer than shifts, so that work stands out. */
+export const offColours = [
+  '#3F6F5C',
+  '#85565C',
+  '#6F6648',
+  '#55555B',
+  '#4A6580',
+  '#6B5A85',
+] as const;
+
+/** One of these two has a contrast of 4.5 on any colour. */
+export const inks = { light: white, dark: '#000000' } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, vast: 48 } as const;
 
