@@ -1,3 +1,4 @@
+import { withPermsInForce } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
@@ -23,7 +24,7 @@ export function useStandingQuery() {
     if (me === 'archived') return { stage: 'newcomer', archived: true };
     const { user, company, staff } = me;
     return company && staff
-      ? { stage: 'member', user, company, staff }
+      ? { stage: 'member', user, company, staff: withPermsInForce(staff, company) }
       : { stage: 'newcomer', user };
   }
 

@@ -1,4 +1,11 @@
-import { manages, managesAnything, type Company, type Staff, type User } from '@tallyshift/core';
+import {
+  manages,
+  managesAnything,
+  type Company,
+  type Module,
+  type Staff,
+  type User,
+} from '@tallyshift/core';
 
 /** Who holds the device. Each stage has routes of its own, and no others exist for it. */
 export type Standing =
@@ -8,16 +15,29 @@ export type Standing =
   | { stage: 'member'; user: User; company: Company; staff: Staff };
 
 type Stage = Standing['stage'];
+type Rule = (staff: Staff, company: Company) => boolean;
 
 const everyone = () => true;
 const owner = (staff: Staff) => staff.isOwner;
-const timeManagers = (staff: Staff) => manages(staff, 'time');
+const usersOf =
+  (module: Module): Rule =>
+  (_, company) =>
+    company.modules[module];
+const managersOf =
+  (...modules: Module[]): Rule =>
+  (staff, company) =>
+    modules.some((module) => company.modules[module] && manages(staff, module));
+const employeesIn =
+  (module: Module): Rule =>
+  (staff, company) =>
+    company.modules[module] && !manages(staff, module);
+const timeManagers = managersOf('time');
 
 /**
  * Every route by its file's name, with the stage that it belongs to or the members who may open it.
  * A stage starts on its first route. A route that is not listed opens for nobody.
  */
-const STACK: Record<string, Exclude<Stage, 'member'> | ((staff: Staff) => boolean)> = {
+const STACK: Record<string, Exclude<Stage, 'member'> | Rule> = {
   'sign-in': 'visitor',
   register: 'visitor',
 
@@ -37,9 +57,9 @@ const STACK: Record<string, Exclude<Stage, 'member'> | ((staff: Staff) => boolea
 };
 
 /** The routes inside `(tabs)`. A member has the tabs that they may open. */
-const TABS: Record<string, (staff: Staff) => boolean> = {
+const TABS: Record<string, Rule> = {
   time: timeManagers,
-  'my-time': (staff) => !timeManagers(staff),
+  'my-time': employeesIn('time'),
   team: owner,
   more: managesAnything,
 };
@@ -52,5 +72,5 @@ export const routesByStage = Object.entries(STACK).map(([name, rule]) => ({
 export function mayOpen(standing: Standing, route: string) {
   const rule = STACK[route] ?? TABS[route];
   if (typeof rule !== 'function') return rule === standing.stage;
-  return standing.stage === 'member' && rule(standing.staff);
+  return standing.stage === 'member' && rule(standing.staff, standing.company);
 }
