@@ -23,12 +23,21 @@ export interface FormProgress {
   failure: Error | null;
 }
 
+export interface BoundField<Value> {
+  value: Value;
+  error?: string;
+  onChange: (value: Value) => void;
+}
+
 interface Options<Typed, Checked, Result> {
   schema: z.ZodType<Checked, FieldValues>;
   /** Every field that the form shows. */
   defaults: Typed;
-  /** `id` is the same on each try, so that a record created with it is never saved twice. */
-  save: (values: Checked, id: string) => Promise<Result>;
+  /**
+   * `id` is the same on each try, so that a record created with it is never saved twice. `opened` is
+   * what the form showed at first.
+   */
+  save: (values: Checked, id: string, opened: Typed) => Promise<Result>;
   onSaved?: (result: Result) => void;
 }
 
@@ -42,9 +51,10 @@ export function useSavingForm<Typed extends FieldValues, Checked, Result>({
   // react-hook-form changes its errors in place, which the compiler would not notice.
   'use no memo';
   const [id, setId] = useState(newId);
+  const [opened] = useState(defaults);
   const form = useForm<Typed, unknown, Checked>({
     resolver: zodResolver(schema as z.ZodType<Checked, Typed>),
-    defaultValues: defaults as DefaultValues<Typed>,
+    defaultValues: opened as DefaultValues<Typed>,
   });
   const values = useWatch({ control: form.control }) as Typed;
   const { formState } = form;
@@ -54,7 +64,7 @@ export function useSavingForm<Typed extends FieldValues, Checked, Result>({
       ([name]) => get(values, name) !== undefined,
     );
 
-  const write = useWrite((checked: Checked) => save(checked, id), {
+  const write = useWrite((checked: Checked) => save(checked, id, opened), {
     onSuccess: () => setId(newId()),
     onError(error) {
       for (const [name, message] of fieldErrors(error))
@@ -86,10 +96,10 @@ export function useSavingForm<Typed extends FieldValues, Checked, Result>({
     values,
     /** For `useFieldArray`. */
     control: form.control,
-    field: <Name extends Path<Typed>>(name: Name) => ({
+    field: <Name extends Path<Typed>>(name: Name): BoundField<PathValue<Typed, Name>> => ({
       value: get(values, name) as PathValue<Typed, Name>,
       error: form.getFieldState(name, formState).error?.message,
-      onChange: (value: PathValue<Typed, Name>) =>
+      onChange: (value) =>
         form.setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted }),
     }),
   };

@@ -4,6 +4,7 @@ import { ME_KEY } from './accounts-api';
 import type { Adapters } from './adapters';
 import { buildClient } from './api/client';
 import { openConnection } from './api/connection';
+import { forgetTapSeed } from './clock/tap-seed';
 import { openQueryCache } from './query-cache';
 import { openServerClock } from './server-clock';
 
@@ -19,7 +20,7 @@ export async function openServices(adapters: Adapters) {
 
   /** Signs the device in, out, or over to a recorder. Nothing read before it stays. */
   async function setCredential(credential: Credential | null) {
-    await Promise.all([forget(), signIn.setState({ credential })]);
+    await Promise.all([forget(), forgetTapSeed(storage.secret), signIn.setState({ credential })]);
   }
 
   const connection = openConnection({

@@ -14,6 +14,7 @@ const VARIANTS = {
   quiet: { fill: undefined, ink: 'accent' },
   /** For the gradient. */
   inverse: { fill: 'onFill', ink: 'brandFill' },
+  veiled: { fill: 'veil', ink: 'onFill' },
 } as const;
 
 interface ButtonOptions {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, sizes, space, typeScale } from '@/constants/theme';
+import { radius, sizes, typeScale } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useSurfaceFill } from './surface';
 import { Text } from './text';

@@ -1,7 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, sizes, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useSlow } from '@/hooks/use-slow';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -77,9 +78,12 @@ interface RowOptions extends RowWords {
   value?: string;
   trailing?: ReactNode;
   onPress?: () => void;
+  busy?: boolean;
 }
 
-export function Row({ value, trailing, onPress, ...words }: RowOptions) {
+export function Row({ value, trailing, onPress, busy = false, ...words }: RowOptions) {
+  const { brand } = usePalette();
+  const slow = useSlow(busy);
   const content = (
     <>
       <Words {...words} />
@@ -89,11 +93,12 @@ export function Row({ value, trailing, onPress, ...words }: RowOptions) {
         </Text>
       ) : null}
       {trailing}
+      {slow && <ActivityIndicator aria-label="Loading" color={brand} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable aria-busy={busy} onPress={() => busy || onPress()} style={styles.row}>
       {content}
       {!words.tone && <Icon name="chevron-right" />}
     </Touchable>

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { TabScreen } from '@/components/shell/tab-screen';
+import { ADD_EMPLOYEE, FirstEmployee } from '@/components/team/first-employee';
+import { StaffList } from '@/components/team/staff-list';
+import { AddButton, Button, Loaded } from '@/components/ui';
+import { useEveryone } from '@/hooks/use-everyone';
+import { useMember } from '@/hooks/use-standing';
+
+export default function Team() {
+  const { staff } = useMember();
+  const query = useEveryone();
+  const hasEmployees = (query.data?.length ?? 0) > 1;
+  return (
+    <TabScreen
+      title="Team"
+      scroll={!hasEmployees}
+      floating={hasEmployees && <AddButton {...ADD_EMPLOYEE} />}
+    >
+      <Loaded query={query}>
+        {(everyone) =>
+          hasEmployees ? (
+            <StaffList everyone={everyone} onRefresh={query.refetch} />
+          ) : (
+            <>
+              <FirstEmployee line="A name and an hourly rate are enough. Then invite them to clock in by phone." />
+              <Button
+                label="Edit my own name and rate"
+                variant="quiet"
+                compact
+                onPress={() => router.push(`/person/${staff.id}/edit`)}
+              />
+            </>
+          )
+        }
+      </Loaded>
+    </TabScreen>
+  );
+}

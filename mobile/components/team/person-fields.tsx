@@ -1,0 +1,56 @@
+import type { Perms, Terms } from '@tallyshift/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextField } from '@/components/ui';
+import { space } from '@/constants/theme';
+import type { BoundField } from '@/hooks/use-saving-form';
+import { useMember } from '@/hooks/use-standing';
+import { PermissionSwitches } from './permission-switches';
+
+interface Props {
+  field: (name: 'name' | keyof Terms) => BoundField<string>;
+  /** Left out for the owner, who may do everything. */
+  perms?: BoundField<Perms>;
+  /** Goes under the terms. */
+  children?: ReactNode;
+}
+
+export function PersonFields({ field, perms, children }: Props) {
+  const { currency } = useMember().company;
+  return (
+    <>
+      <TextField label="Name" autoCapitalize="words" autoComplete="off" {...field('name')} />
+      <TextField label="Hourly rate" inputMode="decimal" unit={currency} {...field('hourlyRate')} />
+      <View style={styles.pair}>
+        <TextField
+          label="Daily norm"
+          hint="Overtime starts after it."
+          inputMode="decimal"
+          unit="hours"
+          style={styles.half}
+          {...field('dailyNormHours')}
+        />
+        <TextField
+          label="Overtime multiplier"
+          inputMode="decimal"
+          unit="× rate"
+          style={styles.half}
+          {...field('overtimeMultiplier')}
+        />
+      </View>
+      {children}
+      {perms && (
+        <PermissionSwitches
+          caption="Permissions"
+          perms={perms.value}
+          onChange={(change) => perms.onChange({ ...perms.value, ...change })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.lg },
+  half: { flexGrow: 1, flexBasis: 150 },
+});

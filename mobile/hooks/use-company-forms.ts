@@ -1,0 +1,43 @@
+import { newCompanyInput } from '@tallyshift/core';
+import { showBanner } from '@/components/ui';
+import { ME_KEY } from '@/lib/accounts-api';
+import { changedFields } from '@/lib/changed-fields';
+import { leaveScreen } from '@/lib/leave-screen';
+import { deviceSettings } from '@/lib/places';
+import { useSavingForm } from './use-saving-form';
+import { useServices } from './use-services';
+import { useMember } from './use-standing';
+
+const schema = newCompanyInput.pick({
+  name: true,
+  currency: true,
+  timeZone: true,
+  weekStart: true,
+});
+
+export function useNewCompanyForm() {
+  const { api, queryClient } = useServices();
+  return useSavingForm({
+    schema,
+    defaults: { name: '', weekStart: 1, ...deviceSettings() },
+    async save(values, id) {
+      await api.createCompany({ body: { ...values, id } });
+      await queryClient.refetchQueries({ queryKey: ME_KEY });
+    },
+  });
+}
+
+export function useCompanySettingsForm() {
+  const { api } = useServices();
+  const { id, name, currency, timeZone, weekStart } = useMember().company;
+  return useSavingForm({
+    schema,
+    defaults: { name, weekStart, timeZone, currency },
+    save: (values, _, opened) =>
+      api.changeCompany({ params: { id }, body: changedFields(opened, values) }),
+    onSaved() {
+      showBanner('Settings saved');
+      leaveScreen('/more');
+    },
+  });
+}

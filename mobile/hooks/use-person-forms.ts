@@ -1,0 +1,79 @@
+import {
+  dateField,
+  newStaffInput,
+  termsOn,
+  USUAL_TERMS,
+  type IsoDate,
+  type Staff,
+  type Terms,
+} from '@tallyshift/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { showBanner } from '@/components/ui';
+import { changedFields } from '@/lib/changed-fields';
+import { leaveScreen } from '@/lib/leave-screen';
+import { addPerson, rememberStaff } from '@/lib/team-api';
+import { useToday } from './use-now';
+import { useSavingForm } from './use-saving-form';
+import { useServices } from './use-services';
+
+const asTyped = ({
+  hourlyRate,
+  overtimeMultiplier,
+  dailyNormHours,
+}: Partial<Record<keyof Terms, number | string>>) => ({
+  hourlyRate: String(hourlyRate ?? ''),
+  overtimeMultiplier: String(overtimeMultiplier),
+  dailyNormHours: String(dailyNormHours),
+});
+
+const hasFields = (values: object) => Object.keys(values).length > 0;
+
+export function useNewPersonForm() {
+  const { api, queryClient } = useServices();
+  return useSavingForm({
+    schema: newStaffInput,
+    defaults: {
+      name: '',
+      ...asTyped(USUAL_TERMS),
+      perms: { time: false, schedule: false, leave: false },
+    },
+    save: (values, id) => addPerson(api, values, id),
+    onSaved(person) {
+      rememberStaff(queryClient, person);
+      showBanner('Added to the team');
+      router.replace(`/person/${person.id}`);
+    },
+  });
+}
+
+const editSchema = newStaffInput.extend({ termsFrom: dateField });
+
+/** Opens on the terms that begin on `from`, or else on today's. */
+export function usePersonEditForm(person: Staff, from?: IsoDate) {
+  const { api, queryClient } = useServices();
+  const today = useToday();
+  const termsFrom = from ?? today;
+  const [shownTerms] = useState(asTyped(person.terms ? termsOn(person.terms, termsFrom) : person));
+  const form = useSavingForm({
+    schema: editSchema,
+    defaults: { name: person.name, ...shownTerms, perms: person.perms, termsFrom },
+    save(values, _, opened) {
+      // A term that was left alone is not sent, or the date would apply to it as well.
+      const terms = changedFields(shownTerms, asTyped(values));
+      const body = {
+        ...changedFields(opened, { name: values.name }),
+        perms: changedFields(opened.perms, values.perms ?? {}),
+        ...(hasFields(terms) && { ...terms, termsFrom: values.termsFrom }),
+      };
+      return api.changeStaff({ params: { id: person.id }, body });
+    },
+    onSaved(saved) {
+      rememberStaff(queryClient, saved);
+      showBanner('Changes saved');
+      leaveScreen(`/person/${person.id}`);
+    },
+  });
+  const needsDate = hasFields(changedFields(shownTerms, asTyped(form.values)));
+  return { ...form, showsDate: needsDate || from !== undefined || form.values.termsFrom !== today };
+}

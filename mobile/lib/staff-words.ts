@@ -1,0 +1,30 @@
+import type { Perms, Staff } from '@tallyshift/core';
+import { appAddress } from './addresses';
+
+export const MODULES: readonly { name: keyof Perms; label: string }[] = [
+  { name: 'time', label: 'Time' },
+  { name: 'schedule', label: 'Schedule' },
+  { name: 'leave', label: 'Leave' },
+];
+
+export function describeRole({ isOwner, perms }: Staff) {
+  if (isOwner) return 'Owner';
+  const managed = MODULES.filter(({ name }) => perms[name]).map(({ label }) => label);
+  return managed.length > 0 ? `Delegate: ${managed.join(', ')}` : 'Employee';
+}
+
+/** In two halves, which are easier to read out and to type. */
+export const showInviteCode = (code: string) => `${code.slice(0, 4)}-${code.slice(4)}`;
+
+export const inviteMessage = (invite: {
+  name: string;
+  company: string;
+  code: string;
+  until: string;
+}) =>
+  [
+    `${invite.name}, join ${invite.company} on Tallyshift.`,
+    `1. Get the app: ${appAddress}`,
+    '2. Register, then choose “Enter an invite code”.',
+    `3. Enter ${showInviteCode(invite.code)}. It works once, until ${invite.until}.`,
+  ].join('\n');
