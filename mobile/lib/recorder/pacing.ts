@@ -1,0 +1,26 @@
+/** Runs `job` once at a time. Calls made during a run share the one run that follows it. */
+export function oneAtATime(job: () => Promise<void>): () => Promise<void> {
+  let latest = Promise.resolve();
+  let started = true;
+  const run = () => {
+    started = true;
+    return job();
+  };
+  return () => {
+    if (started) latest = latest.then(run, run);
+    started = false;
+    return latest;
+  };
+}
+
+/** Stops waiting after `ms`. The work itself goes on. */
+export function waitAtMost(ms: number, work: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, ms);
+    const finish = () => {
+      clearTimeout(timer);
+      resolve();
+    };
+    work.then(finish, finish);
+  });
+}
