@@ -23,6 +23,8 @@ const DATE_STYLES = {
   longDay: written({ weekday: 'long', day: 'numeric', month: 'long' }),
   /** March 2026 */
   month: written({ month: 'long', year: 'numeric' }),
+  /** Mar 2026 */
+  shortMonth: written({ month: 'short', year: 'numeric' }),
   /** Monday */
   weekday: written({ weekday: 'long' }),
   /** Mon */
@@ -68,6 +70,10 @@ export function showDuration(seconds: number) {
 }
 
 export const showNumber = (value: number) => NUMBER.format(value);
+
+/** 1 day, 3 days */
+export const showCount = (count: number, noun: string) =>
+  `${showNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 /** 8.5 h */
 export const showHours = (hours: number) => `${showNumber(hours)} h`;

@@ -26,7 +26,9 @@ export async function openQueryCache(storage: KeyValueStorage) {
     maxAge: Infinity,
     buster: Constants.expoConfig?.version,
     // By default a query whose last refresh failed is dropped, which offline is every query.
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.transient,
+    },
   });
   // An unreadable cache has been discarded by now, and the app starts without it.
   await restored.catch(() => undefined);

@@ -45,6 +45,8 @@ const STACK: Record<string, Exclude<Stage, 'member'> | Rule> = {
   'new-company': 'newcomer',
   join: 'newcomer',
 
+  recorder: 'recorder',
+
   index: everyone,
   '(tabs)': everyone,
   '+not-found': everyone,
@@ -54,6 +56,14 @@ const STACK: Record<string, Exclude<Stage, 'member'> | Rule> = {
   'person/[id]/edit': owner,
   'company-settings': owner,
   permissions: owner,
+  'my-hours': usersOf('time'),
+  'my-report': usersOf('time'),
+  'entry/[id]': usersOf('time'),
+  'deleted-entries': usersOf('time'),
+  'entry-editor': timeManagers,
+  'needs-review': timeManagers,
+  'recorder-setup': timeManagers,
+  'recorder-list': owner,
 };
 
 /** The routes inside `(tabs)`. A member has the tabs that they may open. */

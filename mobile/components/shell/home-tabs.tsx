@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar, type IconName } from '@/components/ui';
+import { useReviewCount } from '@/hooks/use-review-items';
 import { useServices } from '@/hooks/use-services';
 import { useMember } from '@/hooks/use-standing';
 import { useWideWindow } from '@/hooks/use-wide-window';
@@ -16,7 +17,7 @@ interface HomeTab {
 function useHomeTabs() {
   const member = useMember();
   const tabs: HomeTab[] = [
-    { name: 'time', label: 'Time', icon: 'watch-later' },
+    { name: 'time', label: 'Time', icon: 'watch-later', badge: useReviewCount() },
     { name: 'my-time', label: 'My Time', icon: 'watch-later' },
     { name: 'team', label: 'Team', icon: 'people' },
     { name: 'more', label: 'More', icon: 'more-horiz' },

@@ -6,7 +6,10 @@ import { CardList } from './card-list';
 import { FailureNotice } from './notice';
 import { LoadingCards } from './states';
 
-type ListOptions<Row> = Pick<ComponentProps<typeof CardList<Row>>, 'renderItem' | 'keyExtractor' | 'getItemType'>;
+type ListOptions<Row> = Pick<
+  ComponentProps<typeof CardList<Row>>,
+  'renderItem' | 'keyExtractor' | 'getItemType'
+>;
 
 interface Props<Item, Row> extends ListOptions<Row> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -19,12 +22,24 @@ interface Props<Item, Row> extends ListOptions<Row> {
 }
 
 /** A `CardList` that reads its next page as the end comes near. A failure shows at the end where it happened. */
-export function PagedList<Item, Row>({ query, toRows, header, footer, blank, ...list }: Props<Item, Row>) {
-  const { data, error, isFetching, isFetchingNextPage, hasNextPage, refetch, fetchNextPage } = query;
+export function PagedList<Item, Row>({
+  query,
+  toRows,
+  header,
+  footer,
+  blank,
+  ...list
+}: Props<Item, Row>) {
+  const { data, error, isFetching, isFetchingNextPage, hasNextPage, refetch, fetchNextPage } =
+    query;
   const readOn = () => {
     if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
   };
-  const more = error ? <FailureNotice error={error} busy={isFetchingNextPage} onRetry={readOn} /> : <LoadingCards count={1} />;
+  const more = error ? (
+    <FailureNotice error={error} busy={isFetchingNextPage} onRetry={readOn} />
+  ) : (
+    <LoadingCards count={1} />
+  );
   return (
     <CardList
       data={toRows(data?.pages.flatMap((page) => page.items) ?? [])}

@@ -17,17 +17,39 @@ interface Props {
 export function Stepper({ unit, title, detail, onBack, onForward }: Props) {
   return (
     <View style={[styles.bar, { backgroundColor: useSurfaceFill() }]}>
-      <GlyphButton icon="chevron-left" label={`Previous ${unit}`} disabled={!onBack} onPress={() => onBack?.()} />
+      <GlyphButton
+        icon="chevron-left"
+        label={`Previous ${unit}`}
+        disabled={!onBack}
+        onPress={() => onBack?.()}
+      />
       <View aria-live="polite" style={styles.words}>
-        <Text variant="action" centered>{title}</Text>
-        {detail ? <Text variant="small" color="muted" centered>{detail}</Text> : null}
+        <Text variant="action" centered>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" color="muted" centered>
+            {detail}
+          </Text>
+        ) : null}
       </View>
-      <GlyphButton icon="chevron-right" label={`Next ${unit}`} disabled={!onForward} onPress={() => onForward?.()} />
+      <GlyphButton
+        icon="chevron-right"
+        label={`Next ${unit}`}
+        disabled={!onForward}
+        onPress={() => onForward?.()}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, borderRadius: radius.pill },
+  bar: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+  },
   words: { flex: 1, paddingVertical: space.xs },
 });

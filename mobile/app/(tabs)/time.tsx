@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { TeamReport } from '@/components/reports/team-report';
+import { ReviewWarning } from '@/components/review/review-warning';
+import { TabScreen } from '@/components/shell/tab-screen';
+import { EntryList } from '@/components/time/entry-list';
+import { PeriodFilter } from '@/components/time/period-filter';
+import { PersonChip } from '@/components/time/person-choice';
+import { AddButton, Button, Segments } from '@/components/ui';
+import { useTimeFilter } from '@/hooks/use-time-filter';
+
+const VIEWS = [
+  { value: 'entries', label: 'Entries' },
+  { value: 'report', label: 'Report' },
+] as const;
+
+export default function TimeTab() {
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('entries');
+  const filter = useTimeFilter('week');
+  const { selection, dateOnShow } = filter;
+  const filters = (
+    <PeriodFilter filter={filter}>
+      <PersonChip filter={filter} />
+    </PeriodFilter>
+  );
+  const addEntry = () =>
+    router.push({
+      pathname: '/entry-editor',
+      params: { staffId: selection.staffId, date: dateOnShow },
+    });
+  const showEntriesOf = (staffId: string) => {
+    filter.setStaffId(staffId);
+    setView('entries');
+  };
+
+  return (
+    <TabScreen
+      title="Time"
+      width="wide"
+      scroll={false}
+      actions={
+        <Button
+          label="My Time"
+          icon="contactless"
+          variant="tinted"
+          compact
+          onPress={() => router.push('/my-hours')}
+        />
+      }
+      floating={view === 'entries' && <AddButton label="Add entry" onPress={addEntry} />}
+    >
+      <Segments label="Time views" choices={VIEWS} value={view} onChange={setView} />
+      {view === 'entries' && (
+        <EntryList selection={selection}>
+          {filters}
+          <ReviewWarning />
+        </EntryList>
+      )}
+      {view === 'report' && (
+        <TeamReport selection={selection} onOpenPerson={showEntriesOf}>
+          {filters}
+          <ReviewWarning selection={selection} />
+        </TeamReport>
+      )}
+    </TabScreen>
+  );
+}

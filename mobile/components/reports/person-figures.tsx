@@ -1,0 +1,116 @@
+import type { Report } from '@tallyshift/core';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Caption, Card, StatusPill, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { showCount, showHours, showMoney } from '@/lib/display';
+import { reportColumns } from '@/lib/reports/report-columns';
+
+interface Props {
+  report: Report;
+  person: Report['people'][number];
+  onPress: () => void;
+}
+
+function MissingFlag({ count }: { count: number }) {
+  if (count === 0) return null;
+  return (
+    <StatusPill
+      tone="warning"
+      label={count === 1 ? 'Missing clock-out' : `Missing clock-out × ${count}`}
+    />
+  );
+}
+
+export function FiguresCard({ report, person, onPress }: Props) {
+  const { name, pay, workedHours, overtimeHours, unpaidBreakHours, paidOffDays } = person;
+  const details = [
+    `${showHours(workedHours)} worked`,
+    overtimeHours > 0 && `${showHours(overtimeHours)} overtime`,
+    unpaidBreakHours > 0 && `${showHours(unpaidBreakHours)} unpaid breaks`,
+    paidOffDays > 0 && `${showCount(paidOffDays, 'paid day')} off`,
+  ].filter((detail) => detail !== false);
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Avatar name={name} tone="neutral" />
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <Text variant="strong" numberOfLines={2} style={styles.body}>
+            {name}
+          </Text>
+          {pay !== undefined && (
+            <Text variant="action" tabular>
+              {showMoney(pay, report.currency)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.wrapping}>
+          {details.map((detail) => (
+            <Text key={detail} variant="detail" color="muted">
+              {detail}
+            </Text>
+          ))}
+          <MissingFlag count={person.missingClockOuts} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+export function FiguresTableHead({ report }: { report: Report }) {
+  return (
+    <View style={[styles.line, styles.head]}>
+      <View style={styles.nameCell}>
+        <Caption>People</Caption>
+      </View>
+      {reportColumns(report).map(({ label }) => (
+        <Text key={label} aria-hidden variant="caption" color="muted" style={styles.cell}>
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function FiguresTableRow({ report, person, onPress }: Props) {
+  const cells = reportColumns(report).map(({ label, show }) => ({
+    label,
+    value: show(person) ?? 'Hidden',
+  }));
+  const spoken = [person.name, ...cells.map(({ label, value }) => `${label} ${value}`)];
+  if (person.missingClockOuts > 0) spoken.push('Missing clock-out');
+  return (
+    <Card aria-label={spoken.join(', ')} onPress={onPress} style={[styles.card, styles.tableRow]}>
+      <View style={[styles.line, styles.nameCell]}>
+        <Avatar name={person.name} size={32} tone="neutral" />
+        <View style={[styles.body, styles.wrapping]}>
+          <Text variant="strong" numberOfLines={2}>
+            {person.name}
+          </Text>
+          <MissingFlag count={person.missingClockOuts} />
+        </View>
+      </View>
+      {cells.map(({ label, value }) => (
+        <Text key={label} tabular style={styles.cell}>
+          {value}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  body: { flex: 1, rowGap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wrapping: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  head: { paddingHorizontal: space.lg },
+  tableRow: { paddingVertical: space.sm },
+  nameCell: { flex: 2.5 },
+  cell: { flex: 1, textAlign: 'right' },
+});

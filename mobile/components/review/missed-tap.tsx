@@ -1,0 +1,67 @@
+import { workedSeconds, type EntryTimes } from '@tallyshift/core';
+import { FieldPair } from '@/components/time/field-pair';
+import {
+  DateField,
+  FormEnd,
+  Notice,
+  Row,
+  RowGroup,
+  StatusPill,
+  TextField,
+  TimeField,
+} from '@/components/ui';
+import { useMissedTapForm, type PersonItem } from '@/hooks/use-review-fixes';
+import { useMember } from '@/hooks/use-standing';
+import { showDateAt, showDuration } from '@/lib/display';
+import type { WorkAround } from '@/lib/review-api';
+import { showSpan } from '@/lib/time/entry-words';
+
+export function TimesRow({ times, onPress }: { times: EntryTimes; onPress?: () => void }) {
+  const zone = useMember().company.timeZone;
+  const day = showDateAt(times.start, zone, 'day');
+  return (
+    <Row
+      label={showSpan(times, zone)}
+      detail={times.end ? `${day} · ${showDuration(workedSeconds(times))}` : day}
+      trailing={!times.end && <StatusPill tone="warning" label="No end" />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function MissedTapFields({
+  item,
+  work,
+  onDone,
+}: {
+  item: PersonItem;
+  work: WorkAround;
+  onDone: () => void;
+}) {
+  const { foreseen, ...form } = useMissedTapForm(item, work, onDone);
+  const time = form.field('at');
+  return (
+    <>
+      <FieldPair>
+        <DateField label="Date" {...form.field('date')} />
+        <TimeField label="Time" {...time} />
+      </FieldPair>
+      <TextField label="Reason" onSubmitEditing={form.submit} {...form.field('reason')} />
+      {foreseen?.length === 0 && !time.error && !form.failure && (
+        <Notice
+          tone="warning"
+          title="A tap at this time would change nothing"
+          detail="Choose another time, or edit the entry instead."
+        />
+      )}
+      {foreseen && foreseen.length > 0 && (
+        <RowGroup caption="With this tap">
+          {foreseen.map((times) => (
+            <TimesRow key={times.start} times={times} />
+          ))}
+        </RowGroup>
+      )}
+      <FormEnd form={form} label="Add tap" guarded={false} />
+    </>
+  );
+}

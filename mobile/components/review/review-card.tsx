@@ -1,0 +1,87 @@
+import { readTimes, type ReviewItem } from '@tallyshift/core';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { openEntry } from '@/components/time/entry-card';
+import { TimesChange } from '@/components/time/times-change';
+import { Button, Card, StatusPill, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useMember } from '@/hooks/use-standing';
+import { showDate, showDuration } from '@/lib/display';
+import { explainItem, KIND_WORDS } from '@/lib/review/review-words';
+import { showSpan } from '@/lib/time/entry-words';
+import type { Fix } from './fix-sheet';
+
+interface Props {
+  item: ReviewItem;
+  onFix: (fix: Fix) => void;
+}
+
+/** The likeliest comes first. */
+function actionsFor({ item: { kind, staffId, entry, tap, change }, onFix }: Props) {
+  const opens = (fix: Fix, label: string) => ({ label, onPress: () => onFix(fix) });
+  const dismiss = opens('dismiss', 'Dismiss');
+  const addTap = opens('tap', 'Add a missed tap');
+  if (kind === 'correction_request')
+    return [opens('accepted', 'Accept'), opens('declined', 'Decline')];
+  if (change) return [{ label: 'Open entry', onPress: () => openEntry(change.entryId) }, dismiss];
+  if (tap) return staffId ? [addTap, opens('day', 'Check the day'), dismiss] : [dismiss];
+  if (!entry) return [dismiss];
+  const edit = () => router.push({ pathname: '/entry-editor', params: { id: entry.id } });
+  return [addTap, { label: 'Edit entry', onPress: edit }, dismiss];
+}
+
+export function ReviewCard({ item, onFix }: Props) {
+  const zone = useMember().company.timeZone;
+  const { kind, entry, change, correction } = item;
+  const { label, tone } = KIND_WORDS[kind];
+  const name = item.staffName ?? 'Unknown phone';
+  const actions = actionsFor({ item, onFix });
+  return (
+    <Card aria-label={`${label}: ${name}`}>
+      <View style={styles.head}>
+        <View style={styles.who}>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="detail" color="muted">
+            {showDate(item.date, 'day')}
+          </Text>
+        </View>
+        <StatusPill label={label} tone={tone} />
+      </View>
+      {kind === 'long_workday' && entry && (
+        <Text variant="label">{`${showSpan(readTimes(entry), zone)} · ${showDuration(entry.workedSeconds)}`}</Text>
+      )}
+      <Text variant="note" color="muted">
+        {explainItem(item, zone)}
+      </Text>
+      {change && <TimesChange {...change} />}
+      {correction && (
+        <TimesChange
+          before={correction.before}
+          after={correction.wanted}
+          reason={correction.note}
+        />
+      )}
+      <View style={styles.actions}>
+        {actions.map((action, index) => (
+          <Button
+            key={action.label}
+            {...action}
+            compact
+            variant={index === 0 && actions.length > 1 ? 'tinted' : 'secondary'}
+            style={index === 0 && actions.length > 2 ? styles.first : styles.action}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  who: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  first: { flexGrow: 1, flexBasis: 250 },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,50 @@
+import type { EntryChange } from '@tallyshift/core';
+import { StyleSheet, View } from 'react-native';
+import { RowGroup, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useMember } from '@/hooks/use-standing';
+import { showDateAt, showTimeAt } from '@/lib/display';
+import { changeHeadline } from '@/lib/time/entry-words';
+import { TimesChange } from './times-change';
+
+export function ChangeLine({ change }: { change: EntryChange }) {
+  const zone = useMember().company.timeZone;
+  return (
+    <>
+      <View style={styles.head}>
+        <Text variant="label" style={styles.headline}>
+          {changeHeadline(change)}
+        </Text>
+        <Text
+          variant="detail"
+          color="muted"
+        >{`${showDateAt(change.at, zone)}, ${showTimeAt(change.at, zone)}`}</Text>
+      </View>
+      <TimesChange {...change} />
+    </>
+  );
+}
+
+export function EntryHistory({ history }: { history: EntryChange[] }) {
+  return (
+    <RowGroup caption="History">
+      {[...history].reverse().map((change) => (
+        <View key={change.id} style={styles.change}>
+          <ChangeLine change={change} />
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { gap: space.sm, padding: space.lg },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  headline: { flexShrink: 1 },
+});

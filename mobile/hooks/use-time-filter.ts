@@ -1,0 +1,45 @@
+import { termsOn } from '@tallyshift/core';
+import { useState } from 'react';
+import {
+  covers,
+  periodAround,
+  type PeriodChoice,
+  type TimeSelection,
+} from '@/lib/time/period-choice';
+import { useToday } from './use-now';
+import { useMember } from './use-standing';
+
+type Unit = 'week' | 'month';
+
+export type TimeFilter = ReturnType<typeof useTimeFilter>;
+
+/** The period and person on show. The current week or month moves on with the calendar. */
+export function useTimeFilter(firstUnit: Unit, firstStaffId?: string) {
+  const { payRules } = useMember().company;
+  const today = useToday();
+  const [chosen, setChosen] = useState<Unit | PeriodChoice>(firstUnit);
+  const [staffId, setStaffId] = useState(firstStaffId);
+
+  const around = (unit: Unit, date: string) =>
+    periodAround(unit, date, termsOn(payRules, date).weekStart);
+  const period = typeof chosen === 'string' ? around(chosen, today) : chosen;
+  const setPeriod = (next: PeriodChoice) =>
+    setChosen(next.unit !== 'custom' && covers(next, today) ? next.unit : next);
+  const selection: TimeSelection = {
+    from: period.from,
+    to: period.to,
+    ...(staffId && { staffId }),
+  };
+  const dateOnShow = covers(period, today) ? today : period.from;
+
+  return {
+    period,
+    dateOnShow,
+    selection,
+    isCurrent: typeof chosen === 'string',
+    setPeriod,
+    setStaffId,
+    /** Another unit stays near the dates on show, and the same one again leads back to today. */
+    setUnit: (unit: Unit) => setPeriod(around(unit, unit === period.unit ? today : dateOnShow)),
+  };
+}
