@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { EMAIL_INPUT } from '@/components/accounts/email-input';
 import { Entrance } from '@/components/accounts/entrance';
+import { UnsentTaps } from '@/components/recorder/unsent-taps';
 import { Button, FormEnd, SecretField, TextField } from '@/components/ui';
 import { useSignInForm } from '@/hooks/use-entrance-forms';
 
@@ -11,6 +12,7 @@ export default function SignIn() {
   const password = useRef<TextInput>(null);
   return (
     <Entrance title="Sign in" line="Your team’s hours, without the paper.">
+      <UnsentTaps />
       <TextField
         {...EMAIL_INPUT}
         {...form.field('email')}

@@ -103,6 +103,16 @@ export const offColours = [
 /** One of these two has a contrast of 4.5 on any colour. */
 export const inks = { light: white, dark: '#000000' } as const;
 
+/** A printed schedule, which must survive a black-and-white printer. */
+export const paperColors = {
+  sheet: white,
+  ink: inks.dark,
+  faint: '#48484A',
+  rule: '#9A9AA0',
+  shade: '#EEEEF0',
+  brand: launch.brand,
+} as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, vast: 48 } as const;
 
 export const radius = {
@@ -158,4 +168,14 @@ export const typeScale = {
   small: face('medium', 12, 16),
   caption: { ...face('semibold', 12, 16), letterSpacing: 0.8, textTransform: 'uppercase' },
   tiny: face('semibold', 11, 14),
+} as const;
+
+/** The recorder's sizes, as shares of the screen's shorter side. */
+export const doorScale = {
+  target: 0.42,
+  clock: 0.25,
+  headline: 0.115,
+  prompt: 0.08,
+  line: 0.05,
+  hint: 0.038,
 } as const;

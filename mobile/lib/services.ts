@@ -1,4 +1,5 @@
 import { openAppearanceStore } from '@/stores/appearance-store';
+import { openRecorderStore } from '@/stores/recorder-store';
 import { openSignInStore, type Credential } from '@/stores/sign-in-store';
 import { ME_KEY } from './accounts-api';
 import type { Adapters } from './adapters';
@@ -11,9 +12,10 @@ import { openServerClock } from './server-clock';
 /** Builds everything that screens share, with what the device had kept already read back. */
 export async function openServices(adapters: Adapters) {
   const { transport, storage, radio } = adapters;
-  const [signIn, appearance, clock, { queryClient, forget }] = await Promise.all([
+  const [signIn, appearance, recorder, clock, { queryClient, forget }] = await Promise.all([
     openSignInStore(storage),
     openAppearanceStore(storage),
+    openRecorderStore(storage),
     openServerClock(adapters),
     openQueryCache(storage.plain),
   ]);
@@ -42,6 +44,7 @@ export async function openServices(adapters: Adapters) {
     signIn,
     setCredential,
     appearance,
+    recorder,
     storage,
     radio,
   };

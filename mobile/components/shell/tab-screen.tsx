@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { UnsentTaps } from '@/components/recorder/unsent-taps';
 import { Avatar, Screen, Touchable, type ScreenOptions } from '@/components/ui';
 import { radius } from '@/constants/theme';
 import { useMember } from '@/hooks/use-standing';
 import { useWideWindow } from '@/hooks/use-wide-window';
 
 /** The frame of a tab. Its head ends with the user's initials, which open the account. */
-export function TabScreen({ actions, ...screen }: ScreenOptions) {
+export function TabScreen({ actions, children, ...screen }: ScreenOptions) {
   const { staff, company } = useMember();
   const rail = useWideWindow();
   return (
@@ -26,7 +27,10 @@ export function TabScreen({ actions, ...screen }: ScreenOptions) {
         </>
       }
       {...screen}
-    />
+    >
+      <UnsentTaps />
+      {children}
+    </Screen>
   );
 }
 

@@ -13,8 +13,8 @@ export function oneAtATime(job: () => Promise<void>): () => Promise<void> {
   };
 }
 
-/** Stops waiting after `ms`. The work itself goes on. */
-export function waitAtMost(ms: number, work: Promise<unknown>): Promise<void> {
+/** Resolves when the work ends, either way, or when the time is up. The work itself goes on. */
+export function stopWaitingAfter(ms: number, work: Promise<unknown>): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, ms);
     const finish = () => {

@@ -9,7 +9,7 @@ import {
 
 import type { KeyValueStorage } from '../adapters';
 import { noticeOfAnswer, refusedNotice, savedNotice, type DoorNotice } from './door-notice';
-import { oneAtATime, waitAtMost } from './pacing';
+import { oneAtATime, stopWaitingAfter } from './pacing';
 import { openTapQueue, type StoredTap } from './tap-queue';
 import { loadTokenCheck } from './token-check';
 
@@ -30,7 +30,7 @@ export interface DoorClient {
 }
 
 export interface DeskState {
-  company: Roster['company'] | null;
+  company: Roster['company'];
   notice: DoorNotice | null;
   waiting: number;
   online: boolean;
@@ -117,7 +117,7 @@ export function createTapDesk({ companyId, storage, client, now, newId, report }
     const judgeNow = (seenAt = now()) => ({ ...known.judge(token, seenAt), seenAt });
     const verdict = judgeNow();
     if (!DOUBTFUL.includes(verdict.refusal)) return verdict;
-    await waitAtMost(PATIENCE_MS, refreshRoster());
+    await stopWaitingAfter(PATIENCE_MS, refreshRoster());
     return judgeNow();
   }
 
@@ -137,12 +137,12 @@ export function createTapDesk({ companyId, storage, client, now, newId, report }
 
     const answered = new Promise<void>((resolve) => (visitor.stopWaiting = resolve));
     const sending = sendQueue();
-    await waitAtMost(PATIENCE_MS, Promise.race([answered, sending]));
+    await stopWaitingAfter(PATIENCE_MS, Promise.race([answered, sending]));
     if (visitor.answer) return show(noticeOfAnswer(visitor.answer));
 
     visitor.saved = savedNotice(name);
     show(visitor.saved);
-    void waitAtMost(LINGER_MS, sending).then(() => visitors.delete(tapId));
+    void stopWaitingAfter(LINGER_MS, sending).then(() => visitors.delete(tapId));
     await countWaiting();
   }
 

@@ -1,0 +1,44 @@
+import { PinField } from '@/components/recorder/pin-field';
+import { FormEnd, RowGroup, Screen, SwitchRow, Text, TextField } from '@/components/ui';
+import { useRecorderSetup } from '@/hooks/use-recorder-setup';
+
+export default function SetUpRecorder() {
+  const { form, hasPin, camera, cameraOnly, chooseCamera } = useRecorderSetup();
+  return (
+    <Screen title="Recorder mode" back="/more">
+      <Text color="muted">
+        Leave this device at the entrance, and staff clock in and out by holding their phone to it.
+        You are signed out here, so nobody can reach your account from it.
+      </Text>
+      <TextField label="Name" hint="Where it stands." {...form.field('name')} />
+      <PinField
+        label="PIN"
+        hint={
+          hasPin
+            ? 'Your company’s 4-digit recorder PIN. You need it again to leave.'
+            : 'Choose 4 digits. You need them to leave recorder mode and to add more recorders.'
+        }
+        // A new PIN is shown, since a slip of the finger would lock its owner out.
+        secureTextEntry={hasPin}
+        onSubmitEditing={form.submit}
+        {...form.field('pin')}
+      />
+      <RowGroup
+        footnote={
+          cameraOnly
+            ? 'This device cannot receive NFC, so it reads the code on each phone instead.'
+            : 'For phones without NFC. A picture of a code works for two minutes, so a colleague could use it.'
+        }
+      >
+        <SwitchRow
+          label="Read codes with the camera"
+          icon="qr-code-scanner"
+          value={camera}
+          disabled={cameraOnly}
+          onChange={chooseCamera}
+        />
+      </RowGroup>
+      <FormEnd form={form} label="Start recorder" guarded={false} />
+    </Screen>
+  );
+}
