@@ -1,10 +1,25 @@
 import { defineConfig } from 'vitest/config';
 
+const contractOn = (backend: 'real' | 'fake') => ({
+  extends: true as const,
+  test: { name: backend, include: ['test/contract/*.test.ts'], provide: { backendKind: backend } },
+});
+
 export default defineConfig({
   test: {
-    include: ['{core,server,test}/**/*.test.ts'],
-    exclude: ['**/node_modules', 'test/{screens,journeys}'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'parts',
+          include: ['{core,server,test}/**/*.test.ts'],
+          exclude: ['**/node_modules', 'test/{contract,screens,journeys}'],
+        },
+      },
+      contractOn('real'),
+      contractOn('fake'),
+    ],
   },
 });

@@ -1,0 +1,96 @@
+import { endpoints } from '@tallyshift/core';
+import { expect } from 'vitest';
+import { clientOf, openCompany, signUp } from '../../dev/scenario';
+import { test } from './fixtures';
+import { BOBS_SECRETS, furnishCompany, ROLES, ROUTE_TABLE, sendTo } from './route-table';
+
+const CAST = {
+  owner: (world) => world.owner,
+  'time delegate': (world) => world.hire('Tim', { perms: { time: true } }),
+  'schedule delegate': (world) => world.hire('Sam', { perms: { schedule: true } }),
+  'leave delegate': (world) => world.hire('Lea', { perms: { leave: true } }),
+  employee: (world) => world.hire('Emma'),
+  recorder: (world) => world.recorder,
+  'signed out': (_, backend) => clientOf(backend.wire),
+  'no company': (_, backend) => signUp(backend),
+  'another company’s owner': async (_, backend) => (await openCompany(backend)).owner,
+  async archived(world) {
+    const leaver = await world.hire('Arne', { perms: { time: true, schedule: true, leave: true } });
+    await world.owner.api.archiveStaff({ id: leaver.id });
+    return leaver;
+  },
+};
+
+/** A furnished company, whose people are cast when they are first needed. */
+async function stage(backend) {
+  const world = await furnishCompany(backend);
+  const clients = {};
+  return { world, as: async (role) => (clients[role] ??= await CAST[role](world, backend)) };
+}
+
+function expectedRefusal(role, name) {
+  if (role === 'signed out') return 401;
+  if (['recorder', 'no company', 'archived'].includes(role)) return 403;
+  if (endpoints[name].access === 'user') return 409;
+  // A notification exists only for the person that it is for.
+  return role === 'another company’s owner' || name.endsWith('Notification') ? 404 : 403;
+}
+
+const stages = new WeakMap();
+
+test('the table has every route', () => {
+  expect(Object.keys(ROUTE_TABLE).sort()).toEqual(Object.keys(endpoints).sort());
+});
+
+test.for(Object.keys(ROUTE_TABLE))(
+  '%s answers each role as the table says',
+  async (name, { backend }) => {
+    const [allowed, inputIn] = ROUTE_TABLE[name];
+    const { method, status } = endpoints[name];
+    const refusedFirst = ROLES.toSorted((a, b) => allowed.includes(a) - allowed.includes(b));
+    const expected = {};
+    const answered = {};
+    if (!stages.has(backend)) stages.set(backend, await stage(backend));
+    for (const role of refusedFirst) {
+      // Reads and refusals change nothing, so they share one company.
+      const writes =
+        method !== 'GET' && allowed.includes(role) && endpoints[name].access !== 'public';
+      const { world, as } = writes ? await stage(backend) : stages.get(backend);
+      expected[role] = allowed.includes(role) ? status : expectedRefusal(role, name);
+      answered[role] = (
+        await sendTo(await as(role), name, await inputIn(world, await as(role), backend))
+      ).status;
+    }
+    expect(answered).toEqual(expected);
+  },
+);
+
+test.for([
+  { hidePayFromDelegates: false, seePay: ['owner', 'time delegate', 'schedule delegate'] },
+  { hidePayFromDelegates: true, seePay: ['owner'] },
+])(
+  'Bob’s pay reaches only $seePay, and no reply holds a secret',
+  async ({ hidePayFromDelegates, seePay }, { backend }) => {
+    const { world, as } = await stage(backend);
+    await world.owner.api.changeCompany({ id: world.company.id, hidePayFromDelegates });
+    const reads = Object.keys(ROUTE_TABLE).filter((name) => endpoints[name].method === 'GET');
+    const heard = {};
+    for (const role of ROLES) {
+      heard[role] = '';
+      for (const name of reads) {
+        const input = await ROUTE_TABLE[name][1](world, await as(role), backend);
+        for (const staffId of [input.staffId, undefined]) {
+          heard[role] += JSON.stringify(
+            (await sendTo(await as(role), name, { ...input, staffId })).body,
+          );
+        }
+      }
+    }
+    const hearing = (secret) => ROLES.filter((role) => new RegExp(secret).test(heard[role]));
+    expect(hearing(BOBS_SECRETS.pay)).toEqual(seePay);
+    expect(hearing(BOBS_SECRETS.note)).toEqual(['owner', 'leave delegate']);
+    expect(hearing(world.inviteCode)).toEqual(['owner']);
+    expect(hearing(world.bob.email)).toEqual(['owner']);
+    expect(hearing(`argon2|[hH]ash|pushTokens|${world.feedKey}|${world.bob.token}`)).toEqual([]);
+  },
+);

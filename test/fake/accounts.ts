@@ -1,0 +1,119 @@
+import {
+  changeCompany,
+  checkFreeToJoin,
+  checkNoneRunning,
+  found,
+  isRunning,
+  linkPerson,
+  newCompany,
+  newOwner,
+  Refusal,
+  showMe,
+  type accountEndpoints,
+  type Caller,
+  type Seconds,
+  type User,
+  type UserCaller,
+} from '@tallyshift/core';
+import { randomUUID } from 'node:crypto';
+import type { Handlers } from './handlers';
+import { all, emptyBooks, everybody, type Books, type Memory } from './memory';
+import { retireKeys } from './taps';
+import { unlink } from './team';
+import { namedEntry, recountTime } from './timesheets';
+
+export function callerWith(memory: Memory, token: string): Caller | null {
+  for (const { company, recorders } of all(memory.companies)) {
+    const recorder = all(recorders).find((each) => each.token === token);
+    if (recorder) return { kind: 'recorder', recorderId: recorder.id, company };
+  }
+  const user = memory.signIns.get(token);
+  if (!user) return null;
+  const person = everybody(memory).find(({ account }) => account?.id === user.id);
+  const member = person ? { person, company: booksOf(memory, person).company } : null;
+  return { kind: 'user', signInId: token, user, member };
+}
+
+const booksOf = (memory: Memory, person: { companyId: string }) =>
+  found(memory.companies.get(person.companyId));
+
+function signIn(memory: Memory, user: User) {
+  const token = randomUUID();
+  memory.signIns.set(token, user);
+  return { token };
+}
+
+export function dropSignIn(memory: Memory, { signInId }: UserCaller, now: Seconds) {
+  memory.signIns.delete(signInId);
+  const keys = all(memory.companies).flatMap((books) => books.keys);
+  retireKeys(
+    keys.filter((key) => key.signInId === signInId),
+    now,
+  );
+}
+
+function leaveCompany(memory: Memory, { member }: UserCaller, now: Seconds) {
+  if (member) unlink(booksOf(memory, member.person), member.person.id, now);
+}
+
+const companyIn = ({ company }: Books, id: string) => found(company.id === id ? company : null);
+
+export const accountHandlers: Handlers<typeof accountEndpoints> = {
+  register({ memory, body: { email, password, name = null } }) {
+    if (memory.accounts.has(email)) throw new Refusal('email_in_use', { field: 'email' });
+    const user = { id: randomUUID(), email, name };
+    memory.accounts.set(email, { user, password });
+    return signIn(memory, user);
+  },
+
+  login({ memory, body }) {
+    const account = memory.accounts.get(body.email);
+    if (account?.password !== body.password) throw new Refusal('wrong_password');
+    return signIn(memory, account.user);
+  },
+
+  logout({ memory, caller, now }) {
+    if (caller.kind === 'user') dropSignIn(memory, caller, now);
+    else
+      found(memory.companies.get(caller.company.id)?.recorders.get(caller.recorderId)).token = null;
+  },
+
+  getMe: ({ caller, now }) => showMe(caller.user, caller.member, now),
+
+  createCompany({ memory, caller, body: { id = randomUUID(), ...settings }, now }) {
+    const stored = memory.companies.get(id)?.company;
+    if (stored?.ownerId === caller.user.id) return stored;
+    checkFreeToJoin(caller);
+    if (stored) throw new Refusal('not_found');
+    leaveCompany(memory, caller, now);
+    const books = emptyBooks(newCompany(id, settings, caller.user.id, now));
+    const owner = newOwner({ id: randomUUID(), companyId: id }, caller.user);
+    books.people.set(owner.id, owner);
+    memory.companies.set(id, books);
+    return books.company;
+  },
+
+  getCompany: ({ books, params }) => companyIn(books, params.id),
+
+  changeCompany({ books, params, body, now }) {
+    const company = changeCompany(companyIn(books, params.id), body, now);
+    const running = all(books.entries).filter((entry) => isRunning(entry, now));
+    checkNoneRunning(
+      company,
+      running.map((entry) => namedEntry(books, entry, now)),
+    );
+    books.company = company;
+    for (const staffId of books.people.keys()) recountTime(books, staffId);
+    return books.company;
+  },
+
+  redeemInvite({ memory, caller, body, now }) {
+    checkFreeToJoin(caller);
+    const invited = everybody(memory).find(({ invite }) => invite?.code === body.code);
+    const person = linkPerson(invited, caller.user, now);
+    leaveCompany(memory, caller, now);
+    const { people, company } = booksOf(memory, person);
+    people.set(person.id, person);
+    return showMe(caller.user, { person, company }, now);
+  },
+};
