@@ -35,7 +35,7 @@ export const wireTo =
       method,
       path,
       query: asText(query),
-      body: JSON.stringify(body),
+      body: body instanceof Uint8Array ? Buffer.from(body) : JSON.stringify(body),
       headers: asText({
         authorization: token ? `Bearer ${token}` : null,
         'content-type': body === undefined ? null : 'application/json',

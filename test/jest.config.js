@@ -1,0 +1,18 @@
+import preset from 'jest-expo/jest-preset.js';
+
+export default {
+  preset: 'jest-expo',
+  rootDir: '..',
+  roots: ['<rootDir>/test/screens'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
+  // Beyond Expo's list, these ship only as ES modules.
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@noble|@shopify/flash-list|'),
+  ),
+  setupFilesAfterEnv: ['<rootDir>/test/screens/harness/native-modules.ts'],
+  fakeTimers: { enableGlobally: true },
+  // A file's first test also compiles the whole app.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumPath } from './journeys/harness/chromium';
+
+export default defineConfig({
+  testDir: 'journeys',
+  outputDir: 'results',
+  reporter: 'list',
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: chromiumPath() },
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    // Far from the company's zone, so that a time shown in the device's zone fails a test.
+    timezoneId: 'Asia/Tokyo',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});
