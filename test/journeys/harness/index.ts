@@ -43,7 +43,10 @@ export const test = base.extend<Fixtures>({
     const webRoot = WEB_EXPORTS[entry];
     if (!existsSync(webRoot)) throw new Error(`${webRoot} is missing. Run: npm run test:journeys`);
     const backend = await startRealBackend({ webRoot });
-    await provide({ ...backend, origin: await backend.server.listen({ host: '127.0.0.1' }) });
+    await provide({
+      ...backend,
+      origin: await backend.server.listen({ host: '127.0.0.1', port: 0 }),
+    });
     await backend.stop();
   },
 
