@@ -8,6 +8,8 @@ import type { Person } from '../team/person';
 import type { DayAway, LeaveBalance, LeavePreview, LeaveRequest } from './api';
 import { countedDates, type Absentee } from './requests';
 
+export const yearOf = (date: IsoDate) => Number(date.slice(0, 4));
+
 export const yearPeriod = (year: number): Period => ({
   from: `${year}-01-01`,
   to: `${year}-12-31`,
@@ -41,7 +43,7 @@ export function daysAway(
 }
 
 /** An unpaid day that was set in the grid is a rest day of the rota, unless its type is counted. */
-export const isLeave = (day: DayAway, type: OffType) =>
+export const isLeave = (day: Pick<DayAway, 'requestId'>, type: OffType) =>
   day.requestId !== null || type.paid || type.yearlyDays !== null;
 
 /** `days` are everyone's days away in the span, or none for a viewer who may not know them. */
@@ -113,3 +115,7 @@ export function balancesOf(
     }),
   );
 }
+
+/** What would be left of a year's allowance once these days are approved. Below 0 it is exceeded. */
+export const leftAfter = (left: number, dates: IsoDate[], year: number) =>
+  left - dates.filter((date) => yearOf(date) === year).length;

@@ -79,7 +79,9 @@ export function decideRequest(
     status === 'cancelled' && request.status === 'approved' && manages(decider, 'leave');
   if (!mayDecide(decider, request) && (revoking || !ownCancel)) throw new Refusal('no_access');
   if (request.status !== 'pending' && !revoking) {
-    throw new Refusal('already_decided', { message: `This request is already ${request.status}.` });
+    const by = request.decidedByName ? ` by ${request.decidedByName}` : '';
+    const message = `This request was already ${request.status}${by}.`;
+    throw new Refusal('already_decided', { message });
   }
   if (revoking || status !== 'cancelled') checkUnlocked(absentee.company, request.from);
 
