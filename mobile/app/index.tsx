@@ -1,4 +1,4 @@
-import { manages } from '@tallyshift/core';
+import { firstTabOf } from '@/lib/route-access';
 import { Redirect } from 'expo-router';
 import { LoadingCards, Screen } from '@/components/ui';
 import { useEveryone } from '@/hooks/use-everyone';
@@ -6,6 +6,7 @@ import { useMember } from '@/hooks/use-standing';
 
 /** An owner who is still alone starts on Team, where the first step is. */
 function OwnerHome() {
+  const member = useMember();
   const { data, isPending } = useEveryone();
   if (isPending)
     return (
@@ -13,11 +14,11 @@ function OwnerHome() {
         <LoadingCards />
       </Screen>
     );
-  return <Redirect href={data?.length === 1 ? '/team' : '/time'} />;
+  return <Redirect href={data?.length === 1 ? '/team' : firstTabOf(member)} />;
 }
 
 export default function Home() {
-  const { staff } = useMember();
-  if (staff.isOwner) return <OwnerHome />;
-  return <Redirect href={manages(staff, 'time') ? '/time' : '/my-time'} />;
+  const member = useMember();
+  if (member.staff.isOwner) return <OwnerHome />;
+  return <Redirect href={firstTabOf(member)} />;
 }

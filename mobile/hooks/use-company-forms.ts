@@ -1,4 +1,4 @@
-import { newCompanyInput } from '@tallyshift/core';
+import { newCompanyInput, type Company } from '@tallyshift/core';
 import { showBanner } from '@/components/ui';
 import { ME_KEY } from '@/lib/accounts-api';
 import { changedFields } from '@/lib/changed-fields';
@@ -13,13 +13,19 @@ const schema = newCompanyInput.pick({
   currency: true,
   timeZone: true,
   weekStart: true,
+  workDays: true,
 });
 
 export function useNewCompanyForm() {
   const { api, queryClient } = useServices();
   return useSavingForm({
     schema,
-    defaults: { name: '', weekStart: 1, ...deviceSettings() },
+    defaults: {
+      name: '',
+      weekStart: 1,
+      workDays: null as Company['workDays'],
+      ...deviceSettings(),
+    },
     async save(values, id) {
       await api.createCompany({ body: { ...values, id } });
       await queryClient.refetchQueries({ queryKey: ME_KEY });
@@ -29,10 +35,10 @@ export function useNewCompanyForm() {
 
 export function useCompanySettingsForm() {
   const { api } = useServices();
-  const { id, name, currency, timeZone, weekStart } = useMember().company;
+  const { id, name, currency, timeZone, weekStart, workDays } = useMember().company;
   return useSavingForm({
     schema,
-    defaults: { name, weekStart, timeZone, currency },
+    defaults: { name, weekStart, workDays, timeZone, currency },
     save: (values, _, opened) =>
       api.changeCompany({ params: { id }, body: changedFields(opened, values) }),
     onSaved() {

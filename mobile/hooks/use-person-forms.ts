@@ -36,6 +36,7 @@ export function useNewPersonForm() {
     defaults: {
       name: '',
       ...asTyped(USUAL_TERMS),
+      workDays: null as Staff['workDays'],
       perms: { time: false, schedule: false, leave: false },
     },
     save: (values, id) => addPerson(api, values, id),
@@ -57,12 +58,18 @@ export function usePersonEditForm(person: Staff, from?: IsoDate) {
   const [shownTerms] = useState(asTyped(person.terms ? termsOn(person.terms, termsFrom) : person));
   const form = useSavingForm({
     schema: editSchema,
-    defaults: { name: person.name, ...shownTerms, perms: person.perms, termsFrom },
+    defaults: {
+      name: person.name,
+      ...shownTerms,
+      workDays: person.workDays,
+      perms: person.perms,
+      termsFrom,
+    },
     save(values, _, opened) {
       // A term that was left alone is not sent, or the date would apply to it as well.
       const terms = changedFields(shownTerms, asTyped(values));
       const body = {
-        ...changedFields(opened, { name: values.name }),
+        ...changedFields(opened, { name: values.name, workDays: values.workDays }),
         perms: changedFields(opened.perms, values.perms ?? {}),
         ...(hasFields(terms) && { ...terms, termsFrom: values.termsFrom }),
       };

@@ -1,4 +1,5 @@
 import {
+  addDays,
   localDate,
   localTime,
   toSeconds,
@@ -29,6 +30,8 @@ const DATE_STYLES = {
   weekday: written({ weekday: 'long' }),
   /** Mon */
   shortWeekday: written({ weekday: 'short' }),
+  /** M */
+  narrowWeekday: written({ weekday: 'narrow' }),
 };
 const TIME = written({ hour: 'numeric', minute: '2-digit' });
 const NUMBER = new Intl.NumberFormat(undefined, { maximumFractionDigits: 4 });
@@ -42,6 +45,12 @@ const secondsOf = (at: Moment) => (typeof at === 'string' ? toSeconds(at) : at);
 
 export const showDate = (date: IsoDate, style: DateStyle = 'full') =>
   DATE_STYLES[style].format(new Date(date));
+
+const A_SUNDAY = '2026-03-01';
+
+/** 0 is Sunday. */
+export const showWeekday = (weekday: number, style: DateStyle = 'weekday') =>
+  showDate(addDays(A_SUNDAY, weekday), style);
 
 export function showPeriod({ from, to }: Period) {
   if (from === to) return showDate(to);

@@ -51,11 +51,17 @@ const STACK: Record<string, Exclude<Stage, 'member'> | Rule> = {
   '(tabs)': everyone,
   '+not-found': everyone,
   account: everyone,
+  inbox: everyone,
+  'planner/[id]': usersOf('schedule'),
   'person/new': owner,
   'person/[id]/index': owner,
   'person/[id]/edit': owner,
   'company-settings': owner,
   permissions: owner,
+  modules: owner,
+  'schedule-types': managersOf('schedule', 'leave'),
+  'shift-type': managersOf('schedule'),
+  'off-type': managersOf('schedule', 'leave'),
   'my-hours': usersOf('time'),
   'my-report': usersOf('time'),
   'entry/[id]': usersOf('time'),
@@ -63,13 +69,20 @@ const STACK: Record<string, Exclude<Stage, 'member'> | Rule> = {
   'entry-editor': timeManagers,
   'needs-review': timeManagers,
   'recorder-setup': timeManagers,
-  'recorder-list': owner,
+  'recorder-list': (staff, company) => staff.isOwner && company.modules.time,
+  'request-leave': usersOf('leave'),
+  'leave-request/[id]': usersOf('leave'),
+  'days-off/[id]': managersOf('leave'),
 };
 
 /** The routes inside `(tabs)`. A member has the tabs that they may open. */
 const TABS: Record<string, Rule> = {
   time: timeManagers,
   'my-time': employeesIn('time'),
+  'my-schedule': employeesIn('schedule'),
+  schedule: managersOf('schedule'),
+  leave: managersOf('leave'),
+  'my-leave': employeesIn('leave'),
   team: owner,
   more: managesAnything,
 };
@@ -83,4 +96,10 @@ export function mayOpen(standing: Standing, route: string) {
   const rule = STACK[route] ?? TABS[route];
   if (typeof rule !== 'function') return rule === standing.stage;
   return standing.stage === 'member' && rule(standing.staff, standing.company);
+}
+
+/** The first module that a member manages, or else the first that is switched on. */
+export function firstTabOf(standing: Standing) {
+  const tabs = ['time', 'schedule', 'leave', 'my-time', 'my-schedule'] as const;
+  return `/${tabs.find((tab) => mayOpen(standing, tab)) ?? 'my-leave'}` as const;
 }

@@ -1,11 +1,11 @@
-import type { Perms, Staff } from '@tallyshift/core';
+import type { Staff } from '@tallyshift/core';
 import { appAddress } from './addresses';
 
-export const MODULES: readonly { name: keyof Perms; label: string }[] = [
-  { name: 'time', label: 'Time' },
-  { name: 'schedule', label: 'Schedule' },
-  { name: 'leave', label: 'Leave' },
-];
+export const MODULES = [
+  { name: 'time', label: 'Time', icon: 'watch-later' },
+  { name: 'schedule', label: 'Schedule', icon: 'calendar-month' },
+  { name: 'leave', label: 'Leave', icon: 'beach-access' },
+] as const;
 
 export function describeRole({ isOwner, perms }: Staff) {
   if (isOwner) return 'Owner';

@@ -6,7 +6,11 @@ export default function NewPersonRoute() {
   const form = useNewPersonForm();
   return (
     <Screen title="New employee" back="/team" footer={<FormEnd form={form} label="Save" />}>
-      <PersonFields field={form.field} perms={form.field('perms')} />
+      <PersonFields
+        field={form.field}
+        workDays={form.field('workDays')}
+        perms={form.field('perms')}
+      />
     </Screen>
   );
 }

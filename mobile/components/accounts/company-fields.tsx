@@ -1,14 +1,10 @@
-import { addDays } from '@tallyshift/core';
 import { PickerField, TextField } from '@/components/ui';
 import type { useNewCompanyForm } from '@/hooks/use-company-forms';
-import { showDate } from '@/lib/display';
+import { showWeekday } from '@/lib/display';
 import { zoneChoices } from '@/lib/places';
+import { WorkDaysField } from './work-days-field';
 
-const A_SUNDAY = '2026-03-01';
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({
-  value,
-  label: showDate(addDays(A_SUNDAY, value), 'weekday'),
-}));
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({ value, label: showWeekday(value) }));
 
 interface Props {
   form: ReturnType<typeof useNewCompanyForm>;
@@ -44,6 +40,11 @@ export function CompanyFields({ form, hints }: Props) {
         hint={hints.weekStart}
         choices={WEEKDAYS}
         {...form.field('weekStart')}
+      />
+      <WorkDaysField
+        hint="Where nothing is scheduled, leave counts and pays these days."
+        weekStart={form.values.weekStart}
+        {...form.field('workDays')}
       />
     </>
   );

@@ -1,5 +1,7 @@
+import { useTabExit } from '@/hooks/use-tab-exit';
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar, type IconName } from '@/components/ui';
+import { useLeaveCounts } from '@/hooks/use-leave';
 import { useReviewCount } from '@/hooks/use-review-items';
 import { useServices } from '@/hooks/use-services';
 import { useMember } from '@/hooks/use-standing';
@@ -19,6 +21,10 @@ function useHomeTabs() {
   const tabs: HomeTab[] = [
     { name: 'time', label: 'Time', icon: 'watch-later', badge: useReviewCount() },
     { name: 'my-time', label: 'My Time', icon: 'watch-later' },
+    { name: 'schedule', label: 'Schedule', icon: 'calendar-month' },
+    { name: 'my-schedule', label: 'My Schedule', icon: 'calendar-month' },
+    { name: 'leave', label: 'Leave', icon: 'beach-access', badge: useLeaveCounts()?.pending },
+    { name: 'my-leave', label: 'My Leave', icon: 'beach-access' },
     { name: 'team', label: 'Team', icon: 'people' },
     { name: 'more', label: 'More', icon: 'more-horiz' },
   ];
@@ -29,6 +35,7 @@ export function HomeTabs() {
   const { queryClient } = useServices();
   const tabs = useHomeTabs();
   const rail = useWideWindow();
+  const exit = useTabExit();
   return (
     <Tabs
       backBehavior="history"
@@ -43,7 +50,7 @@ export function HomeTabs() {
             onPress() {
               // Tabs stay mounted, so nothing else would bring a revisited one up to date.
               void queryClient.invalidateQueries({}, { cancelRefetch: false });
-              navigation.navigate(name);
+              if (state.routes[state.index]?.name !== name) exit(() => navigation.navigate(name));
             },
           }))}
         />

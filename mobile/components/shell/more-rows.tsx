@@ -5,6 +5,8 @@ import { mayOpen } from '@/lib/route-access';
 
 interface Destination {
   href: Href & string;
+  /** The route that decides who sees the row, where that is not the one it opens. */
+  needs?: string;
   icon: IconName;
   label: string;
   detail: string;
@@ -19,10 +21,32 @@ const GROUPS: Record<string, Destination[]> = {
       detail: 'Name, time zone, currency and week',
     },
     {
+      href: '/modules',
+      icon: 'widgets',
+      label: 'Modules',
+      detail: 'Switch Time, Schedule or Leave on and off',
+    },
+    {
       href: '/permissions',
       icon: 'admin-panel-settings',
       label: 'Permissions',
       detail: 'Who helps you run what',
+    },
+  ],
+  Planning: [
+    {
+      href: '/schedule-types',
+      needs: 'shift-type',
+      icon: 'palette',
+      label: 'Shift types',
+      detail: 'Times, breaks and colours',
+    },
+    {
+      href: '/schedule-types?kind=off',
+      needs: 'off-type',
+      icon: 'beach-access',
+      label: 'Day-off types',
+      detail: 'Vacation, sick leave and others',
     },
   ],
   'At the door': [
@@ -45,12 +69,12 @@ const GROUPS: Record<string, Destination[]> = {
 export function MoreRows() {
   const member = useMember();
   return Object.entries(GROUPS).map(([caption, destinations]) => {
-    const open = destinations.filter(({ href }) => mayOpen(member, href.slice(1)));
+    const open = destinations.filter(({ href, needs }) => mayOpen(member, needs ?? href.slice(1)));
     if (open.length === 0) return null;
     return (
       <RowGroup key={caption} caption={caption}>
-        {open.map(({ href, ...words }) => (
-          <Row key={href} {...words} onPress={() => router.push(href)} />
+        {open.map(({ href, icon, label, detail }) => (
+          <Row key={href} {...{ icon, label, detail }} onPress={() => router.push(href)} />
         ))}
       </RowGroup>
     );

@@ -4,10 +4,10 @@ import { useMember } from '@/hooks/use-standing';
 import { MODULES } from '@/lib/staff-words';
 
 const WORK = {
-  time: { icon: 'watch-later', detail: 'Everyone’s hours, reports and the recorder' },
-  schedule: { icon: 'calendar-month', detail: 'Plans everyone’s shifts' },
-  leave: { icon: 'beach-access', detail: 'Decides on leave requests' },
-} as const;
+  time: 'Everyone’s hours, reports and the recorder',
+  schedule: 'Plans everyone’s shifts',
+  leave: 'Decides on leave requests',
+};
 
 interface Props {
   caption?: string;
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function PermissionSwitches({ caption, perms, onChange }: Props) {
-  const { hidePayFromDelegates } = useMember().company;
+  const { hidePayFromDelegates, modules } = useMember().company;
   return (
     <RowGroup
       caption={caption}
@@ -24,11 +24,12 @@ export function PermissionSwitches({ caption, perms, onChange }: Props) {
         hidePayFromDelegates ? undefined : 'Time and Schedule also show everyone’s rates and pay.'
       }
     >
-      {MODULES.map(({ name, label }) => (
+      {MODULES.map(({ name, label, icon }) => (
         <SwitchRow
           key={name}
           label={label}
-          {...WORK[name]}
+          icon={icon}
+          detail={modules[name] ? WORK[name] : 'Grants nothing while this module is off'}
           value={perms[name]}
           onChange={(granted) => onChange({ [name]: granted })}
         />

@@ -13,7 +13,11 @@ export function PersonEditor({ person, from }: { person: Staff; from?: IsoDate }
       back={`/person/${person.id}`}
       footer={<FormEnd form={form} label="Save" />}
     >
-      <PersonFields field={form.field} perms={person.isOwner ? undefined : form.field('perms')}>
+      <PersonFields
+        field={form.field}
+        workDays={form.field('workDays')}
+        perms={person.isOwner ? undefined : form.field('perms')}
+      >
         {form.showsDate && <AppliesFrom {...form.field('termsFrom')} />}
       </PersonFields>
     </Screen>

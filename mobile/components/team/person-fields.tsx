@@ -1,6 +1,7 @@
 import type { Perms, Terms } from '@tallyshift/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WorkDaysField } from '@/components/accounts/work-days-field';
 import { TextField } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { BoundField } from '@/hooks/use-saving-form';
@@ -9,14 +10,15 @@ import { PermissionSwitches } from './permission-switches';
 
 interface Props {
   field: (name: 'name' | keyof Terms) => BoundField<string>;
+  workDays: BoundField<number[] | null>;
   /** Left out for the owner, who may do everything. */
   perms?: BoundField<Perms>;
   /** Goes under the terms. */
   children?: ReactNode;
 }
 
-export function PersonFields({ field, perms, children }: Props) {
-  const { currency } = useMember().company;
+export function PersonFields({ field, workDays, perms, children }: Props) {
+  const { currency, weekStart, workDays: companyDays } = useMember().company;
   return (
     <>
       <TextField label="Name" autoCapitalize="words" autoComplete="off" {...field('name')} />
@@ -39,6 +41,12 @@ export function PersonFields({ field, perms, children }: Props) {
         />
       </View>
       {children}
+      <WorkDaysField
+        hint={`${workDays.value ? 'Their own days' : 'The company’s days'}. Where nothing is scheduled, leave counts and pays these.`}
+        usual={companyDays}
+        weekStart={weekStart}
+        {...workDays}
+      />
       {perms && (
         <PermissionSwitches
           caption="Permissions"

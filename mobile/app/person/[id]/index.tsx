@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { LeaveTotalsRow } from '@/components/leave/leave-totals-row';
 import { AppAccessCard } from '@/components/team/app-access-card';
 import { PartingRows } from '@/components/team/parting-rows';
 import { RoutedPerson } from '@/components/team/routed-person';
@@ -26,6 +27,7 @@ export default function PersonRoute() {
         >
           <AppAccessCard person={person} />
           <TermsRows person={person} />
+          <LeaveTotalsRow staffId={person.id} />
           <PartingRows person={person} />
         </Screen>
       )}

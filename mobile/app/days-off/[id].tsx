@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import { AskLeaveButton, PersonLeave } from '@/components/leave/person-leave';
+import { Screen } from '@/components/ui';
+import { useColleague } from '@/hooks/use-colleague';
+import { useMember } from '@/hooks/use-standing';
+
+export default function PersonLeaveRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const own = useMember().staff.id === id;
+  const person = useColleague(id).data;
+  return (
+    <Screen
+      title={own ? 'My Leave' : 'Leave'}
+      subtitle={person?.name}
+      back="/leave"
+      scroll={false}
+      floating={person && person.status !== 'archived' && <AskLeaveButton staffId={id} />}
+    >
+      <PersonLeave staffId={id} />
+    </Screen>
+  );
+}

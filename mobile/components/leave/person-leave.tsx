@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { AddButton, Caption } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { LeaveList } from './leave-list';
+import { YearBalances } from './year-balances';
+
+/** One person's totals, then their requests. */
+export function PersonLeave({ staffId }: { staffId: string }) {
+  return (
+    <LeaveList
+      filter={{ staffId }}
+      blankLine="Press + to ask for days off, or to report sick days."
+    >
+      <YearBalances staffId={staffId} />
+      <View style={styles.caption}>
+        <Caption>Requests</Caption>
+      </View>
+    </LeaveList>
+  );
+}
+
+/** Without `staffId`, the form asks for whom. */
+export function AskLeaveButton({ staffId }: { staffId?: string }) {
+  return (
+    <AddButton
+      label={staffId ? 'Request leave' : 'File leave for someone'}
+      onPress={() => router.push({ pathname: '/request-leave', params: { staffId } })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ caption: { marginTop: space.sm } });

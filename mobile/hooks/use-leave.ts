@@ -1,0 +1,43 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  balancesQuery,
+  leaveCountsQuery,
+  leaveListQuery,
+  leaveRequestQuery,
+  outlookQuery,
+  type LeaveFilter,
+  type LeavePlan,
+} from '@/lib/leave-api';
+import { mayOpen } from '@/lib/route-access';
+import { usePolling } from './use-polling';
+import { useServices } from './use-services';
+import { useMember } from './use-standing';
+
+/** A withdrawal or another approver's decision sends no notification, so screens look for themselves. */
+const useLeavePolling = () => usePolling(20);
+
+export const useLeaveList = (filter: LeaveFilter) =>
+  useInfiniteQuery({
+    ...leaveListQuery(useServices().api, filter),
+    refetchInterval: useLeavePolling(),
+  });
+
+export const useLeaveRequest = (id: string) =>
+  useQuery({ ...leaveRequestQuery(useServices().api, id), refetchInterval: useLeavePolling() });
+
+/** The company's requests by status. Undefined for those who do not manage leave. */
+export function useLeaveCounts() {
+  const enabled = mayOpen(useMember(), 'leave');
+  const { data } = useQuery({
+    ...leaveCountsQuery(useServices().api),
+    enabled,
+    refetchInterval: useLeavePolling(),
+  });
+  return enabled ? data : undefined;
+}
+
+export const useBalances = (year: number, staffId?: string) =>
+  useQuery(balancesQuery(useServices().api, year, staffId));
+
+export const useLeaveOutlook = (plan: LeavePlan, enabled = true) =>
+  useQuery({ ...outlookQuery(useServices().api, plan), enabled });
