@@ -6,6 +6,7 @@ const contractOn = (backend: 'real' | 'fake') => ({
 });
 
 export default defineConfig({
+  resolve: { alias: { '@': `${import.meta.dirname}/mobile` } },
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,1 +1,12 @@
-export { HomeTabs as default } from '@/components/shell/home-tabs';
+import { useRef } from 'react';
+import { HomeTabs } from '@/components/shell/home-tabs';
+import { TabExitContext, type TabExit } from '@/hooks/use-tab-exit';
+
+export default function TabShell() {
+  const exit = useRef<TabExit>(null);
+  return (
+    <TabExitContext value={exit}>
+      <HomeTabs />
+    </TabExitContext>
+  );
+}

@@ -1,5 +1,7 @@
+import { useTabExit } from '@/hooks/use-tab-exit';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { Bell } from '@/components/notifications/bell';
 import { UnsentTaps } from '@/components/recorder/unsent-taps';
 import { Avatar, Screen, Touchable, type ScreenOptions } from '@/components/ui';
 import { radius } from '@/constants/theme';
@@ -10,6 +12,7 @@ import { useWideWindow } from '@/hooks/use-wide-window';
 export function TabScreen({ actions, children, ...screen }: ScreenOptions) {
   const { staff, company } = useMember();
   const rail = useWideWindow();
+  const exit = useTabExit();
   return (
     <Screen
       subtitle={company.name}
@@ -17,9 +20,10 @@ export function TabScreen({ actions, children, ...screen }: ScreenOptions) {
       actions={
         <>
           {actions}
+          <Bell />
           <Touchable
             aria-label="Account"
-            onPress={() => router.push('/account')}
+            onPress={() => exit(() => router.push('/account'))}
             style={styles.account}
           >
             <Avatar name={staff.name} />

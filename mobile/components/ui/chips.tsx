@@ -13,11 +13,12 @@ interface ChipOptions {
   chosen: boolean;
   onPress: () => void;
   count?: number;
+  leading?: ReactNode;
   /** The chip opens a picker, and is not itself one of the choices. */
   opens?: boolean;
 }
 
-export function Chip({ label, chosen, onPress, count, opens }: ChipOptions) {
+export function Chip({ label, chosen, onPress, count, leading, opens }: ChipOptions) {
   const { accentTint, line } = usePalette();
   const ink = chosen ? 'accent' : 'text';
   const look = chosen
@@ -31,6 +32,7 @@ export function Chip({ label, chosen, onPress, count, opens }: ChipOptions) {
       style={styles.target}
     >
       <View style={[styles.chip, look]}>
+        {leading && <View style={styles.leading}>{leading}</View>}
         <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
@@ -93,5 +95,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.round,
   },
+  leading: { marginLeft: -space.xs },
   label: { maxWidth: 220 },
 });

@@ -20,6 +20,17 @@ interface Props extends SheetState {
   children: ReactNode;
 }
 
+export function SheetHead({ title, onClose }: Pick<Props, 'title' | 'onClose'>) {
+  return (
+    <View style={styles.head}>
+      <Text role="heading" aria-level={2} variant="sheetTitle" style={styles.fill}>
+        {title}
+      </Text>
+      <GlyphButton icon="close" label="Close" color="muted" onPress={onClose} />
+    </View>
+  );
+}
+
 /** Lies at the bottom of a phone's screen, and in the middle of a wide window. */
 export function Sheet({ open, onClose, title, tall, children }: Props) {
   const { card, scrim } = usePalette();
@@ -52,12 +63,7 @@ export function Sheet({ open, onClose, title, tall, children }: Props) {
             { backgroundColor: card, paddingBottom: insets.bottom },
           ]}
         >
-          <View style={styles.head}>
-            <Text role="heading" aria-level={2} variant="sheetTitle" style={styles.fill}>
-              {title}
-            </Text>
-            <GlyphButton icon="close" label="Close" color="muted" onPress={onClose} />
-          </View>
+          <SheetHead title={title} onClose={onClose} />
           <OnCardContext value>
             {tall ? (
               <View style={[styles.content, styles.list]}>{children}</View>

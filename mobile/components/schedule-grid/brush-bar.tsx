@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button, Chip, Icon } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useOpenGrid } from '@/hooks/use-open-grid';
+import { useWideWindow } from '@/hooks/use-wide-window';
+import { TypeChip } from './type-chip';
+
+/** The types to paint with. Pressing the chosen one puts the brush down. */
+export function BrushBar() {
+  const { grid, store } = useOpenGrid();
+  const wide = useWideWindow();
+  const brush = useStore(store, (state) => state.brush);
+  const gone = Boolean(brush) && !grid.offered.some(({ id }) => id === brush);
+  useEffect(() => {
+    if (gone) store.setState({ brush: undefined });
+  }, [gone, store]);
+
+  const choice = (value: string | null) => ({
+    chosen: brush === value,
+    onPress: () => store.setState({ brush: brush === value ? undefined : value }),
+  });
+  const chips = (
+    <View role="radiogroup" aria-label="Paint with" style={[styles.row, wide && styles.wrap]}>
+      {grid.offered.map((type) => (
+        <TypeChip key={type.id} type={type} {...choice(type.id)} />
+      ))}
+      <Chip label="Erase" leading={<Icon name="backspace" size={18} />} {...choice(null)} />
+      <Button
+        label="Edit types"
+        variant="quiet"
+        compact
+        onPress={() => router.push('/schedule-types')}
+      />
+    </View>
+  );
+  if (wide) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.gutter}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  gutter: { paddingLeft: space.lg },
+  row: { flexDirection: 'row', columnGap: space.sm },
+  wrap: { flexWrap: 'wrap' },
+});

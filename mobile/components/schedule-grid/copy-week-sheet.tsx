@@ -1,0 +1,71 @@
+import { addDays } from '@tallyshift/core';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { Button, ChoiceRow, RowGroup, Segments, Sheet, Text } from '@/components/ui';
+import { useOpenGrid } from '@/hooks/use-open-grid';
+import { showCount, showPeriod } from '@/lib/display';
+import { copyWeek, weeksToCopy } from '@/lib/schedule/repeat';
+
+const REACHES = [
+  { value: 'month', label: 'To the month’s end' },
+  { value: 'week', label: 'To the next week' },
+] as const;
+
+export function CopyWeekSheet({ onClose }: { onClose: () => void }) {
+  const { grid, store, actions } = useOpenGrid();
+  const { changes, cursor } = useStore(store);
+  const weeks = weeksToCopy(grid, changes).filter(({ shifts }) => shifts > 0);
+  const [chosen, setChosen] = useState(cursor?.date ?? '');
+  const [reach, setReach] = useState<'month' | 'week'>('month');
+  const fullest = Math.max(...weeks.map(({ shifts }) => shifts));
+  const week =
+    weeks.find(({ from, to }) => from <= chosen && chosen <= to) ??
+    weeks.findLast(({ shifts }) => shifts === fullest);
+  const cells = week
+    ? copyWeek(grid, changes, week, reach === 'week' ? addDays(week.to, 7) : grid.month.to)
+    : [];
+
+  function copy() {
+    actions.assign(cells);
+    onClose();
+  }
+
+  return (
+    <Sheet open onClose={onClose} title="Copy a week">
+      {week ? (
+        <>
+          <RowGroup>
+            {weeks.map((choice) => (
+              <ChoiceRow
+                key={choice.from}
+                label={showPeriod(choice)}
+                detail={showCount(choice.shifts, 'shift')}
+                chosen={choice === week}
+                onPress={() => setChosen(choice.from)}
+              />
+            ))}
+          </RowGroup>
+          <Segments label="How far" choices={REACHES} value={reach} onChange={setReach} />
+          <Text variant="detail" color="muted">
+            Leave and paid days off stay where they are, and so does the row of anyone with nothing
+            in that week.
+          </Text>
+          <Button
+            label={
+              cells.length > 0 ? `Copy to ${showCount(cells.length, 'cell')}` : 'Nothing to change'
+            }
+            disabled={cells.length === 0}
+            onPress={copy}
+          />
+        </>
+      ) : (
+        <>
+          <Text color="muted">
+            Plan one week first. Then copy it to the rest of the month from here.
+          </Text>
+          <Button label="Back to the grid" variant="secondary" onPress={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+}

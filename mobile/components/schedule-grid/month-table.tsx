@@ -1,0 +1,81 @@
+import { usePolling } from '@/hooks/use-polling';
+import { weekAround } from '@tallyshift/core';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radius, space } from '@/constants/theme';
+import { useOpenGrid } from '@/hooks/use-open-grid';
+import { usePalette } from '@/hooks/use-palette';
+import { useServices } from '@/hooks/use-services';
+import { useWideWindow } from '@/hooks/use-wide-window';
+import { unseenQuery } from '@/lib/schedule/grid-api';
+import { clampTo, fitColumns, ROW_HEIGHT, sliceInView } from '@/lib/schedule/grid-layout';
+import { BandLabel, DayHeads, DayTotals } from './day-bands';
+import { GridFrame, useLeastDayWidth } from './grid-frame';
+import { PersonDays } from './person-days';
+import { PersonName } from './person-name';
+
+/** Staff by day. Only the rows and columns in view are mounted. */
+export function MonthTable() {
+  const { people, dates, today, company } = useOpenGrid().grid;
+  const { card } = usePalette();
+  const wide = useWideWindow();
+  const unseen = useQuery({
+    ...unseenQuery(useServices().api),
+    refetchInterval: usePolling(20),
+  }).data;
+  const [view, setView] = useState<{ width: number; height: number }>(useWindowDimensions());
+  const { nameWidth, dayWidth } = fitColumns(view.width, dates.length, useLeastDayWidth());
+  const daysWidth = view.width - nameWidth;
+
+  const thisWeek = dates.indexOf(weekAround(today, company.weekStart).from);
+  const startColumn = clampTo(thisWeek, 0, dates.length - daysWidth / dayWidth);
+  const [row, setRow] = useState(0);
+  const [column, setColumn] = useState(Math.floor(startColumn));
+  const [firstRow, endRow] = sliceInView(row, view.height, ROW_HEIGHT);
+  const [firstColumn, endColumn] = sliceInView(column, daysWidth, dayWidth);
+  const inView = people.slice(firstRow, endRow);
+  const topOf = (index: number) => (firstRow + index) * ROW_HEIGHT;
+
+  return (
+    <View
+      onLayout={(event) => event.nativeEvent.layout.width > 0 && setView(event.nativeEvent.layout)}
+      style={[styles.room, !wide && styles.edgeToEdge]}
+    >
+      <View style={[styles.card, { backgroundColor: card }]}>
+        <GridFrame
+          {...{ nameWidth, dayWidth, startColumn }}
+          bodySize={{ width: dates.length * dayWidth, height: people.length * ROW_HEIGHT }}
+          head={{ side: <BandLabel band="head" />, days: <DayHeads dayWidth={dayWidth} /> }}
+          foot={{ side: <BandLabel band="foot" />, days: <DayTotals dayWidth={dayWidth} /> }}
+          body={{
+            side: inView.map((person, index) => (
+              <PersonName
+                key={person.id}
+                person={person}
+                top={topOf(index)}
+                unseen={unseen?.includes(person.id) ?? false}
+              />
+            )),
+            days: inView.map(({ id }, index) => (
+              <PersonDays
+                key={id}
+                staffId={id}
+                top={topOf(index)}
+                {...{ firstColumn, endColumn, dayWidth }}
+              />
+            )),
+          }}
+          onTopRow={setRow}
+          onLeftColumn={setColumn}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+  edgeToEdge: { marginHorizontal: -space.lg },
+  card: { flexShrink: 1, borderRadius: radius.card, overflow: 'hidden' },
+});

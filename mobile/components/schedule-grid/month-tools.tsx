@@ -1,0 +1,62 @@
+import { addDays, LIMITS, monthAround, type IsoDate, type Period } from '@tallyshift/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Stepper } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useTeamPdf } from '@/hooks/use-schedule-pdf';
+import { useTabExit } from '@/hooks/use-tab-exit';
+import { useWideWindow } from '@/hooks/use-wide-window';
+import { showDate } from '@/lib/display';
+
+interface Props {
+  month: Period;
+  onChange: (month: Period) => void;
+  onCopyWeek: () => void;
+  children: ReactNode;
+}
+
+export function MonthTools({ month, onChange, onCopyWeek, children }: Props) {
+  const wide = useWideWindow();
+  const exit = useTabExit();
+  const pdf = useTeamPdf();
+  const stepTo = (date: IsoDate) =>
+    date < LIMITS.firstDate || date > LIMITS.lastDate
+      ? undefined
+      : () => onChange(monthAround(date));
+  const tool = { variant: 'secondary', compact: true, style: !wide && styles.snug } as const;
+  return (
+    <View style={styles.tools}>
+      <View style={wide ? styles.fixed : styles.fill}>
+        <Stepper
+          unit="month"
+          title={showDate(month.from, wide ? 'month' : 'shortMonth')}
+          onBack={stepTo(addDays(month.from, -1))}
+          onForward={stepTo(addDays(month.to, 1))}
+        />
+      </View>
+      <Button
+        {...tool}
+        label={wide ? 'Copy a week' : 'Copy'}
+        aria-label="Copy a week"
+        icon={wide ? 'content-copy' : undefined}
+        onPress={onCopyWeek}
+      />
+      <Button
+        {...tool}
+        label={wide ? 'Team PDF' : 'PDF'}
+        aria-label="Team PDF"
+        icon={wide ? 'print' : undefined}
+        busy={pdf.isPending}
+        onPress={() => exit(() => pdf.mutate(month.from))}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  fill: { flexGrow: 1, flexBasis: 140 },
+  fixed: { width: 260 },
+  snug: { paddingHorizontal: space.md },
+});

@@ -1,0 +1,85 @@
+import Slider, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Sheet, SheetHead } from '@/components/ui';
+import { OnCardContext } from '@/components/ui/surface';
+import { radius, space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { useWideWindow } from '@/hooks/use-wide-window';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Grabber() {
+  const { outline } = usePalette();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grabber, { backgroundColor: outline }]} />
+    </View>
+  );
+}
+
+/** A sheet that a thumb can flick away. In a wide window it is the usual dialog. */
+export function SlidingSheet({ children, ...head }: Props) {
+  const { card, scrim } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  if (useWideWindow())
+    return (
+      <Sheet open {...head}>
+        {children}
+      </Sheet>
+    );
+  // The modal covers the tab bar, keeps the focus inside, and closes on Back or Escape.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={head.title}
+      onRequestClose={head.onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <Slider
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={top + space.xxl}
+          onClose={head.onClose}
+          handleComponent={Grabber}
+          backgroundComponent={null}
+          containerStyle={styles.front}
+          style={[styles.sheet, { backgroundColor: card }]}
+        >
+          <BottomSheetScrollView>
+            <SheetHead {...head} />
+            <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
+              <OnCardContext value>{children}</OnCardContext>
+            </View>
+          </BottomSheetScrollView>
+        </Slider>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={head.onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+        />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  front: { zIndex: 1 },
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  handle: { alignItems: 'center', paddingTop: space.sm },
+  grabber: { width: 36, height: 4, borderRadius: radius.round },
+  content: { gap: space.md, paddingHorizontal: space.xl },
+});

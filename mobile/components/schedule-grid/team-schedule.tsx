@@ -1,0 +1,70 @@
+import { monthAround } from '@tallyshift/core';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { NoShiftsYet } from '@/components/schedule-types/no-shifts-yet';
+import { BlankState, Loaded, SearchBox } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useToday } from '@/hooks/use-now';
+import { OpenGridContext, useGridQuery } from '@/hooks/use-open-grid';
+import { createGridStore } from '@/stores/grid-store';
+import { AssignSheet } from './assign-sheet';
+import { BrushBar } from './brush-bar';
+import { CopyWeekSheet } from './copy-week-sheet';
+import { DraftBar } from './draft-bar';
+import { MonthTable } from './month-table';
+import { MonthTools } from './month-tools';
+
+/** The month grid with its tools. One draft lasts through every month that is opened. */
+export function TeamSchedule() {
+  const today = useToday();
+  const [store] = useState(createGridStore);
+  const [month, setMonth] = useState(monthAround(today));
+  const [search, setSearch] = useState('');
+  const [copying, setCopying] = useState(false);
+  const query = useGridQuery(month, search, store);
+  const grid = query.data?.grid;
+
+  if (grid?.types.shifts.length === 0)
+    return (
+      <ScrollView>
+        <NoShiftsYet />
+      </ScrollView>
+    );
+  return (
+    <View style={styles.page}>
+      <MonthTools month={month} onChange={setMonth} onCopyWeek={() => setCopying(true)}>
+        {query.largeTeam && (
+          <SearchBox
+            label="Find a person"
+            value={search}
+            onChange={setSearch}
+            style={styles.search}
+          />
+        )}
+      </MonthTools>
+      <View style={styles.middle}>
+        <Loaded query={query}>
+          {(open) => (
+            <OpenGridContext value={open}>
+              <BrushBar />
+              {open.grid.people.length > 0 ? (
+                <MonthTable key={month.from + search} />
+              ) : (
+                <BlankState icon="search-off" title="Nobody by that name" />
+              )}
+              <AssignSheet />
+              {copying && <CopyWeekSheet onClose={() => setCopying(false)} />}
+            </OpenGridContext>
+          )}
+        </Loaded>
+      </View>
+      <DraftBar store={store} month={month} grid={grid} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: space.sm, marginTop: -space.xs, paddingBottom: space.sm },
+  middle: { flex: 1, gap: space.sm },
+  search: { flexGrow: 1, flexBasis: 240 },
+});
