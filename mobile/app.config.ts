@@ -30,6 +30,8 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
     './plugins/with-door-nfc',
+    ['./plugins/with-local-alerts', { icon: './assets/images/alert-icon.png', color: brand }],
+    'expo-background-task',
     [
       'expo-camera',
       {

@@ -1,4 +1,5 @@
 import type { Transport } from './api/transport';
+import type { SystemAlerts } from './notifications/system-alerts';
 import type { TapRadio } from './tap-radio';
 
 export interface KeyValueStorage {
@@ -20,4 +21,5 @@ export interface Adapters {
   /** The device's own time, in milliseconds. */
   clock: () => number;
   radio: TapRadio;
+  alerts: SystemAlerts;
 }

@@ -11,7 +11,7 @@ import { openServerClock } from './server-clock';
 
 /** Builds everything that screens share, with what the device had kept already read back. */
 export async function openServices(adapters: Adapters) {
-  const { transport, storage, radio } = adapters;
+  const { transport, storage, radio, alerts } = adapters;
   const [signIn, appearance, recorder, clock, { queryClient, forget }] = await Promise.all([
     openSignInStore(storage),
     openAppearanceStore(storage),
@@ -47,6 +47,7 @@ export async function openServices(adapters: Adapters) {
     recorder,
     storage,
     radio,
+    alerts,
   };
 }
 

@@ -1,5 +1,6 @@
 import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { AlertKeeper } from '@/components/notifications/alert-keeper';
 import { BlankState, Loaded, PageTitle, Screen } from '@/components/ui';
 import { StandingContext, useStanding, useStandingQuery } from '@/hooks/use-standing';
 import { mayOpen, routesByStage } from '@/lib/route-access';
@@ -51,6 +52,7 @@ export function GuardedStack() {
           </Stack.Protected>
         ))}
       </Stack>
+      <AlertKeeper />
     </StandingContext>
   );
 }

@@ -6,10 +6,10 @@ import {
   type EndpointName,
   type Endpoints,
 } from '@tallyshift/core';
-import type { Connection } from './connection';
+import type { Connection, Patience } from './connection';
 
 /** `token` makes the call as someone other than who is signed in. */
-type Input<Name extends EndpointName> = CallInput<Endpoints[Name]> & { token?: string };
+type Input<Name extends EndpointName> = CallInput<Endpoints[Name]> & Patience & { token?: string };
 
 type Call<Name extends EndpointName> = (
   ...input: object extends Input<Name> ? [Input<Name>?] : [Input<Name>]

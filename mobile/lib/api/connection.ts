@@ -5,26 +5,37 @@ import type { Transport, TransportReply } from './transport';
 
 const TIMEOUT_MS = 15_000;
 
-type Request = Omit<Parameters<Transport>[0], 'signal' | 'onProgress'>;
+/** For a call that waits at the server on purpose. */
+export interface Patience {
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+type Request = Omit<Parameters<Transport>[0], 'signal' | 'onProgress'> & Patience;
 
 /** Gives up after 15 s of silence, so that a long download that keeps arriving is not cut off. */
-function exchange(transport: Transport, request: Request) {
+function exchange(transport: Transport, { timeoutMs = TIMEOUT_MS, signal, ...request }: Request) {
   const controller = new AbortController();
+  const giveUp = () => controller.abort();
+  signal?.addEventListener('abort', giveUp);
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<TransportReply>((resolve, reject) => {
     const restartTimer = () => {
       clearTimeout(timer);
       timer = setTimeout(() => {
         reject(new CallFailure(0, TIMED_OUT));
-        controller.abort();
-      }, TIMEOUT_MS);
+        giveUp();
+      }, timeoutMs);
     };
     restartTimer();
     transport({ ...request, signal: controller.signal, onProgress: restartTimer }).then(
       resolve,
       () => reject(new CallFailure(0, OFFLINE)),
     );
-  }).finally(() => clearTimeout(timer));
+  }).finally(() => {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', giveUp);
+  });
 }
 
 /** Resolves with the reply's body, or rejects with a `CallFailure`. */

@@ -3,6 +3,7 @@ import type { Adapters } from '../adapters';
 import { serverAddress } from '../addresses';
 import { httpTransport } from '../api/http-transport';
 import { deviceRadio } from '../nfc/device-radio';
+import { deviceAlerts } from '../notifications/device-alerts';
 import { secretStorage } from './secret-storage';
 
 if (!serverAddress)
@@ -13,4 +14,5 @@ export const deviceAdapters: Adapters = {
   storage: { plain: AsyncStorage, secret: secretStorage },
   clock: () => Date.now(),
   radio: deviceRadio,
+  alerts: deviceAlerts,
 };

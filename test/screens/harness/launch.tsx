@@ -2,9 +2,11 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { join } from 'node:path';
 import { ServicesProvider } from '@/components/shell/services-provider';
 import type { Adapters } from '@/lib/adapters';
+import type { AlertPermission } from '@/lib/notifications/system-alerts';
 import type { RadioAvailability } from '@/lib/tap-radio';
 import type { Backend } from '../../../dev/scenario';
 import { secretsOf, storageInMemory } from '../../support/device-storage';
+import { alertTray } from '../../support/alert-tray';
 import { handRadio } from './hand-radio';
 import { networkTo } from './network';
 
@@ -15,6 +17,7 @@ interface DeviceOptions {
   as?: { token: string };
   at?: string;
   nfc?: RadioAvailability;
+  alertPermission?: AlertPermission;
   online?: boolean;
   /** How far the device's clock is ahead of the backend's. */
   clockErrorMs?: number;
@@ -26,8 +29,9 @@ export async function launch(backend: Backend, options: DeviceOptions = {}) {
   const storage = { plain: storageInMemory(), secret: storageInMemory(secretsOf(as)) };
   const { radio, controls } = handRadio(nfc);
   const { network, transport } = networkTo(backend.wire, online);
+  const { alerts, tray } = alertTray(options.alertPermission);
   const clock = () => backend.clock.now() + clockErrorMs;
-  const adapters: Adapters = { transport, storage, radio, clock };
+  const adapters: Adapters = { transport, storage, radio, clock, alerts };
 
   /** Lets time pass, for the app's timers and on the backend's clock. */
   const wait = (milliseconds: number) =>
@@ -51,6 +55,7 @@ export async function launch(backend: Backend, options: DeviceOptions = {}) {
     storage,
     network,
     radio: controls,
+    tray,
     wait,
     /** Ends the app and starts it again, with only what it had stored. */
     restart(address?: string) {

@@ -1,0 +1,62 @@
+import { addDays, monthAround, type Staff } from '@tallyshift/core';
+import { StyleSheet, View } from 'react-native';
+import { AlertOffer } from '@/components/notifications/alert-offer';
+import { Loaded, Stepper } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useChosenDay, usePersonPlan } from '@/hooks/use-person-plan';
+import { useMember } from '@/hooks/use-standing';
+import { useWideWindow } from '@/hooks/use-wide-window';
+import { showDate } from '@/lib/display';
+import { DayCalendar } from './day-calendar';
+import { NextShift } from './next-shift';
+import { PdfCard } from './pdf-card';
+import { DaySums, MonthSums } from './plan-sums';
+import { RecentChanges } from './recent-changes';
+
+/** One person's month, with the sums of a day and of the whole. A wide window has those at the side. */
+export function PersonSchedule({ person }: { person: Staff }) {
+  const own = useMember().staff.id === person.id;
+  const wide = useWideWindow();
+  const day = useChosenDay();
+  const month = monthAround(day.chosen);
+  const query = usePersonPlan(person, day.chosen);
+  const plan = query.data;
+
+  function showMonthOf(date: string) {
+    const { from, to } = monthAround(date);
+    day.choose(day.today >= from && day.today <= to ? day.today : from);
+  }
+
+  return (
+    <View style={[styles.stack, wide && styles.sideBySide]}>
+      <View style={[styles.stack, wide && styles.main]}>
+        {own && <RecentChanges person={person} />}
+        {own && <AlertOffer once />}
+        <NextShift person={person} />
+        <View style={styles.month}>
+          <Stepper
+            unit="month"
+            title={showDate(month.from, 'month')}
+            onBack={() => showMonthOf(addDays(month.from, -1))}
+            onForward={() => showMonthOf(addDays(month.to, 1))}
+          />
+          <Loaded query={query}>{(loaded) => <DayCalendar plan={loaded} {...day} />}</Loaded>
+          {plan && !own && <PdfCard plan={plan} month={month} />}
+        </View>
+      </View>
+      <View style={[styles.stack, wide && styles.side]}>
+        {plan && <DaySums plan={plan} date={day.chosen} />}
+        {plan && <MonthSums plan={plan} month={month} />}
+        {plan && own && <PdfCard plan={plan} month={month} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.lg },
+  month: { gap: space.sm },
+  sideBySide: { flexDirection: 'row', gap: space.xxl },
+  main: { flex: 3 },
+  side: { flex: 2 },
+});

@@ -1,0 +1,32 @@
+import { dateField, type IsoDate, type Staff } from '@tallyshift/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { periodToRead, type PersonPlan } from '@/lib/schedule/person-month';
+import { useToday } from './use-now';
+import { useCells, useScheduleTypes } from './use-schedule';
+import { useMember } from './use-standing';
+
+/** The day in the address, or else today. The calendar shows its month. */
+export function useChosenDay() {
+  const today = useToday();
+  const { date } = useLocalSearchParams<{ date?: string }>();
+  return {
+    today,
+    chosen: dateField.safeParse(date).data ?? today,
+    choose: (day: IsoDate) => router.setParams({ date: day }),
+  };
+}
+
+/** A person's cells around a date's month and the company's types, as one query. */
+export function usePersonPlan(person: Staff, date: IsoDate) {
+  const { company } = useMember();
+  const types = useScheduleTypes();
+  const cells = useCells(periodToRead(company, date, useToday()), person.id);
+  const data: PersonPlan | undefined = types.data &&
+    cells.data && { company, person, types: types.data, cells: cells.data };
+  return {
+    data,
+    error: cells.error ?? types.error,
+    isFetching: cells.isFetching || types.isFetching,
+    refetch: () => Promise.all([cells.refetch(), types.refetch()]),
+  };
+}
