@@ -8,6 +8,10 @@ const REFUSALS = {
   ],
   signed_out: [401, 'Sign in to continue.'],
   wrong_password: [401, 'Wrong e-mail or password.'],
+  wrong_code: [401, 'This code is wrong or no longer works.'],
+  // Not 401, which would end the sign-in of someone who only mistyped.
+  wrong_own_password: [403, 'This is not your password.'],
+  wrong_confirmation: [403, 'This code is wrong or no longer works.'],
   no_access: [403, 'No access'],
   no_company: [403, 'Create a company or enter an invite code first.'],
   archived: [403, 'Your staff record is archived. Ask the owner to restore it.'],
@@ -16,6 +20,11 @@ const REFUSALS = {
   not_found: [404, 'This record does not exist.'],
   unknown_invite: [404, 'This code is wrong, used or expired. Ask for a new one.'],
   email_in_use: [409, 'This e-mail already has an account. Sign in instead.'],
+  address_taken: [409, 'Another account has this e-mail.'],
+  address_unconfirmed: [409, 'Confirm your own e-mail first, under Account.'],
+  no_open_invite: [409, 'This person has no open invite code. Make one first.'],
+  unfit_owner: [409, 'Choose someone else who has joined and is not archived.'],
+  still_owner: [409, 'Hand your company to a new owner, or delete it, first.'],
   already_in_company: [409, 'This account already belongs to a company.'],
   already_linked: [
     409,
@@ -43,6 +52,8 @@ const REFUSALS = {
   already_decided: [409, 'This request is already decided.'],
   too_large: [413, 'A request can be at most 1 MB, or 5 MB for a schedule save or an import.'],
   too_many: [429, 'Too many tries. Wait a few minutes.'],
+  server_error: [500, 'The server had a problem. Try again.'],
+  no_mail: [503, 'This server sends no mail. Ask whoever runs it to set that up.'],
   unavailable: [503, 'The server cannot reach its database. Try again shortly.'],
 } as const;
 

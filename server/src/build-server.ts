@@ -5,12 +5,15 @@ import Fastify from 'fastify';
 import { sql } from 'kysely';
 import { connect } from './database/connect';
 import { migrate } from './database/migrate';
+import { readBodies } from './http/bodies';
 import { answerError } from './http/errors';
-import { readBodiesAsJson } from './http/json-bodies';
 import { publishOpenApi } from './http/openapi';
 import { createRateLimits } from './http/rate-limits';
+import { logRequests } from './http/request-log';
 import { addRoutes } from './http/routes';
 import { serveWebApp } from './http/web-app';
+import { startWorker } from './jobs/worker';
+import type { Mailer } from './mail/mailer';
 import { openDoorbell } from './notifications/doorbell';
 import { notifying } from './notifications/notifier';
 import { routes } from './routes';
@@ -25,14 +28,20 @@ export interface ServerOptions {
   trustProxy?: boolean | string;
   logger?: boolean;
   notifier?: Notifier;
+  /** Without one, the calls that need mail answer 503. */
+  mailer?: Mailer;
+  /** Where people open the app, for the link in mails. */
+  publicUrl?: string;
 }
 
 /** Migrates the database and gives a server that is ready to listen. */
 export async function buildServer(options: ServerOptions) {
   const { databaseUrl, clock = Date.now, webRoot, trustProxy = false, logger = false } = options;
-  const { db, pool } = connect(databaseUrl, 10);
+  const { db, pool } = connect(databaseUrl, 11);
   const forExports = connect(databaseUrl, 2);
-  const disconnect = () => Promise.all([pool.end(), forExports.pool.end()]);
+  const forCompanyData = connect(databaseUrl, 2);
+  const disconnect = () =>
+    Promise.all([pool.end(), forExports.pool.end(), forCompanyData.pool.end()]);
   await migrate(db).catch(async (error: unknown) => {
     await disconnect();
     throw error;
@@ -42,16 +51,21 @@ export async function buildServer(options: ServerOptions) {
     logger,
     trustProxy,
     bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 120_000,
+    disableRequestLogging: true,
+    return503OnClosing: false,
     frameworkErrors: answerError,
   });
   app.addHook('onClose', disconnect);
   app.setErrorHandler(answerError);
-  readBodiesAsJson(app);
-  // Phones and recorders correct their own clocks by this.
-  app.addHook(
-    'onSend',
-    async (_, reply) => void reply.header('Server-Time', new Date(clock()).toISOString()),
-  );
+  readBodies(app);
+  logRequests(app);
+  app.addHook('onSend', async (_, reply) => {
+    // Phones and recorders correct their own clocks by this.
+    reply.header('Server-Time', new Date(clock()).toISOString());
+    // While shutting down, a connection that was kept open would hold the process up.
+    if (!app.server.listening) reply.header('Connection', 'close');
+  });
   await app.register(helmet, {
     contentSecurityPolicy: {
       // The QR decoder is WebAssembly, and upgrading requests would break plain HTTP on a LAN.
@@ -68,14 +82,23 @@ export async function buildServer(options: ServerOptions) {
   const doorbell = await openDoorbell(databaseUrl);
   // Before the server waits for requests in flight, so that the waiting ones answer at once.
   app.addHook('preClose', doorbell.close);
+  const seconds = () => Math.floor(clock() / 1000);
+  const { mailer, publicUrl } = options;
+  // These hooks run last to first, so the worker stops before its connections end.
+  app.addHook(
+    'onClose',
+    await startWorker(pool, app.log, { db, clock: seconds, mailer, publicUrl }),
+  );
   const services = {
     db,
     exportDb: forExports.db,
+    companyDataDb: forCompanyData.db,
+    sendsMail: mailer !== undefined,
     rateLimits: createRateLimits(pool),
     doorbell,
     withNotifier: notifying(options.notifier, app.log),
   };
-  addRoutes(app, endpoints, routes, services, () => Math.floor(clock() / 1000));
+  addRoutes(app, endpoints, routes, services, seconds);
   await serveWebApp(app, webRoot);
   return app;
 }

@@ -1,16 +1,20 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { buildServer } from './build-server';
+import { smtpMailer } from './mail/smtp-mailer';
 import { readSettings } from './settings';
 
 const webRoot = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
 try {
   const settings = readSettings(process.env);
+  const { SMTP_URL, MAIL_FROM } = settings;
   const app = await buildServer({
     databaseUrl: settings.DATABASE_URL,
     trustProxy: settings.TRUST_PROXY,
     webRoot: existsSync(`${webRoot}/index.html`) ? webRoot : undefined,
+    mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : undefined,
+    publicUrl: settings.PUBLIC_URL,
     logger: true,
   });
   await app.listen({ port: settings.PORT, host: settings.HOST });

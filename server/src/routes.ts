@@ -1,8 +1,12 @@
 import { accountRoutes } from './accounts/routes';
 import { attendanceRoutes } from './attendance/routes';
+import { calendarFeedRoutes } from './calendar-feed/routes';
 import { correctionRoutes } from './correction-requests/routes';
 import { leaveRoutes } from './leave/routes';
+import { mailRoutes } from './mail/routes';
 import { notificationRoutes } from './notifications/routes';
+import { ownAccountRoutes } from './own-account/routes';
+import { ownershipRoutes } from './ownership/routes';
 import { recorderRoutes } from './recorders/routes';
 import { reportRoutes } from './reports/routes';
 import { reviewRoutes } from './review/routes';
@@ -14,6 +18,9 @@ import { timeRoutes } from './time/routes';
 
 export const routes = {
   ...accountRoutes,
+  ...mailRoutes,
+  ...ownAccountRoutes,
+  ...ownershipRoutes,
   ...teamRoutes,
   ...timeRoutes,
   ...tapRoutes,
@@ -27,4 +34,5 @@ export const routes = {
   ...notificationRoutes,
   ...attendanceRoutes,
   ...correctionRoutes,
+  ...calendarFeedRoutes,
 };

@@ -3,18 +3,18 @@ import {
   clientOf,
   openCompany,
   settableClock,
-  type Backend,
   type Client,
   type Colleague,
   type Workplace,
 } from '../../dev/scenario';
 import { createFakeBackend } from '../fake/fake-backend';
+import type { MailingBackend } from '../support/mailbox';
 import { startRealBackend } from '../support/real-backend';
 
 interface Fixtures {
   backendKind: 'real' | 'fake';
-  fileBackend: Backend;
-  backend: Backend;
+  fileBackend: MailingBackend;
+  backend: MailingBackend;
   visitor: Client;
   bakery: Workplace;
   owner: Colleague;

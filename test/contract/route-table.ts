@@ -1,6 +1,7 @@
 import { endpoints } from '@tallyshift/core';
 import { randomUUID } from 'node:crypto';
 import { asText, openCompany, RECORDER_PIN } from '../../dev/scenario';
+import { codeMailedTo, confirmAddressOf } from '../support/mailbox';
 
 const OWNER = ['owner'];
 const TIME = [...OWNER, 'time delegate'];
@@ -59,6 +60,24 @@ export async function furnishCompany(backend) {
   };
 }
 
+/** Everyone in the furnished company has this password. */
+const PASSWORD = { password: 'sourdough' };
+
+async function signInCode({ bob }, _, backend) {
+  await bob.api.mailSignInCode({ email: bob.email });
+  return { email: bob.email, code: await codeMailedTo(backend, bob.email) };
+}
+
+async function confirmationCode(_, client, backend) {
+  if ((await client.send('POST', '/me/email/codes')).status !== 202) return { code: '000000' };
+  return { code: await codeMailedTo(backend, (await client.api.getOwnAccount()).email) };
+}
+
+async function inviteByMail({ owner, newcomer }, _, backend) {
+  await confirmAddressOf(backend, owner);
+  return { id: newcomer.id, email: `${randomUUID()}@example.com` };
+}
+
 const nothing = () => ({});
 const one =
   (record, more = {}) =>
@@ -87,6 +106,24 @@ export const ROUTE_TABLE = {
       lockedThrough: '2026-02-01',
     }),
   ],
+
+  mailSignInCode: [ROLES, ({ bob }) => ({ email: bob.email })],
+  redeemSignInCode: [ROLES, signInCode],
+  mailConfirmationCode: [USERS, nothing],
+  confirmAddress: [USERS, confirmationCode],
+  mailInvite: [OWNER, inviteByMail],
+  getOwnAccount: [USERS, nothing],
+  setMailCopies: [USERS, () => ({ mailCopies: false })],
+  replacePassword: [USERS, () => ({ ...PASSWORD, newPassword: 'pumpernickel' })],
+  replaceAddress: [USERS, () => ({ ...PASSWORD, email: `${randomUUID()}@example.com` })],
+  endOtherSignIns: [USERS, nothing],
+  eraseAccount: [USERS.filter((role) => ![...OWNER, RIVAL].includes(role)), () => PASSWORD],
+  handOverCompany: [
+    OWNER,
+    ({ company, bob }) => ({ ...PASSWORD, id: company.id, staffId: bob.id }),
+  ],
+  downloadCompanyData: [OWNER, one('company', PASSWORD)],
+  eraseCompany: [OWNER, one('company', PASSWORD)],
 
   listStaff: [[...MEMBERS, RIVAL], () => ({ limit: 50 })],
   getStaff: [DELEGATES, one('bob')],

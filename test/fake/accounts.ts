@@ -37,13 +37,13 @@ export function callerWith(memory: Memory, token: string): Caller | null {
 const booksOf = (memory: Memory, person: { companyId: string }) =>
   found(memory.companies.get(person.companyId));
 
-function signIn(memory: Memory, user: User) {
+export function signIn(memory: Memory, user: User) {
   const token = randomUUID();
   memory.signIns.set(token, user);
   return { token };
 }
 
-export function dropSignIn(memory: Memory, { signInId }: UserCaller, now: Seconds) {
+export function dropSignIn(memory: Memory, { signInId }: { signInId: string }, now: Seconds) {
   memory.signIns.delete(signInId);
   const keys = all(memory.companies).flatMap((books) => books.keys);
   retireKeys(
@@ -52,17 +52,24 @@ export function dropSignIn(memory: Memory, { signInId }: UserCaller, now: Second
   );
 }
 
-function leaveCompany(memory: Memory, { member }: UserCaller, now: Seconds) {
+export function leaveCompany(memory: Memory, { member }: UserCaller, now: Seconds) {
   if (member) unlink(booksOf(memory, member.person), member.person.id, now);
 }
 
-const companyIn = ({ company }: Books, id: string) => found(company.id === id ? company : null);
+export const companyIn = ({ company }: Books, id: string) =>
+  found(company.id === id ? company : null);
 
 export const accountHandlers: Handlers<typeof accountEndpoints> = {
   register({ memory, body: { email, password, name = null } }) {
     if (memory.accounts.has(email)) throw new Refusal('email_in_use', { field: 'email' });
     const user = { id: randomUUID(), email, name };
-    memory.accounts.set(email, { user, password });
+    memory.accounts.set(email, {
+      user,
+      password,
+      emailConfirmed: false,
+      mailCopies: true,
+      codes: [],
+    });
     return signIn(memory, user);
   },
 

@@ -10,13 +10,8 @@ import {
   type Endpoints,
   type Seconds,
 } from '@tallyshift/core';
-import {
-  asText,
-  settableClock,
-  type Backend,
-  type WireReply,
-  type WireRequest,
-} from '../../dev/scenario';
+import { asText, settableClock, type WireReply, type WireRequest } from '../../dev/scenario';
+import type { MailingBackend } from '../support/mailbox';
 import { accountHandlers, callerWith } from './accounts';
 import { attendanceHandlers } from './attendance';
 import { calendarFeedHandlers } from './calendar-feed';
@@ -24,7 +19,10 @@ import { correctionHandlers } from './correction-requests';
 import { FileReply, type Handlers } from './handlers';
 import { leaveHandlers } from './leave';
 import { emptyMemory, type Memory } from './memory';
+import { mailHandlers } from './mail';
 import { notificationHandlers } from './notifications';
+import { ownAccountHandlers } from './own-account';
+import { ownershipHandlers } from './ownership';
 import { recorderHandlers } from './recorders';
 import { reportHandlers } from './reports';
 import { reviewHandlers } from './review';
@@ -36,6 +34,9 @@ import { timeHandlers } from './time';
 
 const handlers: Handlers<Endpoints> = {
   ...accountHandlers,
+  ...mailHandlers,
+  ...ownAccountHandlers,
+  ...ownershipHandlers,
   ...teamHandlers,
   ...timeHandlers,
   ...tapHandlers,
@@ -97,10 +98,11 @@ async function answer(memory: Memory, request: WireRequest, now: Seconds): Promi
 }
 
 /** The whole API in memory, with no rate limits. The contract suite holds it to the real server. */
-export function createFakeBackend(clock = settableClock()): Backend {
+export function createFakeBackend(clock = settableClock()): MailingBackend {
   const memory = emptyMemory();
   return {
     clock,
+    mailsTo: async (address) => memory.mails.filter(({ to }) => to === address),
     async wire(request) {
       const time = { 'server-time': new Date(clock.now()).toISOString() };
       try {

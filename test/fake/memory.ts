@@ -7,6 +7,7 @@ import {
   newOffType,
   type Allowance,
   type Cell,
+  type CodePurpose,
   type Company,
   type CorrectionRequest,
   type CountedEntry,
@@ -62,9 +63,19 @@ export const emptyBooks = (company: Company) => ({
 });
 export type Books = ReturnType<typeof emptyBooks>;
 
+interface StoredAccount {
+  user: User;
+  password: string;
+  emailConfirmed: boolean;
+  mailCopies: boolean;
+  codes: { code: string; purpose: CodePurpose; tries: number; expiresAt: Seconds }[];
+}
+
 export const emptyMemory = () => ({
   /** By e-mail. */
-  accounts: new Map<string, { user: User; password: string }>(),
+  accounts: new Map<string, StoredAccount>(),
+  mails: [] as { to: string; text: string }[],
+  mailCounts: new Map<string, Seconds[]>(),
   /** By token. */
   signIns: new Map<string, User>(),
   companies: new Map<string, Books>(),

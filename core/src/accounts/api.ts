@@ -17,7 +17,7 @@ import { staffReply } from '../team/api';
 import { INVITE_CODE_LENGTH } from '../team/invite-code';
 
 const BAD_EMAIL = 'Enter an e-mail address, such as name@example.com.';
-const emailField = z
+export const emailField = z
   .string(BAD_EMAIL)
   .trim()
   .toLowerCase()
@@ -27,9 +27,11 @@ const emailField = z
 const { min, max } = LIMITS.passwordLength;
 const passwordField = z.string('Enter a password.').max(max, `Use at most ${max} characters.`);
 
+export const newPasswordField = passwordField.min(min, `Use at least ${min} characters.`);
+
 export const registerInput = z.object({
   email: emailField,
-  password: passwordField.min(min, `Use at least ${min} characters.`),
+  password: newPasswordField,
   name: nameField.optional(),
 });
 
@@ -127,7 +129,7 @@ const meReply = z.object({
 });
 export type Me = z.output<typeof meReply>;
 
-const tokenReply = z.object({ token: z.string() });
+export const tokenReply = z.object({ token: z.string() });
 
 export const accountEndpoints = {
   register: {

@@ -14,7 +14,11 @@ export interface Endpoint {
   query?: z.ZodType;
   body?: z.ZodType;
   bodyBytes?: number;
-  status: 200 | 201 | 204;
+  /** The media types of a body that is a file, which `body` then gets as bytes. */
+  takesFile?: readonly string[];
+  /** The media type of a file that it can answer with. */
+  sendsFile?: string;
+  status: 200 | 201 | 202 | 204;
   reply?: z.ZodType;
 }
 

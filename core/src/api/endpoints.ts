@@ -1,8 +1,12 @@
 import { accountEndpoints } from '../accounts/api';
 import { attendanceEndpoints } from '../attendance/api';
+import { calendarFeedEndpoints } from '../calendar-feed/api';
 import { correctionEndpoints } from '../correction-requests/api';
 import { leaveEndpoints } from '../leave/api';
+import { mailEndpoints } from '../mail/api';
 import { notificationEndpoints } from '../notifications/api';
+import { ownAccountEndpoints } from '../own-account/api';
+import { ownershipEndpoints } from '../ownership/api';
 import { recorderEndpoints } from '../recorders/api';
 import { reportEndpoints } from '../reports/api';
 import { reviewEndpoints } from '../review/api';
@@ -13,6 +17,9 @@ import { timeEndpoints } from '../time/api';
 
 export const endpoints = {
   ...accountEndpoints,
+  ...mailEndpoints,
+  ...ownAccountEndpoints,
+  ...ownershipEndpoints,
   ...teamEndpoints,
   ...timeEndpoints,
   ...tapEndpoints,
@@ -26,6 +33,7 @@ export const endpoints = {
   ...notificationEndpoints,
   ...attendanceEndpoints,
   ...correctionEndpoints,
+  ...calendarFeedEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

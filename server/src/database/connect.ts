@@ -50,12 +50,15 @@ export function connect(databaseUrl: string, connections: number) {
   return { db: new Kysely<Tables>({ dialect }), pool };
 }
 
+export const isDuplicate = (error: unknown) =>
+  error instanceof pg.DatabaseError && error.code === '23505';
+
 /** Runs work again if a simultaneous request took a unique value first. The second run sees that. */
 export async function retryOnDuplicate<Result>(work: () => Promise<Result>): Promise<Result> {
   try {
     return await work();
   } catch (error) {
-    if (error instanceof pg.DatabaseError && error.code === '23505') return work();
+    if (isDuplicate(error)) return work();
     throw error;
   }
 }

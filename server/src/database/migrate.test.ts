@@ -20,6 +20,8 @@ const OUTSIDE_COMPANIES = [
   'users',
   'sign_ins',
   'rate_counters',
+  'mailed_codes',
+  'mail_counts',
   'companies',
   'kysely_migration',
   'kysely_migration_lock',

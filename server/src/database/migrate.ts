@@ -3,6 +3,7 @@ import type { Db } from './connect';
 import { accountsTeamTime } from './migrations/001-accounts-team-time';
 import { scheduleLeave } from './migrations/002-schedule-leave';
 import { payRulesLockCorrections } from './migrations/003-pay-rules-lock-corrections';
+import { mailOwnAccount } from './migrations/004-mail-own-account';
 
 const script = (text: string): Migration => ({
   up: async (db) => void (await sql.raw(text).execute(db)),
@@ -13,6 +14,7 @@ const migrations = {
   '001-accounts-team-time': script(accountsTeamTime),
   '002-schedule-leave': script(scheduleLeave),
   '003-pay-rules-lock-corrections': script(payRulesLockCorrections),
+  '004-mail-own-account': script(mailOwnAccount),
 };
 
 /** Runs under a database lock, so that processes may start together. */

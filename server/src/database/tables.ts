@@ -13,15 +13,18 @@ import type {
   TapReason,
 } from '@tallyshift/core';
 import type { Generated } from 'kysely';
+import type { MailTables } from './mail-tables';
 import type { PlanningTables } from './planning-tables';
 import type { Timestamp } from './timestamps';
 
-export interface Tables extends PlanningTables {
+export interface Tables extends PlanningTables, MailTables {
   users: {
     id: string;
     email: string;
     name: string | null;
     password_hash: string;
+    email_confirmed: Generated<boolean>;
+    mail_copies: Generated<boolean>;
     created_at: Timestamp;
   };
   sign_ins: { id: Generated<string>; token_hash: Buffer; user_id: string; created_at: Timestamp };

@@ -23,6 +23,9 @@ export interface Services {
   db: Db;
   /** Connections of their own, so that long exports never keep a tap waiting for one. */
   exportDb: Db;
+  /** Likewise for downloads of a whole company, which last as long as their reader takes. */
+  companyDataDb: Db;
+  sendsMail: boolean;
   rateLimits: RateLimits;
   doorbell: Doorbell;
   withNotifier: WithNotifier;
@@ -49,9 +52,16 @@ export type Routes<Table extends Record<string, Endpoint>> = {
   [Name in keyof Table]: (call: Call<Table[Name]>) => Answer<Table[Name]>;
 };
 
+const withFile = (type: string, reply: Endpoint['reply']) => ({
+  content: {
+    ...(reply instanceof z.ZodObject && { 'application/json': { schema: reply } }),
+    [type]: { schema: z.file() },
+  },
+});
+
 const schemaOf = (
   name: string,
-  { summary, access, params, query, body, status, reply }: Endpoint,
+  { summary, access, params, query, body, takesFile, status, reply, sendsFile }: Endpoint,
 ) => ({
   operationId: name,
   summary,
@@ -59,7 +69,11 @@ const schemaOf = (
   ...(params && { params }),
   ...(query && { querystring: query }),
   ...(body && { body }),
-  response: { [status]: reply ?? z.undefined(), default: errorReply },
+  consumes: takesFile,
+  response: {
+    [status]: sendsFile ? withFile(sendsFile, reply) : (reply ?? z.undefined()),
+    default: errorReply,
+  },
 });
 
 export function addRoutes<Table extends Record<string, Endpoint>>(

@@ -1,0 +1,34 @@
+import type { mailEndpoints } from '@tallyshift/core';
+import { startSignIn } from '../accounts/sign-ins';
+import type { Routes } from '../http/routes';
+import { storePassword } from '../own-account/queries';
+import { orderCode, spendCode } from './codes';
+import { mailInvite } from './invites';
+import { checkSendsMail } from './queue';
+
+export const mailRoutes: Routes<typeof mailEndpoints> = {
+  async mailSignInCode(call) {
+    checkSendsMail(call);
+    await call.rateLimits.countSignIn(call.address);
+    await orderCode(call.db, { email: call.body.email, purpose: 'sign-in' }, call.now);
+  },
+
+  async redeemSignInCode({ db, rateLimits, address, body: { newPassword, ...given }, now }) {
+    await rateLimits.countSignIn(address);
+    return spendCode(db, { ...given, purpose: 'sign-in' }, now, async (transaction, { id }) => {
+      if (newPassword) await storePassword(transaction, { userId: id }, newPassword, now);
+      return startSignIn(transaction, id, now);
+    });
+  },
+
+  async mailConfirmationCode(call) {
+    checkSendsMail(call);
+    await call.rateLimits.countSignIn(call.address);
+    await orderCode(call.db, { email: call.caller.user.email, purpose: 'confirmation' }, call.now);
+  },
+
+  confirmAddress: ({ db, caller: { user }, body: { code }, now }) =>
+    spendCode(db, { email: user.email, code, purpose: 'confirmation' }, now, async () => {}),
+
+  mailInvite,
+};
