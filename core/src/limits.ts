@@ -19,6 +19,7 @@ export const LIMITS = {
   cellDays: 92,
   leaveDays: 60,
   fillDays: 31,
+  importRows: 100_000,
   waitSeconds: 25,
   bodyBytes: 1024 * 1024,
   largeBodyBytes: 5 * 1024 * 1024,

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { endpoints, LIMITS, Refusal, type Notifier } from '@tallyshift/core';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { sql } from 'kysely';
 import { connect } from './database/connect';
 import { migrate } from './database/migrate';
@@ -52,7 +52,7 @@ export async function buildServer(options: ServerOptions) {
     trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 120_000,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     return503OnClosing: false,
     frameworkErrors: answerError,
   });

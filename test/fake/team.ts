@@ -2,6 +2,7 @@ import {
   addDays,
   archivePerson,
   changePerson,
+  checkTeamSize,
   checkTermsUnlocked,
   drawInviteCode,
   emptyCell,
@@ -55,6 +56,7 @@ export const teamHandlers: Handlers<typeof teamEndpoints> = {
 
   createStaff({ books, caller, body, now }) {
     const id = body.id ?? randomUUID();
+    if (!books.people.has(id)) checkTeamSize(books.people.size + 1);
     const person = books.people.get(id) ?? newPerson({ id, companyId: books.company.id }, body);
     books.people.set(id, person);
     return showStaff(person, caller, now);

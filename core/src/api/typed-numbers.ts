@@ -4,7 +4,8 @@ const PLAIN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const COMMA_GROUPS = /^-?\d{1,3}(,\d{3})+(\.\d+)?$/;
 const DOT_GROUPS = /^-?\d{1,3}(\.\d{3})+(,\d+)?$/;
 const SPACE_GROUPS = /^-?\d{1,3}(\s\d{3})+([.,]\d+)?$/;
-const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2},\d{3}$/;
+// 16.125 is a rate with three decimals, but nobody ends decimals as in 25.000 without a reason.
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}(,\d{3}|\.\d\d0)$/;
 
 function readNumber(text: string): number {
   if (PLAIN.test(text)) return Number(text.replace(',', '.'));
@@ -22,7 +23,9 @@ export const typedNumber = z
   .transform((value, context) => {
     if (typeof value === 'number') return value;
     if (THOUSANDS_OR_DECIMALS.test(value)) {
-      context.addIssue(`Write ${value.replace(',', '')} for thousands, or ${value}0 for decimals.`);
+      context.addIssue(
+        `Write ${value.replace(/[.,]/, '')} for thousands, or ${value}0 for decimals.`,
+      );
     }
     return readNumber(value);
   })

@@ -50,6 +50,7 @@ export const reportEndpoints = inModules(['time'], {
     query: reportQuery,
     status: 200,
     reply: reportReply,
+    sendsFile: WORKBOOK_TYPE,
   },
   getReportDays: {
     method: 'GET',

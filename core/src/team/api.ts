@@ -12,6 +12,7 @@ import {
 import { idListQuery, pageOf } from '../api/paging';
 import { typedNumber } from '../api/typed-numbers';
 import { LIMITS } from '../limits';
+import { WORKBOOK_TYPE } from '../reports/api';
 import { hasFourDecimals } from '../reports/money';
 import { USUAL_TERMS } from './terms';
 
@@ -91,6 +92,13 @@ export type Staff = z.output<typeof staffReply>;
 const staffListQuery = idListQuery.extend({ status: staffStatus.optional() });
 export type StaffListQuery = z.output<typeof staffListQuery>;
 
+const importedPerson = termsReply.extend({
+  name: z.string(),
+  row: z.number(),
+  onTeam: z.boolean().describe('The team has this name already, so the row adds nobody.'),
+});
+export type ImportedPerson = z.output<typeof importedPerson>;
+
 const byOwner = { access: 'owner', params: idParams } as const;
 
 export const teamEndpoints = {
@@ -120,6 +128,19 @@ export const teamEndpoints = {
     body: newStaffInput,
     status: 201,
     reply: staffReply,
+  },
+  importStaff: {
+    method: 'POST',
+    path: '/staff/import',
+    summary:
+      'Add the people in a CSV file or workbook, all or none; errors are in `fields`, as `row.7`',
+    access: 'owner',
+    query: z.object({ dryRun: z.union([z.boolean(), z.stringbool()]).default(false) }),
+    body: z.custom<Uint8Array>(ArrayBuffer.isView, 'Send the file as the request’s body.'),
+    takesFile: ['text/csv', WORKBOOK_TYPE],
+    bodyBytes: LIMITS.largeBodyBytes,
+    status: 200,
+    reply: z.object({ items: z.array(importedPerson) }),
   },
   changeStaff: {
     ...byOwner,

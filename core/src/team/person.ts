@@ -28,6 +28,10 @@ export function statusOf(person: Person): StaffStatus {
   return person.account ? 'linked' : 'invited';
 }
 
+export function checkTeamSize(count: number) {
+  if (count > LIMITS.staffPerCompany) throw new Refusal('team_full');
+}
+
 export const newPerson = (key: PersonKey, input: NewStaff): Person => ({
   ...key,
   name: input.name,

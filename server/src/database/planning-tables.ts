@@ -53,6 +53,7 @@ export interface PlanningTables {
     off_type_id: string;
     days: number;
   };
+  calendar_feeds: { company_id: string; staff_id: string; user_id: string; token: string };
   notifications: {
     company_id: string;
     id: Generated<string>;

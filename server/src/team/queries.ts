@@ -100,24 +100,35 @@ export const withPerson = <Result>(
       work(transaction, await lockPerson(transaction, companyId, id)),
     );
 
+const personRow = (person: Person) => ({
+  company_id: person.companyId,
+  id: person.id,
+  name: person.name,
+  user_id: person.account?.id ?? null,
+  is_owner: person.isOwner,
+  perms: person.perms,
+  terms: person.terms,
+  work_days: person.workDays,
+  invite_code: person.invite?.code ?? null,
+  invite_expires_at: instantOrNull(person.invite?.expiresAt ?? null),
+  archived_at: instantOrNull(person.archivedAt),
+});
+
 export async function savePerson<Saved extends Person>(transaction: Db, person: Saved) {
-  const values = {
-    name: person.name,
-    user_id: person.account?.id ?? null,
-    is_owner: person.isOwner,
-    perms: person.perms,
-    terms: asJson(person.terms),
-    work_days: person.workDays,
-    invite_code: person.invite?.code ?? null,
-    invite_expires_at: instantOrNull(person.invite?.expiresAt ?? null),
-    archived_at: instantOrNull(person.archivedAt),
-  };
+  const values = { ...personRow(person), terms: asJson(person.terms) };
   await transaction
     .insertInto('staff')
-    .values({ company_id: person.companyId, id: person.id, ...values })
+    .values(values)
     .onConflict((conflict) => conflict.columns(['company_id', 'id']).doUpdateSet(values))
     .execute();
   return person;
+}
+
+export async function addPeople(transaction: Db, people: Person[]) {
+  await sql`insert into staff
+    select * from json_populate_recordset(null::staff, ${asJson(people.map(personRow))})`.execute(
+    transaction,
+  );
 }
 
 export async function countPeople(db: Db, companyId: string) {

@@ -2,15 +2,15 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   archivePerson,
   changePerson,
+  checkTeamSize,
   checkTermsUnlocked,
   cutPage,
   drawInviteCode,
   found,
   invitePerson,
-  LIMITS,
   managesAnything,
   newPerson,
-  Refusal,
+  readStaffTable,
   restorePerson,
   showStaff,
   toInstant,
@@ -24,13 +24,16 @@ import { cancelPending } from '../leave/queries';
 import { clearCellsAfterToday } from '../schedule/cells';
 import { recountPerson } from '../time/timesheets';
 import {
+  addPeople,
   countPeople,
   findInCompany,
   listPeople,
   lockPerson,
+  readPeople,
   savePerson,
   withPerson,
 } from './queries';
+import { readStaffFile } from './staff-file';
 import { unlink } from './unlink';
 
 export const teamRoutes: Routes<typeof teamEndpoints> = {
@@ -51,14 +54,26 @@ export const teamRoutes: Routes<typeof teamEndpoints> = {
       const id = body.id ?? randomUUID();
       const stored = await findInCompany(transaction, companyId, id);
       if (stored) return showStaff(stored, caller, now);
-      if ((await countPeople(transaction, companyId)) >= LIMITS.staffPerCompany)
-        throw new Refusal('team_full');
+      checkTeamSize((await countPeople(transaction, companyId)) + 1);
       return showStaff(
         await savePerson(transaction, newPerson({ id, companyId }, body)),
         caller,
         now,
       );
     }),
+
+  async importStaff(call) {
+    const table = await readStaffFile(call.body);
+    return withCompany(call, async ({ transaction, company: { id: companyId } }) => {
+      const items = readStaffTable(table, [...(await readPeople(transaction, companyId)).values()]);
+      const newcomers = call.query.dryRun ? [] : items.filter((person) => !person.onTeam);
+      await addPeople(
+        transaction,
+        newcomers.map((input) => newPerson({ id: randomUUID(), companyId }, input)),
+      );
+      return { items };
+    });
+  },
 
   changeStaff: (call) =>
     withCompany(call, async ({ transaction, company, today, now }) => {

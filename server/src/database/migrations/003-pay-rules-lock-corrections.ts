@@ -26,4 +26,13 @@ create table correction_requests (
 );
 create index on correction_requests (company_id, staff_id, created_at);
 create index on correction_requests (company_id) where status = 'pending';
+
+create table calendar_feeds (
+  company_id uuid not null,
+  staff_id uuid not null,
+  user_id uuid not null references users on delete cascade,
+  token text not null unique,
+  primary key (company_id, staff_id),
+  foreign key (company_id, staff_id) references staff on delete cascade
+);
 `;
