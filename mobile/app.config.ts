@@ -13,6 +13,12 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.tallyshift', supportsTablet: true },
   android: {
     package: 'app.tallyshift',
+    // Expo's template and libraries ask for these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
