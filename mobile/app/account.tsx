@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
 import { SignOutRow } from '@/components/accounts/sign-out-row';
+import { EraseAccount } from '@/components/own-account/erase-account';
+import { OwnAccountRows } from '@/components/own-account/own-account-rows';
 import { Avatar, ChoiceRow, Row, RowGroup, Screen } from '@/components/ui';
 import { useServices } from '@/hooks/use-services';
 import { useMember } from '@/hooks/use-standing';
@@ -26,6 +28,7 @@ export default function Account() {
         <Row icon="storefront" label="Company" value={company.name} />
         <Row icon="badge" label="Role" value={describeRole(staff)} />
       </RowGroup>
+      <OwnAccountRows />
       <RowGroup caption="Appearance">
         {APPEARANCES.map(({ choice, ...words }) => (
           <ChoiceRow
@@ -37,6 +40,7 @@ export default function Account() {
         ))}
       </RowGroup>
       <SignOutRow />
+      <EraseAccount />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { EMAIL_INPUT } from '@/components/accounts/email-input';
 import { Entrance } from '@/components/accounts/entrance';
+import { CodeLinks } from '@/components/mail/code-links';
 import { UnsentTaps } from '@/components/recorder/unsent-taps';
 import { Button, FormEnd, SecretField, TextField } from '@/components/ui';
 import { useSignInForm } from '@/hooks/use-entrance-forms';
@@ -27,6 +28,7 @@ export default function SignIn() {
         {...form.field('password')}
       />
       <FormEnd form={form} label="Sign in" guarded={false} />
+      <CodeLinks email={form.values.email} />
       <Button
         label="New here? Register"
         variant="quiet"

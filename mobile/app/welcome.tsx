@@ -1,5 +1,6 @@
 import { Entrance } from '@/components/accounts/entrance';
 import { PathCard } from '@/components/accounts/path-card';
+import { EraseAccount } from '@/components/own-account/erase-account';
 import { Button, FailureNotice, Notice } from '@/components/ui';
 import { useSignOut } from '@/hooks/use-sign-out';
 import { useStandingQuery } from '@/hooks/use-standing';
@@ -48,6 +49,7 @@ export default function Welcome() {
         busy={leave.isPending}
         onPress={leave.mutate}
       />
+      <EraseAccount />
     </Entrance>
   );
 }

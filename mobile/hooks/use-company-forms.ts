@@ -17,7 +17,7 @@ const schema = newCompanyInput.pick({
 });
 
 export function useNewCompanyForm() {
-  const { api, queryClient } = useServices();
+  const { api, queryClient, addressOffer } = useServices();
   return useSavingForm({
     schema,
     defaults: {
@@ -28,6 +28,7 @@ export function useNewCompanyForm() {
     },
     async save(values, id) {
       await api.createCompany({ body: { ...values, id } });
+      addressOffer.setState({ open: true });
       await queryClient.refetchQueries({ queryKey: ME_KEY });
     },
   });

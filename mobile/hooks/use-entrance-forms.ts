@@ -30,12 +30,13 @@ export function useNewAccountForm() {
 }
 
 export function useJoinForm() {
-  const { api, queryClient } = useServices();
+  const { api, queryClient, addressOffer } = useServices();
   return useSavingForm({
     schema: redeemInput,
     defaults: { code: '' },
     async save(body) {
       await api.redeemInvite({ body });
+      addressOffer.setState({ open: true });
       await queryClient.refetchQueries({ queryKey: ME_KEY });
     },
   });

@@ -1,7 +1,7 @@
-import { workbookName } from '@tallyshift/core';
+import { WORKBOOK_TYPE, workbookName } from '@tallyshift/core';
 import { queryOptions } from '@tanstack/react-query';
 import type { Api } from './api/client';
-import { handOverWorkbook } from './reports/hand-over-workbook';
+import { handOverFile } from './device/hand-over-file';
 import type { TimeSelection } from './time/period-choice';
 
 export const reportQuery = (api: Api, query: TimeSelection) =>
@@ -18,5 +18,9 @@ export const reportQuery = (api: Api, query: TimeSelection) =>
 
 export async function exportWorkbook(api: Api, selection: TimeSelection) {
   const bytes = await api.download('getReport', { query: { ...selection, format: 'xlsx' } });
-  await handOverWorkbook(workbookName(selection), bytes);
+  await handOverFile(workbookName(selection), bytes, {
+    mimeType: WORKBOOK_TYPE,
+    UTI: 'org.openxmlformats.spreadsheetml.sheet',
+    dialogTitle: 'Export Excel',
+  });
 }

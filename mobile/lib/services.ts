@@ -1,3 +1,4 @@
+import { openAddressOfferStore } from '@/stores/address-offer-store';
 import { openAppearanceStore } from '@/stores/appearance-store';
 import { openRecorderStore } from '@/stores/recorder-store';
 import { openSignInStore, type Credential } from '@/stores/sign-in-store';
@@ -12,13 +13,15 @@ import { openServerClock } from './server-clock';
 /** Builds everything that screens share, with what the device had kept already read back. */
 export async function openServices(adapters: Adapters) {
   const { transport, storage, radio, alerts } = adapters;
-  const [signIn, appearance, recorder, clock, { queryClient, forget }] = await Promise.all([
-    openSignInStore(storage),
-    openAppearanceStore(storage),
-    openRecorderStore(storage),
-    openServerClock(adapters),
-    openQueryCache(storage.plain),
-  ]);
+  const [signIn, appearance, addressOffer, recorder, clock, { queryClient, forget }] =
+    await Promise.all([
+      openSignInStore(storage),
+      openAppearanceStore(storage),
+      openAddressOfferStore(storage),
+      openRecorderStore(storage),
+      openServerClock(adapters),
+      openQueryCache(storage.plain),
+    ]);
 
   /** Signs the device in, out, or over to a recorder. Nothing read before it stays. */
   async function setCredential(credential: Credential | null) {
@@ -44,6 +47,7 @@ export async function openServices(adapters: Adapters) {
     signIn,
     setCredential,
     appearance,
+    addressOffer,
     recorder,
     storage,
     radio,

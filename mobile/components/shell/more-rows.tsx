@@ -32,6 +32,12 @@ const GROUPS: Record<string, Destination[]> = {
       label: 'Permissions',
       detail: 'Who helps you run what',
     },
+    {
+      href: '/ownership',
+      icon: 'key',
+      label: 'Ownership and data',
+      detail: 'Hand over, download or delete the company',
+    },
   ],
   Planning: [
     {

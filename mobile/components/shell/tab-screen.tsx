@@ -1,6 +1,7 @@
 import { useTabExit } from '@/hooks/use-tab-exit';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { AddressOffer } from '@/components/mail/address-offer';
 import { Bell } from '@/components/notifications/bell';
 import { UnsentTaps } from '@/components/recorder/unsent-taps';
 import { Avatar, Screen, Touchable, type ScreenOptions } from '@/components/ui';
@@ -33,6 +34,7 @@ export function TabScreen({ actions, children, ...screen }: ScreenOptions) {
       {...screen}
     >
       <UnsentTaps />
+      <AddressOffer />
       {children}
     </Screen>
   );

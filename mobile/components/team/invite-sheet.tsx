@@ -2,6 +2,7 @@ import type { Staff } from '@tallyshift/core';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Platform, Share, StyleSheet } from 'react-native';
+import { MailInviteButton } from '@/components/mail/mail-invite-button';
 import {
   Button,
   Card,
@@ -54,7 +55,7 @@ interface Props extends SheetState {
 }
 
 export function InviteSheet({
-  person: { name, inviteCode, inviteExpiresAt },
+  person: { id, name, inviteCode, inviteExpiresAt },
   invite,
   ...sheet
 }: Props) {
@@ -67,6 +68,7 @@ export function InviteSheet({
       {inviteCode && inviteExpiresAt ? (
         <>
           <Invitation key={inviteCode} name={name} code={inviteCode} expiresAt={inviteExpiresAt} />
+          <MailInviteButton staffId={id} onLeave={sheet.onClose} />
           <Button
             label="Replace with a new code"
             variant="quiet"
