@@ -36,7 +36,8 @@ function expectedRefusal(role, name) {
   return role === 'another company’s owner' || name.endsWith('Notification') ? 404 : 403;
 }
 
-const stages = new WeakMap();
+// Reads and refusals change nothing, so they all share the first of these companies.
+let pristine, written;
 
 test('the table has every route', () => {
   expect(Object.keys(ROUTE_TABLE).sort()).toEqual(Object.keys(endpoints).sort());
@@ -47,19 +48,24 @@ test.for(Object.keys(ROUTE_TABLE))(
   async (name, { backend }) => {
     const [allowed, inputIn] = ROUTE_TABLE[name];
     const { method, status } = endpoints[name];
-    const refusedFirst = ROLES.toSorted((a, b) => allowed.includes(a) - allowed.includes(b));
+    const tryOn = async ({ world, as }, role) => {
+      const client = await as(role);
+      return (await sendTo(client, name, await inputIn(world, client, backend))).status;
+    };
+    // A write may spoil its company for the next, which is then tried in a fresh one.
+    async function write(role) {
+      const answer = written && (await tryOn(written, role).catch(() => undefined));
+      return answer === status ? answer : tryOn((written = await stage(backend)), role);
+    }
+
+    pristine ??= await stage(backend);
     const expected = {};
     const answered = {};
-    if (!stages.has(backend)) stages.set(backend, await stage(backend));
-    for (const role of refusedFirst) {
-      // Reads and refusals change nothing, so they share one company.
-      const writes =
-        method !== 'GET' && allowed.includes(role) && endpoints[name].access !== 'public';
-      const { world, as } = writes ? await stage(backend) : stages.get(backend);
+    for (const role of ROLES) {
       expected[role] = allowed.includes(role) ? status : expectedRefusal(role, name);
-      answered[role] = (
-        await sendTo(await as(role), name, await inputIn(world, await as(role), backend))
-      ).status;
+      answered[role] = await (method !== 'GET' && allowed.includes(role)
+        ? write(role)
+        : tryOn(pristine, role));
     }
     expect(answered).toEqual(expected);
   },

@@ -73,9 +73,10 @@ async function confirmationCode(_, client, backend) {
   return { code: await codeMailedTo(backend, (await client.api.getOwnAccount()).email) };
 }
 
-async function inviteByMail({ owner, newcomer }, _, backend) {
-  await confirmAddressOf(backend, owner);
-  return { id: newcomer.id, email: `${randomUUID()}@example.com` };
+async function inviteByMail(world, _, backend) {
+  world.confirmed ??= confirmAddressOf(backend, world.owner);
+  await world.confirmed;
+  return { id: world.newcomer.id, email: `${randomUUID()}@example.com` };
 }
 
 const nothing = () => ({});
@@ -107,7 +108,7 @@ export const ROUTE_TABLE = {
     }),
   ],
 
-  mailSignInCode: [ROLES, ({ bob }) => ({ email: bob.email })],
+  mailSignInCode: [ROLES, () => ({ email: `${randomUUID()}@example.com` })],
   redeemSignInCode: [ROLES, signInCode],
   mailConfirmationCode: [USERS, nothing],
   confirmAddress: [USERS, confirmationCode],

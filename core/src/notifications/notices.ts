@@ -65,8 +65,9 @@ export const newTimesNotices = (upcoming: Cell[], people: Map<string, Person>, t
   );
 };
 
-const describeLeave = ({ typeName, from, to, days }: LeaveRequest) =>
-  `${typeName}, ${dayName(from)}${from === to ? '' : ` – ${dayName(to)}`} (${dayCount(days)})`;
+// Without its type, since an alert shows on a lock screen and outlives the reader's permission.
+const describeLeave = ({ from, to, days }: LeaveRequest) =>
+  `${dayName(from)}${from === to ? '' : ` – ${dayName(to)}`} (${dayCount(days)})`;
 
 export const requestNotices = (request: LeaveRequest, people: Person[]): Notice[] =>
   people
