@@ -22,7 +22,10 @@ const settings = z
     HOST: z.string().default('127.0.0.1'),
     TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
     PUBLIC_URL: z.url({ protocol: /^https?$/, error: BAD_PUBLIC_URL }).optional(),
-    SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: BAD_SMTP }).optional(),
+    SMTP_URL: z
+      .string()
+      .refine((url) => /^smtps?:\/\/[^/]/.test(url) && URL.canParse(url), BAD_SMTP)
+      .optional(),
     MAIL_FROM: z.string().regex(SENDER, BAD_SENDER).optional(),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import type { Mailer } from './mailer';
 
 // The library would wait minutes for a silent server, and shutdown would wait with it.
@@ -7,10 +8,12 @@ const PATIENCE = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTim
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({ url, ...PATIENCE });
   return {
-    async send({ to, ...content }) {
+    async send({ to, subject, ...content }) {
       await transport.sendMail({
         ...content,
         from,
+        // Left as it is, a name that looks like an encoded word would be decoded by the reader.
+        subject: subject.includes('=?') ? encodeWord(subject, 'B', 52) : subject,
         // As plain text, an address with a comma in it would be read as two.
         to: { name: '', address: to },
         headers: { 'Auto-Submitted': 'auto-generated' },
