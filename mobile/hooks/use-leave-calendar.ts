@@ -9,10 +9,12 @@ import { useBalances } from './use-leave';
 import { useToday } from './use-now';
 import { useScheduleTypes } from './use-schedule';
 import { useServices } from './use-services';
+import { useMember } from './use-standing';
 
 /** One month of everyone's days away, with the totals of its year. */
 export function useLeaveCalendar() {
   const [month, setMonth] = useState(monthAround(useToday()));
+  const { company } = useMember();
   const people = useEveryone();
   const types = useScheduleTypes();
   const days = useQuery(daysAwayQuery(useServices().api, month));
@@ -20,7 +22,7 @@ export function useLeaveCalendar() {
   const parts = [people, types, days, balances];
 
   const stepper = (direction: 1 | -1) => {
-    const next = neighbourOf({ ...month, unit: 'month' }, direction);
+    const next = neighbourOf({ ...month, unit: 'month' }, direction, company);
     return next && (() => setMonth(next));
   };
   return {

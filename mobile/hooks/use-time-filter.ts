@@ -1,7 +1,7 @@
-import { termsOn } from '@tallyshift/core';
 import { useState } from 'react';
 import {
   covers,
+  neighbourOf,
   periodAround,
   type PeriodChoice,
   type TimeSelection,
@@ -15,16 +15,17 @@ export type TimeFilter = ReturnType<typeof useTimeFilter>;
 
 /** The period and person on show. The current week or month moves on with the calendar. */
 export function useTimeFilter(firstUnit: Unit, firstStaffId?: string) {
-  const { payRules } = useMember().company;
+  const { company } = useMember();
   const today = useToday();
   const [chosen, setChosen] = useState<Unit | PeriodChoice>(firstUnit);
   const [staffId, setStaffId] = useState(firstStaffId);
 
-  const around = (unit: Unit, date: string) =>
-    periodAround(unit, date, termsOn(payRules, date).weekStart);
+  const around = (unit: Unit, date: string) => periodAround(unit, date, company);
   const period = typeof chosen === 'string' ? around(chosen, today) : chosen;
   const setPeriod = (next: PeriodChoice) =>
-    setChosen(next.unit !== 'custom' && covers(next, today) ? next.unit : next);
+    setChosen(
+      next.unit !== 'custom' && next.from === around(next.unit, today).from ? next.unit : next,
+    );
   const selection: TimeSelection = {
     from: period.from,
     to: period.to,
@@ -39,6 +40,11 @@ export function useTimeFilter(firstUnit: Unit, firstStaffId?: string) {
     isCurrent: typeof chosen === 'string',
     setPeriod,
     setStaffId,
+    /** What steps to the period before or after, if there is one. */
+    stepper(direction: 1 | -1) {
+      const next = neighbourOf(period, direction, company);
+      return next && (() => setPeriod(next));
+    },
     /** Another unit stays near the dates on show, and the same one again leads back to today. */
     setUnit: (unit: Unit) => setPeriod(around(unit, unit === period.unit ? today : dateOnShow)),
   };

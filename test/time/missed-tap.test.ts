@@ -48,6 +48,12 @@ test('the clock-out is when the person usually leaves', () => {
   );
 });
 
+test('the end of the planned shift comes before the person’s habits', () => {
+  const entries = asTheAppSees(tapping(...USUAL_DAYS, '03-02 13:35'));
+  const habits = { entries, norm: 8 * HOUR, zone: ZONE };
+  expect(suggestTap(entries.at(-1), habits, at('03-02 20:00'))).toBe(at('03-02 20:00'));
+});
+
 test('a lone tap at the usual end of work lacks its clock-in', () => {
   expect(suggestionFor('03-02 13:35', tapping(...USUAL_DAYS, '03-02 13:35'))).toBe(
     at('03-02 06:00'),

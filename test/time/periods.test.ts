@@ -11,23 +11,33 @@ const customPeriods = fc
   .tuple(dates, fc.integer({ min: 0, max: 730 }))
   .map(([from, days]) => ({ unit: 'custom' as const, from, to: addDays(from, days) }));
 
+const weeksFrom = (weekStart) => ({ payRules: [{ from: '2000-01-01', weekStart }] });
+
 test('stepping leaves no day out, and a step back undoes it', () => {
-  const calendarPeriods = fc
-    .tuple(fc.constantFrom('week', 'month'), dates, weekStarts)
-    .map((choice) => periodAround(...choice));
+  const units = fc.constantFrom('week', 'month', 'custom');
   fc.assert(
-    fc.property(fc.oneof(calendarPeriods, customPeriods), (period) => {
-      const next = neighbourOf(period, 1);
+    fc.property(units, customPeriods, weekStarts.map(weeksFrom), (unit, custom, company) => {
+      const period = unit === 'custom' ? custom : periodAround(unit, custom.from, company);
+      const next = neighbourOf(period, 1, company);
       expect(next.from).toBe(addDays(period.to, 1));
-      expect(neighbourOf(next, -1)).toEqual(period);
+      expect(neighbourOf(next, -1, company)).toEqual(period);
     }),
     { seed: 7 },
   );
 });
 
+test('weeks before a change of the week start keep the old one', () => {
+  const company = { payRules: [...weeksFrom(1).payRules, { from: '2026-03-09', weekStart: 0 }] };
+  expect(neighbourOf(periodAround('week', '2026-03-10', company), -1, company)).toMatchObject({
+    from: '2026-03-02',
+    to: '2026-03-08',
+  });
+});
+
 test('stepping stops at both ends of the calendar', () => {
-  expect(neighbourOf(periodAround('month', '2000-01-15', 1), -1)).toBeUndefined();
-  expect(neighbourOf(periodAround('month', '2100-12-15', 1), 1)).toBeUndefined();
+  const company = weeksFrom(1);
+  expect(neighbourOf(periodAround('month', '2000-01-15', company), -1, company)).toBeUndefined();
+  expect(neighbourOf(periodAround('month', '2100-12-15', company), 1, company)).toBeUndefined();
 });
 
 test('the bars of any period are few, fit under the scale, and hold every hour', () => {

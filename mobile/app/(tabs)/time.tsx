@@ -39,13 +39,7 @@ export default function TimeTab() {
       width="wide"
       scroll={false}
       actions={
-        <Button
-          label="My Time"
-          icon="contactless"
-          variant="tinted"
-          compact
-          onPress={() => router.push('/my-hours')}
-        />
+        <Button label="My Time" variant="tinted" compact onPress={() => router.push('/my-hours')} />
       }
       floating={view === 'entries' && <AddButton label="Add entry" onPress={addEntry} />}
     >

@@ -18,7 +18,7 @@ export default function EntryPage() {
         {({ entry, history }) => (
           <>
             {entry ? (
-              <EntryDetails entry={entry} />
+              <EntryDetails entry={entry} history={history} />
             ) : (
               <Notice
                 tone="neutral"

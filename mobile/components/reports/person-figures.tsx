@@ -100,7 +100,7 @@ export function FiguresTableRow({ report, person, onPress }: Props) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
-  body: { flex: 1, rowGap: 2 },
+  body: { flex: 1, minWidth: 0, rowGap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrapping: {
     flexDirection: 'row',

@@ -32,7 +32,7 @@ export function BreakFields({ form }: { form: EntryForm }) {
         const name = `Break ${index + 1}`;
         return (
           <Card key={name} aria-label={name} style={styles.card}>
-            <FieldPair least={120}>
+            <FieldPair>
               <TimeField label={`${name} from`} {...form.field(`breaks.${index}.start`)} />
               <TimeField label={`${name} until`} {...form.field(`breaks.${index}.end`)} />
             </FieldPair>

@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
   body: { flex: 1, gap: 2 },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   marks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
 });

@@ -1,4 +1,4 @@
-import { isLocked, readTimes, type TimeEntry } from '@tallyshift/core';
+import { isLocked, readTimes, type EntryChange, type TimeEntry } from '@tallyshift/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import {
@@ -16,7 +16,7 @@ import { useEntryDeletion } from '@/hooks/use-entry-form';
 import { useMember } from '@/hooks/use-standing';
 import { showDuration, showMoment } from '@/lib/display';
 import { mayOpen } from '@/lib/route-access';
-import { breakName, showSpan, VIA_WORDS } from '@/lib/time/entry-words';
+import { breakName, showSpan, sourceOf } from '@/lib/time/entry-words';
 
 function Figures({ entry }: { entry: TimeEntry }) {
   if (entry.missingClockOut) {
@@ -76,11 +76,10 @@ function Corrections({ id }: { id: string }) {
   );
 }
 
-export function EntryDetails({ entry }: { entry: TimeEntry }) {
+export function EntryDetails({ entry, history }: { entry: TimeEntry; history: EntryChange[] }) {
   const member = useMember();
   const zone = member.company.timeZone;
   const locked = isLocked(member.company, entry.workDate);
-  const how = (via: TimeEntry['startVia']) => (via ? VIA_WORDS[via] : 'Typed');
   return (
     <>
       <Figures entry={entry} />
@@ -90,7 +89,7 @@ export function EntryDetails({ entry }: { entry: TimeEntry }) {
         <Row
           icon="login"
           label="Start"
-          detail={how(entry.startVia)}
+          detail={sourceOf('start', entry, history)}
           value={showMoment(entry.start, zone)}
         />
         {readTimes(entry).breaks.map((pause) => (
@@ -105,11 +104,10 @@ export function EntryDetails({ entry }: { entry: TimeEntry }) {
           <Row
             icon="logout"
             label="End"
-            detail={how(entry.endVia)}
+            detail={sourceOf('end', entry, history)}
             value={showMoment(entry.end, zone)}
           />
         )}
-        {entry.editReason && <Row icon="edit" label="Edited since" detail={entry.editReason} />}
       </RowGroup>
       {mayOpen(member, 'entry-editor') && !locked && <Corrections id={entry.id} />}
     </>

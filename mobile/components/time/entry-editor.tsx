@@ -64,6 +64,7 @@ export function EntryEditor({ params, entry }: { params: EditorParams; entry?: T
           <TimeField label="End time" {...field('end')} />
         </FieldPair>
       )}
+      {!values.open && <HoursSoFar times={times} />}
       <RowGroup>
         <SwitchRow
           label="Still clocked in"
@@ -72,7 +73,6 @@ export function EntryEditor({ params, entry }: { params: EditorParams; entry?: T
         />
       </RowGroup>
       <BreakFields form={form} />
-      {!values.open && <HoursSoFar times={times} />}
       <TextField
         label={entry ? 'Reason' : 'Reason (optional)'}
         hint="Kept in the entry’s history, which the person can read."

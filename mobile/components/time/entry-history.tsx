@@ -4,7 +4,7 @@ import { RowGroup, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useMember } from '@/hooks/use-standing';
 import { showDateAt, showTimeAt } from '@/lib/display';
-import { changeHeadline } from '@/lib/time/entry-words';
+import { changeHeadline, onlyEnds } from '@/lib/time/entry-words';
 import { TimesChange } from './times-change';
 
 export function ChangeLine({ change }: { change: EntryChange }) {
@@ -20,7 +20,7 @@ export function ChangeLine({ change }: { change: EntryChange }) {
           color="muted"
         >{`${showDateAt(change.at, zone)}, ${showTimeAt(change.at, zone)}`}</Text>
       </View>
-      <TimesChange {...change} />
+      <TimesChange {...change} before={onlyEnds(change) ? null : change.before} />
     </>
   );
 }

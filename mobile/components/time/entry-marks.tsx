@@ -8,7 +8,7 @@ export function originOf({ editedBy, source }: TimeEntry): { icon: IconName; lab
   if (editedBy) return { icon: 'edit', label: 'Edited' };
   return source === 'manual'
     ? { icon: 'keyboard', label: 'Typed' }
-    : { icon: 'contactless', label: 'Tapped' };
+    : { icon: 'tap-and-play', label: 'Tapped' };
 }
 
 export function Mark({

@@ -6,7 +6,6 @@ import { space } from '@/constants/theme';
 import type { TimeFilter } from '@/hooks/use-time-filter';
 import { useWideWindow } from '@/hooks/use-wide-window';
 import { showCount, showDate, showPeriod } from '@/lib/display';
-import { neighbourOf } from '@/lib/time/period-choice';
 import { DatesForm } from './dates-form';
 
 const UNITS = [
@@ -15,15 +14,7 @@ const UNITS = [
   { value: 'custom', label: 'Custom' },
 ] as const;
 
-export function PeriodStepper({
-  filter: { period, isCurrent, setPeriod },
-}: {
-  filter: TimeFilter;
-}) {
-  const step = (direction: 1 | -1) => {
-    const next = neighbourOf(period, direction);
-    return next && (() => setPeriod(next));
-  };
+export function PeriodStepper({ filter: { period, isCurrent, stepper } }: { filter: TimeFilter }) {
   const words =
     period.unit === 'custom'
       ? { unit: 'period', detail: showCount(countDays(period), 'day') }
@@ -32,8 +23,8 @@ export function PeriodStepper({
     <Stepper
       {...words}
       title={period.unit === 'month' ? showDate(period.from, 'month') : showPeriod(period)}
-      onBack={step(-1)}
-      onForward={step(1)}
+      onBack={stepper(-1)}
+      onForward={stepper(1)}
     />
   );
 }

@@ -4,6 +4,7 @@ import {
   type EntryChange,
   type EntryTimes,
   type Seconds,
+  type TimeEntry,
 } from '@tallyshift/core';
 import { showDateAt, showTimeAt } from '../display';
 
@@ -24,21 +25,34 @@ export const showWholeEntry = (times: EntryTimes, zone: string) =>
 
 export const breakName = ({ paid }: { paid: boolean }) => (paid ? 'Paid break' : 'Unpaid break');
 
-export const VIA_WORDS = {
+const VIA_WORDS = {
   nfc: 'Tapped by NFC',
   qr: 'Tapped by QR code',
   added: 'Missed tap, added later',
 };
 
+/** Where an entry's start or end comes from. A time that someone moved is no longer the tap's. */
+export function sourceOf(edge: 'start' | 'end', entry: TimeEntry, history: EntryChange[]) {
+  const via = entry[`${edge}Via`];
+  if (!via) return 'Typed';
+  const lastSet = history.findLast(({ before, after }) => before?.[edge] !== after?.[edge]);
+  return lastSet?.cause === 'typed' ? `${VIA_WORDS[via]}, then edited` : VIA_WORDS[via];
+}
+
+/** Whether a change did no more than end a running entry. */
+export const onlyEnds = ({ cause, before, after }: EntryChange) =>
+  cause !== 'typed' && before?.end === null && before.start === after?.start;
+
 const TYPED_ACTIONS = { created: 'Added', edited: 'Edited', deleted: 'Deleted' };
 
 /** What a line of history did, and who did it. */
-export function changeHeadline({ cause, action, byName, before, after }: EntryChange) {
+export function changeHeadline(change: EntryChange) {
+  const { cause, action, byName, before, after } = change;
   if (cause === 'typed') return `${TYPED_ACTIONS[action]} by ${byName}`;
   if (cause === 'missed_tap')
     return `${after ? 'Missed tap' : 'Replaced after a missed tap'} added by ${byName}`;
   if (!after) return 'Replaced after a late tap';
   if (!before && after.end === null) return 'Clocked in';
-  if (before?.end === null && before.start === after.start) return 'Clocked out';
+  if (onlyEnds(change)) return 'Clocked out';
   return 'Paired again after a late tap';
 }

@@ -3,7 +3,8 @@ import {
   countDays,
   LIMITS,
   monthAround,
-  weekAround,
+  payWeekOf,
+  type CountingRules,
   type IsoDate,
   type Period,
 } from '@tallyshift/core';
@@ -18,23 +19,25 @@ export interface PeriodChoice extends Period {
 export const periodAround = (
   unit: 'week' | 'month',
   date: IsoDate,
-  weekStart: number,
+  { payRules }: Pick<CountingRules, 'payRules'>,
 ): PeriodChoice => ({
   unit,
-  ...(unit === 'week' ? weekAround(date, weekStart) : monthAround(date)),
+  ...(unit === 'week' ? payWeekOf(payRules, date) : monthAround(date)),
 });
 
 export const covers = ({ from, to }: Period, date: IsoDate) => from <= date && date <= to;
 
 /** The period just before or after this one, unless that leaves the calendar. */
-export function neighbourOf(period: PeriodChoice, direction: 1 | -1): PeriodChoice | undefined {
+export function neighbourOf(
+  period: PeriodChoice,
+  direction: 1 | -1,
+  company: Pick<CountingRules, 'payRules'>,
+): PeriodChoice | undefined {
   const { unit, from, to } = period;
   const days = direction * countDays(period);
   const next =
-    unit === 'month'
-      ? monthAround(addDays(direction > 0 ? to : from, direction))
-      : { from: addDays(from, days), to: addDays(to, days) };
-  return next.from >= LIMITS.firstDate && next.to <= LIMITS.lastDate
-    ? { unit, ...next }
-    : undefined;
+    unit === 'custom'
+      ? { unit, from: addDays(from, days), to: addDays(to, days) }
+      : periodAround(unit, addDays(direction > 0 ? to : from, direction), company);
+  return next.from >= LIMITS.firstDate && next.to <= LIMITS.lastDate ? next : undefined;
 }
