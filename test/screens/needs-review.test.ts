@@ -1,0 +1,86 @@
+import { toSeconds } from '@tallyshift/core';
+import { screen } from 'expo-router/testing-library';
+import { fakeBakery, launch, pick, press } from './harness';
+
+async function withAna(terms = {}) {
+  const { backend, bakery } = await fakeBakery();
+  const ana = await bakery.hire('Ana', terms);
+  const review = (as = bakery.owner) => {
+    backend.clock.set(bakery.at('2026-03-03 12:00'));
+    return launch(backend, { as, at: '/needs-review' });
+  };
+  const entries = async () => (await bakery.owner.api.listEntries({})).items;
+  return { backend, bakery, ana, review, entries };
+}
+
+test('a tap too late to end the entry is refused, and starts no second entry', async () => {
+  const { bakery, ana, review, entries } = await withAna();
+  await bakery.tap(ana, '09:00');
+  await review();
+  await press('Add a missed tap');
+  await pick(/^Date/, '2026-03-03');
+  await pick(/^Time/, '01:01');
+  await press('Add tap');
+  expect(await screen.findByText(/more than 16 hours after the start/)).toBeOnTheScreen();
+
+  await pick(/^Time/, '01:00');
+  await press('Add tap');
+  expect(await screen.findByText('Very long day')).toBeOnTheScreen();
+  expect(await entries()).toMatchObject([{ end: bakery.at('2026-03-03 01:00') }]);
+});
+
+test('a refused tap is explained, and adding it takes it off the list', async () => {
+  const { backend, bakery, ana, review, entries } = await withAna();
+  await bakery.tap(ana, '09:00');
+  const seenAt = bakery.at('17:00');
+  backend.clock.set(bakery.at('18:00'));
+  await bakery.owner.api.sendTap({
+    token: bakery.tokenOf(ana, { ts: toSeconds(seenAt) - 600 }),
+    seenAt,
+    queued: true,
+  });
+  await launch(backend, { as: bakery.owner, at: '/needs-review' });
+  expect(await screen.findByText(/the phone’s clock was wrong/)).toBeOnTheScreen();
+
+  await press('Add a missed tap');
+  await press('Add tap');
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+  expect(await entries()).toMatchObject([{ end: seenAt, endVia: 'added' }]);
+});
+
+test('the owner is shown what a delegate typed for themselves', async () => {
+  const { bakery, ana, review } = await withAna({ perms: { time: true } });
+  await ana.api.createEntry({
+    staffId: ana.id,
+    start: bakery.at('01:00'),
+    end: bakery.at('07:00'),
+    editReason: 'Stocktaking',
+  });
+  await review();
+  expect(await screen.findByText('This delegate added an entry of their own.')).toBeOnTheScreen();
+  expect(screen.getByText('Stocktaking')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Accept', 1],
+  ['Decline', 0],
+])('%s answers a correction request, and leaves %i entries', async (answer, count) => {
+  const { bakery, ana, review, entries } = await withAna();
+  await ana.api.askCorrection({
+    start: bakery.at('01:00'),
+    end: bakery.at('07:00'),
+    note: 'My phone was flat',
+  });
+  await review();
+  await press(answer);
+  await screen.findByText(`${answer} this correction?`);
+  await press(answer);
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+  expect(await entries()).toHaveLength(count);
+});
+
+test('an employee cannot open Needs review', async () => {
+  const { ana, review } = await withAna();
+  await review(ana);
+  expect(await screen.findByText('No access')).toBeOnTheScreen();
+});
