@@ -24,10 +24,10 @@ export function BrushBar() {
   });
   const chips = (
     <View role="radiogroup" aria-label="Paint with" style={[styles.row, wide && styles.wrap]}>
+      <Chip label="Erase" leading={<Icon name="backspace" size={18} />} {...choice(null)} />
       {grid.offered.map((type) => (
         <TypeChip key={type.id} type={type} {...choice(type.id)} />
       ))}
-      <Chip label="Erase" leading={<Icon name="backspace" size={18} />} {...choice(null)} />
       <Button
         label="Edit types"
         variant="quiet"

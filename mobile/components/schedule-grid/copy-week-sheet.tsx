@@ -47,8 +47,8 @@ export function CopyWeekSheet({ onClose }: { onClose: () => void }) {
           </RowGroup>
           <Segments label="How far" choices={REACHES} value={reach} onChange={setReach} />
           <Text variant="detail" color="muted">
-            Leave and paid days off stay where they are, and so does the row of anyone with nothing
-            in that week.
+            Leave, paid days off and past shifts stay as they are. Anyone with an empty week is
+            skipped.
           </Text>
           <Button
             label={

@@ -32,6 +32,7 @@ export function GridFrame(parts: FrameParts) {
     <>
       {following(head)}
       <ScrollView
+        nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.band}
         onScroll={({ nativeEvent }) =>

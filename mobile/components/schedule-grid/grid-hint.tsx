@@ -28,7 +28,7 @@ export function GridHint({ store, grid }: { store: GridStore; grid: GridMonth | 
         busy: 'Click or drag over cells.',
       }
     : {
-        idle: 'Tap a cell, or pick a type above to paint.',
+        idle: 'Tap a cell, pick a type to paint, or copy a week.',
         busy: 'Tap a cell, then hold another to fill all between.',
       };
   return (

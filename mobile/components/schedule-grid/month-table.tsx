@@ -77,5 +77,11 @@ export function MonthTable() {
 const styles = StyleSheet.create({
   room: { flex: 1 },
   edgeToEdge: { marginHorizontal: -space.lg },
-  card: { flexShrink: 1, borderRadius: radius.card, overflow: 'hidden' },
+  card: {
+    position: 'absolute',
+    width: '100%',
+    maxHeight: '100%',
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
 });

@@ -1,3 +1,4 @@
+import { useWideWindow } from '@/hooks/use-wide-window';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,10 +20,14 @@ interface Props {
   unseen: boolean;
 }
 
+/** Ana R. */
+const shortened = (name: string) => name.replace(/^(\S+)\s+(?:\S+\s+)*(\p{L})\S{3,}$/u, '$1 $2.');
+
 /** A row's name and planned hours. It opens the person's summary. */
 export const PersonName = memo(function PersonName({ person: { id, name }, top, unseen }: Props) {
   const { grid, store } = useOpenGrid();
   const { line } = usePalette();
+  const wide = useWideWindow();
   const exit = useTabExit();
   const changes = useStore(store, (state) => state.changes[id]);
   const hours = showHours(hoursWithin(grid.month, shiftsInRow(grid, id, changes)));
@@ -34,7 +39,7 @@ export const PersonName = memo(function PersonName({ person: { id, name }, top, 
       style={[styles.name, { top, borderColor: line }]}
     >
       <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.words}>
-        {name}
+        {wide ? name : shortened(name)}
       </Text>
       <View style={styles.facts}>
         <Text variant="tiny" color="muted" tabular maxFontSizeMultiplier={1.2} style={styles.words}>

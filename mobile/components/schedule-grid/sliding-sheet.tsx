@@ -45,6 +45,14 @@ export function SlidingSheet({ children, ...head }: Props) {
       supportedOrientations={['portrait', 'landscape']}
     >
       <GestureHandlerRootView style={styles.fill}>
+        {/* First, so that it takes the focus. Focusing the sheet while it slides in would scroll it. */}
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          tabIndex={-1}
+          onPress={head.onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+        />
         <Slider
           accessible={false}
           accessibilityRole={null}
@@ -54,7 +62,6 @@ export function SlidingSheet({ children, ...head }: Props) {
           onClose={head.onClose}
           handleComponent={Grabber}
           backgroundComponent={null}
-          containerStyle={styles.front}
           style={[styles.sheet, { backgroundColor: card }]}
         >
           <BottomSheetScrollView>
@@ -64,12 +71,6 @@ export function SlidingSheet({ children, ...head }: Props) {
             </View>
           </BottomSheetScrollView>
         </Slider>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={head.onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
-        />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -77,7 +78,6 @@ export function SlidingSheet({ children, ...head }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  front: { zIndex: 1 },
   sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   handle: { alignItems: 'center', paddingTop: space.sm },
   grabber: { width: 36, height: 4, borderRadius: radius.round },

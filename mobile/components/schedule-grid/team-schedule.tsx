@@ -1,6 +1,7 @@
 import { monthAround } from '@tallyshift/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { NoShiftsYet } from '@/components/schedule-types/no-shifts-yet';
 import { BlankState, Loaded, SearchBox } from '@/components/ui';
 import { space } from '@/constants/theme';
@@ -23,6 +24,9 @@ export function TeamSchedule() {
   const [copying, setCopying] = useState(false);
   const query = useGridQuery(month, search, store);
   const grid = query.data?.grid;
+  // A failed save is reported beside Save, and the read that fails after it adds nothing.
+  const drafting = useStore(store, ({ earlier }) => earlier.length > 0);
+  const error = grid && drafting ? null : query.error;
 
   if (grid?.types.shifts.length === 0)
     return (
@@ -32,32 +36,39 @@ export function TeamSchedule() {
     );
   return (
     <View style={styles.page}>
-      <MonthTools month={month} onChange={setMonth} onCopyWeek={() => setCopying(true)}>
-        {query.largeTeam && (
-          <SearchBox
-            label="Find a person"
-            value={search}
-            onChange={setSearch}
-            style={styles.search}
-          />
-        )}
-      </MonthTools>
-      <View style={styles.middle}>
-        <Loaded query={query}>
-          {(open) => (
-            <OpenGridContext value={open}>
-              <BrushBar />
-              {open.grid.people.length > 0 ? (
-                <MonthTable key={month.from + search} />
-              ) : (
-                <BlankState icon="search-off" title="Nobody by that name" />
-              )}
-              <AssignSheet />
-              {copying && <CopyWeekSheet onClose={() => setCopying(false)} />}
-            </OpenGridContext>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
+        <MonthTools month={month} onChange={setMonth} onCopyWeek={() => setCopying(true)}>
+          {query.largeTeam && (
+            <SearchBox
+              label="Find a person"
+              value={search}
+              onChange={setSearch}
+              style={styles.search}
+            />
           )}
-        </Loaded>
-      </View>
+        </MonthTools>
+        <View style={styles.middle}>
+          <Loaded query={{ ...query, error }}>
+            {(open) => (
+              <OpenGridContext value={open}>
+                <BrushBar />
+                {open.grid.people.length > 0 ? (
+                  <MonthTable key={month.from + search} />
+                ) : (
+                  <BlankState icon="search-off" title="Nobody by that name" />
+                )}
+                <AssignSheet />
+                {copying && <CopyWeekSheet onClose={() => setCopying(false)} />}
+              </OpenGridContext>
+            )}
+          </Loaded>
+        </View>
+      </ScrollView>
       <DraftBar store={store} month={month} grid={grid} />
     </View>
   );
@@ -65,6 +76,9 @@ export function TeamSchedule() {
 
 const styles = StyleSheet.create({
   page: { flex: 1, gap: space.sm, marginTop: -space.xs, paddingBottom: space.sm },
-  middle: { flex: 1, gap: space.sm },
+  scroller: { flex: 1, marginHorizontal: -space.lg },
+  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
+  // On a phone held sideways the tools scroll away, rather than squeeze the grid.
+  middle: { flexGrow: 1, minHeight: 230, gap: space.sm },
   search: { flexGrow: 1, flexBasis: 240 },
 });

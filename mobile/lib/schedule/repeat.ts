@@ -49,12 +49,13 @@ export function repeatCycle(
   });
 }
 
-/** Repeats a week up to a date. Someone with nothing in that week keeps what they have. */
+/** Repeats a week up to a date. It spares saved days that have passed, and people with an empty week. */
 export const copyWeek = (grid: GridMonth, changes: Rows<Unsaved>, week: Period, to: IsoDate) =>
   grid.people.flatMap(({ id }) => {
     const cycle = cycleIn(grid, changes, id, week);
     if (!cycle.some(Boolean)) return [];
-    return repeatCycle(grid, changes, id, cycle, { from: addDays(week.to, 1), to });
+    const cells = repeatCycle(grid, changes, id, cycle, { from: addDays(week.to, 1), to });
+    return cells.filter(({ date }) => date >= grid.today || !grid.saved[id]?.[date]);
   });
 
 /** The weeks that days of this month follow, from the last whole week before it. */

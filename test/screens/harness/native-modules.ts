@@ -25,3 +25,8 @@ jest.mock('expo-audio', () => {
   const player = { play: jest.fn(), seekTo: jest.fn(async () => undefined) };
   return { useAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => undefined) };
 });
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
