@@ -43,7 +43,6 @@ export function useLeaveRequestForm(types: OffType[], staffId = '') {
 
   // A refusal beside either date is about both, so setting one checks the other again.
   const setSpan = (first: string, last: string) => {
-    to.onChange(last);
     from.onChange(first);
     to.onChange(last);
   };

@@ -1,5 +1,6 @@
 import {
   balancesOf,
+  countEach,
   daysAway,
   decideRequest,
   decisionNotices,
@@ -126,7 +127,7 @@ export const leaveHandlers: Handlers<typeof leaveEndpoints> = {
   listBalances({ books, caller, query, now }) {
     const { staffId, year } = scoped(books, caller, query, leaveScope);
     const people = all(books.people).filter(({ id }) => !staffId || id === staffId);
-    const days = awayIn(books, { staffId, ...yearPeriod(year) }, now);
+    const days = countEach(awayIn(books, { staffId, ...yearPeriod(year) }, now));
     const allowances = all(books.allowances).filter((allowance) => allowance.year === year);
     return { items: balancesOf(people.sort(byName), all(books.types.off), days, allowances) };
   },

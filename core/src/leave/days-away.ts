@@ -83,11 +83,16 @@ export interface Allowance {
   days: number;
 }
 
+/** A number of one person's days, of one type and state. */
+export type DayCount = Pick<DayAway, 'staffId' | 'offTypeId' | 'state'> & { count: number };
+
+export const countEach = (days: DayAway[]): DayCount[] => days.map((day) => ({ ...day, count: 1 }));
+
 /** `days` and `allowances` are those of one year. */
 export function balancesOf(
   people: Person[],
   types: OffType[],
-  days: DayAway[],
+  days: DayCount[],
   allowances: Allowance[],
 ): LeaveBalance[] {
   const keyOf = (of: { staffId: string; offTypeId: string }) => of.staffId + of.offTypeId;
@@ -100,7 +105,8 @@ export function balancesOf(
       const allowance = personalDays.get(keyOf(pair)) ?? type.yearlyDays;
       const granted = allowance !== null && person.archivedAt === null && !type.archived;
       if (own.length === 0 && !granted) return [];
-      const count = (state: DayAway['state']) => own.filter((day) => day.state === state).length;
+      const count = (state: DayAway['state']) =>
+        own.reduce((sum, some) => sum + (some.state === state ? some.count : 0), 0);
       const [taken, planned] = [count('taken'), count('planned')];
       const left = allowance === null ? null : allowance - taken - planned;
       return {

@@ -15,7 +15,7 @@ interface Props extends BoundField<number[] | null> {
 }
 
 export function WorkDaysField({ value, onChange, error, usual, weekStart, hint }: Props) {
-  const { brandFill, outline } = usePalette();
+  const { accentTint, brand, line } = usePalette();
   const inherited = usual ?? EVERY_DAY;
   const chosen = value ?? inherited;
   const flip = (flipped: number) => {
@@ -41,14 +41,12 @@ export function WorkDaysField({ value, onChange, error, usual, weekStart, hint }
               <View
                 style={[
                   styles.day,
-                  on
-                    ? { backgroundColor: brandFill, borderColor: brandFill }
-                    : { borderColor: outline },
+                  on ? { backgroundColor: accentTint, borderColor: brand } : { borderColor: line },
                 ]}
               >
                 <Text
                   variant="small"
-                  color={on ? 'onFill' : 'muted'}
+                  color={on ? 'accent' : 'muted'}
                   centered
                   maxFontSizeMultiplier={1.2}
                 >

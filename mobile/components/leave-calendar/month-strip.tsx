@@ -51,7 +51,7 @@ export function DayRuler({ month, today, wide }: MonthScale) {
 
 /** A person's month from left to right, with weekends shaded and a bar for each absence. */
 export function MonthStrip({ month, today, wide, absences }: MonthScale & { absences: Absence[] }) {
-  const { raised, brand, text, line } = usePalette();
+  const { card, raised, brand, text, line } = usePalette();
   const weekends = runsOf(datesIn(month).filter((date) => weekdayOf(date) % 6 === 0));
   return (
     <View aria-hidden style={styles.strip}>
@@ -73,11 +73,12 @@ export function MonthStrip({ month, today, wide, absences }: MonthScale & { abse
           style={[
             styles.span,
             placeOf(run, month),
+            { backgroundColor: card },
             stateLook(state, type.colour),
             rest ? styles.rest : styles.leave,
           ]}
         >
-          {!rest && (wide || countDays(run) > 2) && (
+          {!rest && (wide || countDays(run) > type.label.length) && (
             <Text
               variant="tiny"
               allowFontScaling={false}

@@ -10,7 +10,7 @@ import { DAY_STATES, describeTally } from '@/lib/leave/leave-words';
 /** The company's days of each type in a year. It is also the key to the calendar's marks. */
 export function YearTallies({ year, tallies }: { year: number; tallies: TypeTally[] }) {
   const { outline } = usePalette();
-  const title = `Days off in ${year}`;
+  const title = `Everyone’s days in ${year}`;
   return (
     <Card aria-label={title}>
       <Caption>{title}</Caption>
@@ -47,7 +47,7 @@ export function YearTallies({ year, tallies }: { year: number; tallies: TypeTall
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.sm },
   item: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  tally: { width: 400, maxWidth: '100%' },
+  tally: { width: 330, maxWidth: '100%' },
   words: { flex: 1 },
   sample: { width: 22, height: 14, borderRadius: 4 },
 });

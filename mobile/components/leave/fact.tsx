@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, type IconName } from '@/components/ui';
 import { space } from '@/constants/theme';
@@ -7,7 +8,7 @@ interface Props {
   /** Nothing that needs a thought. */
   quiet?: boolean;
   lines?: number;
-  children: string;
+  children: ReactNode;
 }
 
 /** One line about a request, after its icon. */

@@ -1,19 +1,20 @@
-import { countDays, manages, type LeaveRequest } from '@tallyshift/core';
+import { useFlashListContext } from '@shopify/flash-list';
+import type { LeaveRequest } from '@tallyshift/core';
 import { router } from 'expo-router';
+import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, FailureNotice, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import { useLeaveOutlook } from '@/hooks/use-leave';
 import { useMember } from '@/hooks/use-standing';
 import { useWideWindow } from '@/hooks/use-wide-window';
-import { showDateAt, showPeriod } from '@/lib/display';
+import { showPeriod } from '@/lib/display';
 import { LEAVE_STEPS, stepsOpenTo, type LeaveIntent } from '@/lib/leave/leave-steps';
-import { describeDecision, showDays } from '@/lib/leave/leave-words';
 import type { TypeLook } from '@/lib/schedule/type-looks';
 import { CountedDays } from './counted-days';
-import { Fact } from './fact';
 import { LeaveHeading } from './leave-heading';
 import { OutlookFacts } from './outlook-facts';
+import { RequestFacts } from './request-facts';
 
 interface Props {
   request: LeaveRequest;
@@ -24,7 +25,7 @@ interface Props {
 }
 
 export function LeaveCard({ request, type, brief, onStep }: Props) {
-  const { staff, company } = useMember();
+  const { staff } = useMember();
   const wide = useWideWindow();
   const pending = request.status === 'pending';
   const query = useLeaveOutlook(request, pending);
@@ -32,39 +33,28 @@ export function LeaveCard({ request, type, brief, onStep }: Props) {
   // The schedule may have changed since the request was filed, and approval counts again.
   const { dates } = outlook ?? request;
   const steps = stepsOpenTo(staff, request);
-  const lines = brief ? 3 : undefined;
+  const columns = wide && brief;
+  const column = [styles.facts, columns && styles.half];
+
+  // The outlook makes the card taller, and the list would notice that only after drawing it.
+  const list = useFlashListContext();
+  useLayoutEffect(() => {
+    if (outlook) list?.layout();
+  }, [list, outlook]);
 
   const summary = (
     <>
       <LeaveHeading request={request} days={dates.length} type={type} />
       {!brief && <CountedDays span={request} dates={dates} />}
-      <View style={styles.facts}>
-        <Fact icon="event">{showPeriod(request)}</Fact>
-        {brief && dates.length < countDays(request) && (
-          <Fact icon="event-available" quiet>{`Counts ${showDays(dates) || 'no days'}`}</Fact>
+      <View style={[styles.facts, columns && styles.columns]}>
+        <View style={column}>
+          <RequestFacts request={request} dates={dates} brief={brief} />
+        </View>
+        {pending && (outlook || !query.error) && (
+          <View style={column}>
+            <OutlookFacts outlook={outlook} brief={brief} />
+          </View>
         )}
-        {request.note !== '' && (
-          <Fact icon="notes" lines={lines}>
-            {request.note}
-          </Fact>
-        )}
-        {!brief && (
-          <Fact
-            icon="send"
-            quiet
-          >{`Requested ${showDateAt(request.createdAt, company.timeZone)}`}</Fact>
-        )}
-        {request.decidedBy !== null && (
-          <Fact icon="how-to-reg" quiet={!request.decisionNote} lines={lines}>
-            {describeDecision(request)}
-          </Fact>
-        )}
-        {pending && manages(staff, 'leave') && !steps.includes('approve') && (
-          <Fact icon="how-to-reg" quiet>
-            Another approver decides your own leave
-          </Fact>
-        )}
-        {outlook && <OutlookFacts outlook={outlook} brief={brief} />}
       </View>
     </>
   );
@@ -82,9 +72,7 @@ export function LeaveCard({ request, type, brief, onStep }: Props) {
       ) : (
         summary
       )}
-      {pending && !outlook && !brief && (
-        <FailureNotice error={query.error} onRetry={query.refetch} />
-      )}
+      {pending && !outlook && <FailureNotice error={query.error} onRetry={query.refetch} />}
       {steps.length > 0 && (
         <View style={styles.steps}>
           {steps.map((step) => (
@@ -93,7 +81,7 @@ export function LeaveCard({ request, type, brief, onStep }: Props) {
               label={LEAVE_STEPS[step].label}
               variant={step === 'approve' ? 'primary' : 'secondary'}
               compact
-              style={wide ? styles.wideStep : styles.step}
+              style={wide ? styles.wideStep : styles.half}
               onPress={() => onStep({ step, request })}
             />
           ))}
@@ -107,6 +95,7 @@ const styles = StyleSheet.create({
   summary: { gap: space.md, borderRadius: radius.field },
   facts: { gap: space.sm },
   steps: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
-  step: { flex: 1 },
+  columns: { flexDirection: 'row', gap: space.lg },
+  half: { flex: 1 },
   wideStep: { minWidth: 150 },
 });

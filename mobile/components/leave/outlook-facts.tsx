@@ -24,23 +24,22 @@ export function AllowanceFacts({ allowances }: Pick<LeaveOutlook, 'allowances'>)
   );
 }
 
-/** What to weigh before leave is asked for or approved. */
-export function OutlookFacts({ outlook, brief }: { outlook: LeaveOutlook; brief?: boolean }) {
+/** What to weigh before leave is asked for or approved. Until that is known, its lines hold their place. */
+export function OutlookFacts({ outlook, brief }: { outlook?: LeaveOutlook; brief?: boolean }) {
   const { staff, company } = useMember();
-  const { shifts, away, allowances } = outlook;
   return (
     <>
       {company.modules.schedule && (
-        <Fact icon="swap-horiz" quiet={shifts.length === 0}>
-          {describeShifts(shifts)}
+        <Fact icon="swap-horiz" quiet={!outlook?.shifts.length}>
+          {outlook ? describeShifts(outlook.shifts) : '…'}
         </Fact>
       )}
       {manages(staff, 'leave') && (
-        <Fact icon="people" quiet={away.length === 0}>
-          {describeOthersAway(away, brief ? NAMED_IN_BRIEF : Infinity)}
+        <Fact icon="people" quiet={!outlook?.away.length}>
+          {outlook ? describeOthersAway(outlook.away, brief ? NAMED_IN_BRIEF : Infinity) : '…'}
         </Fact>
       )}
-      <AllowanceFacts allowances={allowances} />
+      {outlook && <AllowanceFacts allowances={outlook.allowances} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { AlertOffer } from '@/components/notifications/alert-offer';
 import { AddButton, Caption } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { LeaveList } from './leave-list';
@@ -12,6 +13,7 @@ export function PersonLeave({ staffId }: { staffId: string }) {
       filter={{ staffId }}
       blankLine="Press + to ask for days off, or to report sick days."
     >
+      <AlertOffer once />
       <YearBalances staffId={staffId} />
       <View style={styles.caption}>
         <Caption>Requests</Caption>

@@ -6,5 +6,5 @@ export const stateLook = (state: DayAway['state'], colour: string): ViewStyle =>
   borderWidth: 2,
   borderColor: colour,
   borderStyle: state === 'pending' ? 'dashed' : 'solid',
-  backgroundColor: state === 'taken' ? colour : undefined,
+  ...(state === 'taken' && { backgroundColor: colour }),
 });

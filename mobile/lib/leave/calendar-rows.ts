@@ -69,7 +69,9 @@ export function awayRows(
     .map((person) => ({
       person,
       absences: absencesOf(daysOf.get(person.id) ?? [], typesById),
-      balances: withTypes(balancesOf.get(person.id) ?? [], types),
+      balances: withTypes(balancesOf.get(person.id) ?? [], types).filter(
+        ({ allowance, taken, planned }) => allowance !== null || taken + planned > 0,
+      ),
     }));
   return [...rows.filter(hasLeave), ...rows.filter((row) => !hasLeave(row))];
 }

@@ -12,14 +12,14 @@ import type { Call } from '../http/routes';
 import { readOffTypes } from '../schedule/types';
 import { findInCompany, readPeople } from '../team/queries';
 import { selectFor } from '../team/select-for';
-import { readDaysAway } from './queries';
+import { countDaysAway } from './queries';
 
 export const listBalances = ({ db, caller, query, now }: Call<Endpoints['listBalances']>) =>
   inSnapshot(db, async (snapshot) => {
     const { companyId, staffId, year } = await selectFor(snapshot, caller, query, leaveScope);
     const people = await readPeople(snapshot, companyId, staffId ? [{ staffId }] : undefined);
     const types = await readOffTypes(snapshot, companyId);
-    const days = await readDaysAway(
+    const days = await countDaysAway(
       snapshot,
       { companyId, staffId, ...yearPeriod(year) },
       localDate(now, caller.company.timeZone),

@@ -1,5 +1,7 @@
 import {
+  countEach,
   daysAway,
+  type DayCount,
   type IsoDate,
   type LeaveListQuery,
   type LeaveRequest,
@@ -9,7 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/connect';
 import { allOf, type Selection } from '../database/selection';
 import { asInstant } from '../database/timestamps';
-import { readCells } from '../schedule/cells';
+import { cellsIn, readCells } from '../schedule/cells';
 import { nameOf } from '../team/queries';
 
 /** The condition on `leave_requests as r`: those that share a day with the period. */
@@ -101,12 +103,21 @@ export async function cancelPending(db: Db, companyId: string, staffId: string) 
     .execute();
 }
 
+const readPending = (db: Db, selection: Selection) =>
+  readRequests(db, selection, sql`r.status = 'pending'`);
+
 export async function readDaysAway(snapshot: Db, selection: Selection & Period, today: IsoDate) {
   const cells = await readCells(snapshot, selection, sql`c.off_type_id is not null`);
-  return daysAway(
-    selection,
-    cells,
-    await readRequests(snapshot, selection, sql`r.status = 'pending'`),
-    today,
-  );
+  return daysAway(selection, cells, await readPending(snapshot, selection), today);
+}
+
+/** The same days, counted by the database: a large company's year has tens of thousands. */
+export async function countDaysAway(snapshot: Db, selection: Selection & Period, today: IsoDate) {
+  const { rows } = await sql<DayCount>`
+    select c.staff_id as "staffId", c.off_type_id as "offTypeId",
+      case when c.date <= ${today} then 'taken' else 'planned' end as state, count(*)
+    from schedule_cells c where ${cellsIn(selection)} and c.off_type_id is not null
+    group by 1, 2, 3`.execute(snapshot);
+  const pending = daysAway(selection, [], await readPending(snapshot, selection), today);
+  return [...rows, ...countEach(pending)];
 }
