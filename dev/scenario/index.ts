@@ -1,3 +1,4 @@
+export { RECORDER_PIN } from '../demo/logins';
 export * from './accounts';
 export * from './client';
 export * from './clock';

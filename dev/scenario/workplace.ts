@@ -10,11 +10,10 @@ import {
   type TapInput,
 } from '@tallyshift/core';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { RECORDER_PIN } from '../demo/logins';
 import { signInAgain, signUp, type Account, type Backend, type Login } from './accounts';
 import { clientOf } from './client';
 import { newDeviceKey, type DeviceKey } from './device-key';
-
-export const RECORDER_PIN = '1234';
 
 /** Someone on the staff, signed in on a phone whose key is enrolled. `id` is their staff id. */
 export interface Colleague extends Account {
