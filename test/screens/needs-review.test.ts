@@ -30,7 +30,7 @@ test('a tap too late to end the entry is refused, and starts no second entry', a
 });
 
 test('a refused tap is explained, and adding it takes it off the list', async () => {
-  const { backend, bakery, ana, review, entries } = await withAna();
+  const { backend, bakery, ana, entries } = await withAna();
   await bakery.tap(ana, '09:00');
   const seenAt = bakery.at('17:00');
   backend.clock.set(bakery.at('18:00'));
@@ -64,7 +64,7 @@ test('the owner is shown what a delegate typed for themselves', async () => {
 test.each([
   ['Accept', 1],
   ['Decline', 0],
-])('%s answers a correction request, and leaves %i entries', async (answer, count) => {
+])('%s settles a correction request (entries written: %i)', async (answer, count) => {
   const { bakery, ana, review, entries } = await withAna();
   await ana.api.askCorrection({
     start: bakery.at('01:00'),

@@ -53,8 +53,12 @@ export function HoursChart({ period, days }: { period: Period; days: ReportDay[]
         <Text variant="label" style={styles.title}>
           {pointed ? describe(pointed) : title}
         </Text>
-        {!pointed && <Key color={REGULAR} label="Regular" />}
-        {!pointed && <Key color={OVERTIME} label="Overtime" />}
+        {!pointed && (
+          <View style={styles.keys}>
+            <Key color={REGULAR} label="Regular" />
+            <Key color={OVERTIME} label="Overtime" />
+          </View>
+        )}
       </View>
       <View
         accessible
@@ -112,6 +116,7 @@ export function HoursChart({ period, days }: { period: Period; days: ReportDay[]
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   title: { flexGrow: 1, flexShrink: 1 },
+  keys: { flexDirection: 'row', gap: space.sm },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   swatch: { width: 8, height: 8, borderRadius: radius.round },
   chart: { flexDirection: 'row', gap: space.sm, paddingTop: space.xs, paddingBottom: space.xl },
