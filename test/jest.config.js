@@ -9,7 +9,7 @@ export default {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
   // Beyond Expo's list, these ship only as ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@noble|@shopify/flash-list|'),
+    pattern.replace('(?!(', '(?!(@noble|country-to-currency|@shopify/flash-list|'),
   ),
   setupFilesAfterEnv: ['<rootDir>/test/screens/harness/native-modules.ts'],
   fakeTimers: { enableGlobally: true },

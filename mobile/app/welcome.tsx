@@ -1,7 +1,7 @@
 import { Entrance } from '@/components/accounts/entrance';
 import { PathCard } from '@/components/accounts/path-card';
 import { EraseAccount } from '@/components/own-account/erase-account';
-import { Button, FailureNotice, Notice } from '@/components/ui';
+import { Button, FailureNotice } from '@/components/ui';
 import { useSignOut } from '@/hooks/use-sign-out';
 import { useStandingQuery } from '@/hooks/use-standing';
 
@@ -11,23 +11,11 @@ export default function Welcome() {
   if (data?.stage !== 'newcomer') return null;
   const words = data.user
     ? { title: 'Welcome', line: `You are signed in as ${data.user.email}.` }
-    : { title: 'No access', line: 'Your staff record is archived.' };
+    : { title: 'No access', line: 'Your staff record is archived. The owner can restore it.' };
   return (
     <Entrance {...words}>
       {data.archived && (
-        <Notice
-          tone="info"
-          title="The owner can restore it."
-          action={
-            <Button
-              label="Check again"
-              variant="secondary"
-              compact
-              busy={isFetching}
-              onPress={refetch}
-            />
-          }
-        />
+        <Button label="Check again" icon="refresh" busy={isFetching} onPress={refetch} />
       )}
       <PathCard
         icon="storefront"

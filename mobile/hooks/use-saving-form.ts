@@ -19,6 +19,8 @@ export interface FormProgress {
   saving: boolean;
   /** Something was entered that leaving would lose. */
   unsaved: boolean;
+  /** A field shows an error, perhaps out of sight. */
+  invalid?: boolean;
   /** Why saving failed, unless the fields say so. */
   failure: Error | null;
 }
@@ -88,6 +90,7 @@ export function useSavingForm<Typed extends FieldValues, Checked, Result>({
     },
     saving,
     unsaved: formState.isDirty && !write.isSuccess,
+    invalid: Object.keys(formState.errors).length > 0,
     failure: fieldErrors(write.error).length > 0 ? null : write.error,
   };
 

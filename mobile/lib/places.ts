@@ -21,7 +21,7 @@ const zoneLabel = (name: string) => name.replaceAll('_', ' ');
 
 /** The world's zones, to be found by city or country, with `current` at the top. */
 export const zoneChoices = (current: string) =>
-  [...new Set([current, ...zones.map(({ name }) => name), 'UTC'])].map((value) => {
+  [...new Set([current, ...zones.map(({ name }) => name).sort(), 'UTC'])].map((value) => {
     const zone = zones.find(({ name }) => name === value);
     return {
       value,

@@ -111,3 +111,9 @@ export function firstTabOf(standing: Standing) {
   const tabs = ['time', 'schedule', 'leave', 'my-time', 'my-schedule'] as const;
   return `/${tabs.find((tab) => mayOpen(standing, tab)) ?? 'my-leave'}` as const;
 }
+
+/** The managing tab that takes a My tab's place, for a member who manages that module. */
+export const managingTabFor = (standing: Standing, route: string) =>
+  (['time', 'schedule', 'leave'] as const).find(
+    (tab) => route === `my-${tab}` && mayOpen(standing, tab),
+  );

@@ -1,4 +1,4 @@
-import type { NewStaff, Staff } from '@tallyshift/core';
+import { LIMITS, type NewStaff, type Staff } from '@tallyshift/core';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { allPages } from './api/all-pages';
 import type { Api } from './api/client';
@@ -31,6 +31,6 @@ export async function addPerson(api: Api, values: NewStaff, id: string) {
   const { perms = {}, ...details } = values;
   const retyped = { ...changedFields(stored, details), ...changedFields(stored.perms, perms) };
   return Object.keys(retyped).length > 0
-    ? api.changeStaff({ params: { id }, body: values })
+    ? api.changeStaff({ params: { id }, body: { ...values, termsFrom: LIMITS.firstDate } })
     : stored;
 }

@@ -1,9 +1,9 @@
-import { router, Stack } from 'expo-router';
+import { Redirect, router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AlertKeeper } from '@/components/notifications/alert-keeper';
 import { BlankState, Loaded, PageTitle, Screen } from '@/components/ui';
 import { StandingContext, useStanding, useStandingQuery } from '@/hooks/use-standing';
-import { mayOpen, routesByStage } from '@/lib/route-access';
+import { managingTabFor, mayOpen, routesByStage } from '@/lib/route-access';
 
 interface Guarded {
   route: { name: string };
@@ -13,7 +13,10 @@ interface Guarded {
 export const GO_HOME = { label: 'Go to Home', onPress: () => router.replace('/') };
 
 function Guard({ route, children }: Guarded) {
-  if (mayOpen(useStanding(), route.name)) return children;
+  const standing = useStanding();
+  if (mayOpen(standing, route.name)) return children;
+  const managingTab = managingTabFor(standing, route.name);
+  if (managingTab) return <Redirect href={`/${managingTab}`} />;
   return (
     <Screen>
       <PageTitle title="No access" />

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AddressOffer } from '@/components/mail/address-offer';
 import { Bell } from '@/components/notifications/bell';
 import { UnsentTaps } from '@/components/recorder/unsent-taps';
-import { Avatar, Screen, Touchable, type ScreenOptions } from '@/components/ui';
+import { Avatar, initials, Screen, Touchable, type ScreenOptions } from '@/components/ui';
 import { radius } from '@/constants/theme';
 import { useMember } from '@/hooks/use-standing';
 import { useWideWindow } from '@/hooks/use-wide-window';
@@ -23,7 +23,7 @@ export function TabScreen({ actions, children, ...screen }: ScreenOptions) {
           {actions}
           <Bell />
           <Touchable
-            aria-label="Account"
+            aria-label={`Account, ${initials(staff.name)}`}
             onPress={() => exit(() => router.push('/account'))}
             style={styles.account}
           >

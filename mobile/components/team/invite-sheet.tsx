@@ -31,7 +31,7 @@ function Invitation({ name, code, expiresAt }: { name: string; code: string; exp
   return (
     <>
       <Card aria-label="Invite code" style={styles.card}>
-        <Text variant="display" selectable tabular centered maxFontSizeMultiplier={1.1}>
+        <Text variant="display" selectable centered maxFontSizeMultiplier={1.1}>
           {showInviteCode(code)}
         </Text>
         <Text variant="detail" color="muted" centered>

@@ -1,7 +1,8 @@
 import type { Staff } from '@tallyshift/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { BlankState, CardList, FilterChips, SearchBox } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { BlankState, CardList, FilterChips, SearchBox, Text } from '@/components/ui';
 import { useMember } from '@/hooks/use-standing';
 import { showMoney } from '@/lib/display';
 import { searchFor } from '@/lib/search';
@@ -49,8 +50,15 @@ export function StaffList({
         renderItem={({ item: person }) => (
           <PersonCard
             person={person}
-            detail={`${describeRole(person)} · ${person.hourlyRate ? `${showMoney(person.hourlyRate, currency)}/h` : 'No rate'}`}
-            trailing={<AppStatus person={person} />}
+            detail={describeRole(person)}
+            trailing={
+              <View style={styles.facts}>
+                <AppStatus person={person} />
+                <Text variant="detail" color="muted" tabular>
+                  {person.hourlyRate ? `${showMoney(person.hourlyRate, currency)}/h` : 'No rate'}
+                </Text>
+              </View>
+            }
             onPress={() => router.push(`/person/${person.id}`)}
           />
         )}
@@ -58,3 +66,5 @@ export function StaffList({
     </>
   );
 }
+
+const styles = StyleSheet.create({ facts: { alignItems: 'flex-end', gap: 2 } });

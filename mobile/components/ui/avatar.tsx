@@ -3,7 +3,7 @@ import { radius, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { Text } from './text';
 
-function initials(name: string) {
+export function initials(name: string) {
   const [first = '', ...others] = name
     .trim()
     .split(/\s+/)

@@ -38,10 +38,9 @@ export function BannerHost() {
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   banner: {
-    width: '100%',
     maxWidth: sizes.column.narrow,
     alignSelf: 'center',
-    padding: space.sm,
+    padding: space.xs,
     pointerEvents: 'none',
   },
 });

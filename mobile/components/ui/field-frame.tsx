@@ -38,7 +38,7 @@ interface Props extends FieldWords {
 
 /** The label above, the box, and the error beneath. */
 export function FieldFrame({ label, labelHidden, hint, error, focused, style, children }: Props) {
-  const { accent, danger, line } = usePalette();
+  const { text, danger, line } = usePalette();
   const backgroundColor = useSurfaceFill();
   const resting = error ? danger : line;
   return (
@@ -48,7 +48,7 @@ export function FieldFrame({ label, labelHidden, hint, error, focused, style, ch
           {label}
         </Text>
       )}
-      <View style={[styles.box, { backgroundColor, borderColor: focused ? accent : resting }]}>
+      <View style={[styles.box, { backgroundColor, borderColor: focused ? text : resting }]}>
         {children}
       </View>
       {error ? (

@@ -3,6 +3,7 @@ import type { FormProgress } from '@/hooks/use-saving-form';
 import { Button } from './button';
 import { ConfirmationSheet } from './confirmation-sheet';
 import { FailureNotice } from './notice';
+import { Text } from './text';
 
 interface Props {
   form: FormProgress;
@@ -17,6 +18,11 @@ export function FormEnd({ form, label, guarded = true }: Props) {
   return (
     <>
       <FailureNotice error={form.failure} onRetry={form.submit} />
+      {form.invalid && (
+        <Text variant="detail" color="danger" centered>
+          Check the marked fields.
+        </Text>
+      )}
       <Button label={label} busy={form.saving} onPress={form.submit} />
       <ConfirmationSheet
         open={leaving.asked}

@@ -1,4 +1,4 @@
-export { Avatar } from './avatar';
+export { Avatar, initials } from './avatar';
 export { BannerHost, showBanner } from './banner';
 export { BrandMark } from './brand-mark';
 export { AddButton, Button, GlyphButton } from './button';

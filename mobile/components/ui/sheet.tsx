@@ -23,7 +23,7 @@ interface Props extends SheetState {
 export function SheetHead({ title, onClose }: Pick<Props, 'title' | 'onClose'>) {
   return (
     <View style={styles.head}>
-      <Text role="heading" aria-level={2} variant="sheetTitle" style={styles.fill}>
+      <Text role="heading" aria-level={2} variant="sheetTitle" style={styles.title}>
         {title}
       </Text>
       <GlyphButton icon="close" label="Close" color="muted" onPress={onClose} />
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.xl,
     paddingRight: space.sm,
   },
-  fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: space.md, padding: space.xl, paddingTop: space.xs },
   list: { flex: 1, paddingBottom: 0 },
 });

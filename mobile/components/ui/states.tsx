@@ -29,7 +29,7 @@ export function BlankState({ icon, title, line, action }: BlankOptions) {
           {line}
         </Text>
       ) : null}
-      {action && <Button {...action} variant="tinted" compact style={styles.action} />}
+      {action && <Button {...action} compact style={styles.action} />}
     </View>
   );
 }

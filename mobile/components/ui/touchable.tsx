@@ -1,5 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -19,11 +20,18 @@ export function Touchable({ role = 'button', onPress, style, ...rest }: Props) {
     if (role === 'radio' || role === 'tab') void selectionAsync();
     onPress();
   };
+  // In a browser, only a button answers the space bar by itself.
+  const onKeyDown = (event: KeyboardEvent) => {
+    if (event.key !== ' ' || rest.disabled) return;
+    event.preventDefault();
+    press();
+  };
   return (
     <Pressable
       role={role}
       onPress={press}
       style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...rest}
     />
   );
