@@ -45,12 +45,12 @@ export function OwnAccountRows() {
             <Row
               icon="alternate-email"
               label="Change e-mail"
-              onPress={() => router.push('/new-address')}
+              onPress={() => router.push('/replace-address')}
             />
             <Row
               icon="password"
               label="Change password"
-              onPress={() => router.push('/new-password')}
+              onPress={() => router.push('/replace-password')}
             />
             <OtherDevicesRow count={account.otherSignIns} />
           </RowGroup>
