@@ -13,6 +13,8 @@ export async function openFrontDoor() {
   for (const prefix of new Set(API_PATHS.map((path) => `/${path.split('/')[1]}`))) {
     await front.register(proxy, { upstream: API, prefix, rewritePrefix: prefix });
   }
+  // The outbox is in the API's process.
+  await front.register(proxy, { upstream: API, prefix: '/dev/mail', rewritePrefix: '/dev/mail' });
   await front.register(proxy, { upstream: METRO, websocket: true });
   await front.listen({ host: HOST, port: PORT });
 }

@@ -42,6 +42,7 @@ const demoWelcome = () => `
 
   Phone, recorder and owner side by side   ${ORIGIN}/dev
   The app on its own                       ${ORIGIN}
+  The mail that it would send              ${ORIGIN}/dev/mail
 
 ${DEMO_LOGINS.map(({ role, email }) => `  ${role.padEnd(28)}${email}`).join('\n')}
 

@@ -22,13 +22,15 @@ const facts = [
   ['Recorder PIN', RECORDER_PIN],
 ].map(([label, value]) => `<div><dt>${label}</dt><dd>${value}</dd></div>`);
 
-export const stagePage = `<!doctype html>
+export const pageStart = (title: string) => `<!doctype html>
 <html lang="en" style="${colours.join(' ')}">
   <meta charset="utf-8" />
   <meta name="viewport" content="width=device-width, initial-scale=1" />
-  <title>Tallyshift, side by side</title>
+  <title>${title}</title>
   <link rel="icon" href="/dev/mark.svg" />
-  <link rel="stylesheet" href="/dev/stage.css" />
+  <link rel="stylesheet" href="/dev/stage.css" />`;
+
+export const stagePage = `${pageStart('Tallyshift, side by side')}
   <script type="module" src="/dev/reset-pane.js"></script>
   <header class="masthead">
     <img src="/dev/mark.svg" alt="" width="36" height="36" />
@@ -36,6 +38,7 @@ export const stagePage = `<!doctype html>
       <h1>Tallyshift</h1>
       <p>Three devices on the real server. A relay between the frames stands in for NFC.</p>
     </div>
+    <a href="/dev/mail" target="_blank">Outbox</a>
     <a href="/" target="_blank">Open the app on its own</a>
   </header>
   <main>${panes.join('')}</main>

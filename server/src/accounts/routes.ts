@@ -10,6 +10,7 @@ import {
   type Company,
 } from '@tallyshift/core';
 import type { Routes } from '../http/routes';
+import { lockAccount } from '../own-account/queries';
 import { revokeRecorder } from '../recorders/queries';
 import { lockEveryone } from '../team/queries';
 import { listRunning } from '../time/queries';
@@ -46,16 +47,21 @@ export const accountRoutes: Routes<typeof accountEndpoints> = {
 
   async login({ db, rateLimits, address, body, now }) {
     await rateLimits.countSignIn(address);
-    const userId = await rateLimits.guess('passwords', `${body.email} ${address}`, async () => {
+    const proven = await rateLimits.guess('passwords', `${body.email} ${address}`, async () => {
       const user = await db
         .selectFrom('users')
         .selectAll()
         .where('email', '=', body.email)
         .executeTakeFirst();
-      return user && (await matchesSecret(user.password_hash, body.password)) && user.id;
+      return user && (await matchesSecret(user.password_hash, body.password)) && user;
     });
-    if (!userId) throw new Refusal('wrong_password');
-    return startSignIn(db, userId, now);
+    if (!proven) throw new Refusal('wrong_password');
+    return db.transaction().execute(async (transaction) => {
+      // Or a sign-in that is under way would outlive the change of password that was to end it.
+      const account = await lockAccount(transaction, { id: proven.id });
+      if (account?.password_hash !== proven.password_hash) throw new Refusal('wrong_password');
+      return startSignIn(transaction, proven.id, now);
+    });
   },
 
   logout: ({ db, caller, now }) =>
