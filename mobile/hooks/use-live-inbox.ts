@@ -1,4 +1,5 @@
 import type { Notification } from '@tallyshift/core';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import type { Arrivals } from '@/lib/notifications/arrivals';
 import { askAndRaiseAlerts } from '@/lib/notifications/raise-alerts';
@@ -34,10 +35,10 @@ export function useLiveInbox() {
   const answerPress = useEffectEvent((row: Notification) => {
     if (row.staffId === staffId) openSubject(row);
   });
-  useEffect(() => {
-    void alerts.start();
-    return alerts.onPress(answerPress);
-  }, [alerts]);
+  // Home leads on to a tab, and would replace a screen that was opened before it had.
+  const pastHome = usePathname() !== '/';
+  useEffect(() => (pastHome ? alerts.onPress(answerPress) : undefined), [alerts, pastHome]);
 
+  useEffect(() => void alerts.start(), [alerts]);
   useEffect(() => void alerts.showCount?.(unreadShown), [alerts, unreadShown]);
 }

@@ -1,8 +1,11 @@
 import { dateField, type IsoDate, type Staff } from '@tallyshift/core';
+import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import { periodCellsQuery, scheduleTypesQuery } from '@/lib/schedule-api';
 import { periodToRead, type PersonPlan } from '@/lib/schedule/person-month';
 import { useToday } from './use-now';
 import { useCells, useScheduleTypes } from './use-schedule';
+import { useServices } from './use-services';
 import { useMember } from './use-standing';
 
 /** The day in the address, or else today. The calendar shows its month. */
@@ -29,4 +32,17 @@ export function usePersonPlan(person: Staff, date: IsoDate) {
     isFetching: cells.isFetching || types.isFetching,
     refetch: () => Promise.all([cells.refetch(), types.refetch()]),
   };
+}
+
+/** Keeps the user's own schedule on the device, so that it is there offline before it was ever opened. */
+export function useOwnPlanAtHand() {
+  const { api } = useServices();
+  const { company, staff } = useMember();
+  const today = useToday();
+  const unwatched = { enabled: company.modules.schedule, notifyOnChangeProps: [] };
+  useQuery({ ...scheduleTypesQuery(api, true), ...unwatched });
+  useQuery({
+    ...periodCellsQuery(api, periodToRead(company, today, today), staff.id),
+    ...unwatched,
+  });
 }

@@ -13,9 +13,9 @@ import { useServices } from './use-services';
 import { useMember } from './use-standing';
 
 /** Prints what is on screen, so it works offline. */
-export const usePersonPdf = (plan: PersonPlan, month: Period) =>
+export const usePersonPdf = (month: Period, withPay: boolean) =>
   useMutation({
-    mutationFn: (withPay: boolean) => handOverPdf(personPrintout(plan, month, withPay)),
+    mutationFn: (plan: PersonPlan) => handOverPdf(personPrintout(plan, month, withPay)),
   });
 
 /** Prints a date's month as the server has it now. */

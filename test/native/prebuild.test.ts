@@ -95,7 +95,14 @@ describe('iOS', () => {
     ]);
     const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
     expect(asked.sort()).toEqual(['NFCReaderUsageDescription', 'NSCameraUsageDescription']);
-    expect(info.UIBackgroundModes ?? []).not.toContain('audio');
+  });
+
+  test('runs in the background only to check for notifications', async () => {
+    const info = await readPlist('Info.plist');
+    expect(info.UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
+    expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual([
+      'com.expo.modules.backgroundtask.processing',
+    ]);
   });
 });
 

@@ -9,7 +9,7 @@ export function AlertOffer({ once = false }: { once?: boolean }) {
       <Notice
         tone="neutral"
         icon="notifications-active"
-        title="Get an alert when something changes"
+        title="Get alerts of changes"
         action={<Button label="Turn on" aria-label="Turn on alerts" compact onPress={ask} />}
       />
     );

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Touchable } from '@/components/ui';
 import { radius } from '@/constants/theme';
 import { useUnreadTotal } from '@/hooks/use-inbox';
+import { useTabExit } from '@/hooks/use-tab-exit';
 
 export function Bell() {
   const unread = useUnreadTotal();
+  const exit = useTabExit();
   return (
     <Touchable
       aria-label={unread > 0 ? `Notifications, ${unread} unread` : 'Notifications'}
-      onPress={() => router.push('/inbox')}
+      onPress={() => exit(() => router.push('/inbox'))}
       style={styles.bell}
     >
       <Icon name="notifications" size={26} color={unread > 0 ? 'text' : 'muted'} />

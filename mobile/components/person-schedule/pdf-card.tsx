@@ -1,4 +1,4 @@
-import type { Period } from '@tallyshift/core';
+import type { Period, Staff } from '@tallyshift/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, FailureNotice, SwitchRow } from '@/components/ui';
@@ -6,15 +6,21 @@ import { space } from '@/constants/theme';
 import { usePersonPdf } from '@/hooks/use-schedule-pdf';
 import type { PersonPlan } from '@/lib/schedule/person-month';
 
+interface Props {
+  person: Staff;
+  plan: PersonPlan | undefined;
+  month: Period;
+}
+
 /** Pay starts switched off on every visit, since these pages end up on walls. */
-export function PdfCard({ plan, month }: { plan: PersonPlan; month: Period }) {
+export function PdfCard({ person, plan, month }: Props) {
   const [withPay, setWithPay] = useState(false);
-  const pdf = usePersonPdf(plan, month);
-  const print = () => pdf.mutate(withPay);
+  const pdf = usePersonPdf(month, withPay);
+  const print = () => plan && pdf.mutate(plan);
   return (
     <>
       <Card style={styles.card}>
-        {plan.person.terms && (
+        {person.terms && (
           <View style={styles.pay}>
             <SwitchRow label="Include pay" value={withPay} onChange={setWithPay} />
           </View>
@@ -24,6 +30,7 @@ export function PdfCard({ plan, month }: { plan: PersonPlan; month: Period }) {
           icon="ios-share"
           variant="tinted"
           compact
+          disabled={!plan}
           busy={pdf.isPending}
           onPress={print}
           style={styles.button}
@@ -36,6 +43,6 @@ export function PdfCard({ plan, month }: { plan: PersonPlan; month: Period }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 0, gap: 0 },
-  pay: { flexBasis: 184 },
+  pay: { flexBasis: 182, marginRight: -space.sm },
   button: { flexGrow: 1, margin: space.sm },
 });

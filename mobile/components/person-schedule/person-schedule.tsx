@@ -21,6 +21,7 @@ export function PersonSchedule({ person }: { person: Staff }) {
   const month = monthAround(day.chosen);
   const query = usePersonPlan(person, day.chosen);
   const plan = query.data;
+  const pdf = <PdfCard person={person} plan={plan} month={month} />;
 
   function showMonthOf(date: string) {
     const { from, to } = monthAround(date);
@@ -31,7 +32,7 @@ export function PersonSchedule({ person }: { person: Staff }) {
     <View style={[styles.stack, wide && styles.sideBySide]}>
       <View style={[styles.stack, wide && styles.main]}>
         {own && <RecentChanges person={person} />}
-        {own && <AlertOffer once />}
+        {own ? <AlertOffer once /> : pdf}
         <NextShift person={person} />
         <View style={styles.month}>
           <Stepper
@@ -41,13 +42,12 @@ export function PersonSchedule({ person }: { person: Staff }) {
             onForward={() => showMonthOf(addDays(month.to, 1))}
           />
           <Loaded query={query}>{(loaded) => <DayCalendar plan={loaded} {...day} />}</Loaded>
-          {plan && !own && <PdfCard plan={plan} month={month} />}
         </View>
       </View>
       <View style={[styles.stack, wide && styles.side]}>
         {plan && <DaySums plan={plan} date={day.chosen} />}
         {plan && <MonthSums plan={plan} month={month} />}
-        {plan && own && <PdfCard plan={plan} month={month} />}
+        {own && pdf}
       </View>
     </View>
   );

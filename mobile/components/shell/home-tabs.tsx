@@ -2,6 +2,7 @@ import { useTabExit } from '@/hooks/use-tab-exit';
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar, type IconName } from '@/components/ui';
 import { useLeaveCounts } from '@/hooks/use-leave';
+import { useOwnPlanAtHand } from '@/hooks/use-person-plan';
 import { useReviewCount } from '@/hooks/use-review-items';
 import { useServices } from '@/hooks/use-services';
 import { useMember } from '@/hooks/use-standing';
@@ -34,6 +35,7 @@ function useHomeTabs() {
 export function HomeTabs() {
   const { queryClient } = useServices();
   const tabs = useHomeTabs();
+  useOwnPlanAtHand();
   const rail = useWideWindow();
   const exit = useTabExit();
   return (

@@ -1,8 +1,7 @@
 import type { KeyValueStorage } from '../adapters';
 import type { Api } from '../api/client';
 
-/** How far this device has read someone's inbox. It is never held in memory, since the open app and
- * the background check both move it. */
+/** How far this device has read an inbox. The open app and the background check both move it. */
 interface Bookmark {
   staffId: string;
   after: string;

@@ -20,8 +20,9 @@ const ROOMY_TYPES = 8;
 
 const STYLE = `
   th { padding: 3pt 5pt; border: 0; border-bottom: 1.5pt solid ${ink}; text-align: left; }
-  td { height: 72pt; padding: 3pt 5pt; vertical-align: top; font-size: 8.5pt; }
-  time { display: flex; align-items: center; justify-content: space-between; font-size: 10pt; }
+  td { height: 78pt; padding: 3pt 5pt; vertical-align: top; font-size: 9.5pt; }
+  small { color: ${faint}; }
+  time { display: flex; align-items: center; justify-content: space-between; margin-bottom: 2pt; font-size: 10pt; }
   time span { width: 22pt; height: 5pt; border-radius: 3pt; }
   td b, td i { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; font-size: 1.1em; }
   dl { display: flex; justify-content: space-between; gap: 12pt; margin: 14pt 0 4pt; padding-bottom: 8pt; border-bottom: 1.5pt solid ${ink}; }
@@ -47,7 +48,8 @@ function dayBox(plan: PersonPlan, date: IsoDate | null) {
       <time>${day}<span style="background: ${type.colour}"></span></time>
       <b><bdi>${type.name}</bdi></b>
       <p>${showTimeOfDay(times.start)} –</p>
-      <p>${showTimeOfDay(times.end)}${endsNextDay(times) ? ' (+1)' : ''}</p>
+      <p>${showTimeOfDay(times.end)}</p>
+      ${endsNextDay(times) ? markup`<small>next day</small>` : ''}
     </td>`;
 }
 

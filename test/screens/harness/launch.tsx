@@ -58,8 +58,9 @@ export async function launch(backend: Backend, options: DeviceOptions = {}) {
     tray,
     wait,
     /** Ends the app and starts it again, with only what it had stored. */
-    restart(address?: string) {
+    restart(address?: string, whileClosed?: () => void) {
       screen.unmount();
+      whileClosed?.();
       jest.clearAllTimers();
       return start(address);
     },

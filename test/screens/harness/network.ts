@@ -15,6 +15,7 @@ export function networkTo(wire: Wire, online: boolean) {
     const request = { method, path, query, body, token };
     network.requests.push(request);
     const reply = await wire(request);
+    if (signal.aborted) throw new Error('The request was given up.');
     if (network.replyDelayMs === 0) return reply;
     return new Promise((resolve, reject) => {
       setTimeout(() => resolve(reply), network.replyDelayMs);
