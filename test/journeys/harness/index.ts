@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { openCompany, type Workplace } from '../../../dev/scenario';
 import { secretsOf } from '../../support/device-storage';
 import { startRealBackend } from '../../support/real-backend';
+import { clockMover } from './clock-mover';
 import { shareAir } from './shared-air';
 
 export { expect };
@@ -27,7 +28,10 @@ interface DeviceOptions extends BrowserContextOptions {
 interface Fixtures {
   /** `dev` has the radio stand-in. */
   entry: keyof typeof WEB_EXPORTS;
-  backend: Awaited<ReturnType<typeof startRealBackend>> & { origin: string };
+  backend: Awaited<ReturnType<typeof startRealBackend>> & {
+    origin: string;
+    moveClock: ReturnType<typeof clockMover>;
+  };
   bakery: Workplace;
   devices: Page[];
   openDevice: (options?: DeviceOptions) => Promise<Page>;
@@ -45,6 +49,7 @@ export const test = base.extend<Fixtures>({
     const backend = await startRealBackend({ webRoot });
     await provide({
       ...backend,
+      moveClock: clockMover(backend),
       origin: await backend.server.listen({ host: '127.0.0.1', port: 0 }),
     });
     await backend.stop();
@@ -84,12 +89,6 @@ export const test = base.extend<Fixtures>({
     expect(errors, 'errors in the browser').toEqual([]);
   },
 
-  setClock: ({ backend: { clock }, devices }, provide) =>
-    provide(async (instant) => {
-      const step = Date.parse(instant) - clock.now();
-      clock.set(instant);
-      for (const page of devices) {
-        await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + step);
-      }
-    }),
+  setClock: ({ backend, devices }, provide) =>
+    provide((instant) => backend.moveClock(instant, devices)),
 });
