@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Activity, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/constants/theme';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
@@ -17,19 +18,23 @@ export function CardList<Item>({ onRefresh, ...list }: Props<Item>) {
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
   };
+  // A browser gives a covered screen no size, and rows of no height would all be in view.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View style={styles.frame}>
-      <FlashList
-        ItemSeparatorComponent={Gap}
-        keyboardShouldPersistTaps="handled"
-        // Otherwise a new first row would arrive above the top edge, out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        refreshing={refreshing}
-        onRefresh={onRefresh && refresh}
-        {...list}
-      />
-    </View>
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <View style={styles.frame}>
+        <FlashList
+          ItemSeparatorComponent={Gap}
+          keyboardShouldPersistTaps="handled"
+          // Otherwise a new first row would arrive above the top edge, out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          refreshing={refreshing}
+          onRefresh={onRefresh && refresh}
+          {...list}
+        />
+      </View>
+    </Activity>
   );
 }
 

@@ -28,15 +28,15 @@ function TabButton({ label, icon, active, badge, onPress, rail }: Tab & { rail: 
     >
       <View collapsable={false} style={[styles.pill, active && styles.active]}>
         <Icon name={icon} size={22} color={ink} />
-        {badge ? (
-          <View style={styles.badge}>
-            <CountBadge count={badge} fill="onFill" ink="brandFill" />
-          </View>
-        ) : null}
       </View>
       <Text variant="tiny" color={ink} centered maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
+      {badge ? (
+        <View style={styles.badge}>
+          <CountBadge count={badge} fill="onFill" ink="brandFill" />
+        </View>
+      ) : null}
     </Touchable>
   );
 }
@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   share: { flex: 1 },
   pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
   active: { backgroundColor: palettes.dark.brand },
-  badge: { position: 'absolute', top: -5, left: 34 },
+  badge: { position: 'absolute', top: -1, left: '50%', marginLeft: 6 },
 });
