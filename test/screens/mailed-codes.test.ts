@@ -44,7 +44,7 @@ test('joining leads straight to the clock, beside an offer to confirm the addres
   await screen.findByText('Hold near recorder');
   await waitFor(() => expect(screen.queryByText('Confirm your e-mail')).not.toBeOnTheScreen());
 
-  await press('Account');
+  await press(/^Account/);
   await press('Mail unread notifications', 'switch');
   expect(await ana.api.getOwnAccount()).toMatchObject({ emailConfirmed: true, mailCopies: false });
 });
@@ -55,7 +55,7 @@ test('the offer stays away once it is declined, and Account still has it', async
   await phone.restart();
   await screen.findByText('Hold near recorder');
   expect(screen.queryByText('Confirm your e-mail')).toBeNull();
-  await press('Account');
+  await press(/^Account/);
   expect(await screen.findByText('Confirm your e-mail')).toBeVisible();
 });
 

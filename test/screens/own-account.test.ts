@@ -55,7 +55,7 @@ test('signing out other devices needs a connection', async () => {
 
 test('an owner hands the company over, and only then deletes their account', async () => {
   const { owner, ana } = await ownerAt('/more');
-  await press('Account');
+  await press(/^Account/);
   await press('Delete my account');
   await press('Go to Ownership and data');
   await press(/Hand over the company/);
@@ -67,7 +67,7 @@ test('an owner hands the company over, and only then deletes their account', asy
   await screen.findByText('Recorder mode');
   await waitFor(() => expect(screen.queryByText('Ownership and data')).not.toBeOnTheScreen());
 
-  await press('Account');
+  await press(/^Account/);
   await press('Delete my account');
   await fill('Your password', owner.password);
   await press('Delete account');

@@ -28,4 +28,10 @@ create index on mail_counts (key_hash);
 alter table notifications add awaits_mail_copy boolean not null default false;
 alter table notifications alter awaits_mail_copy set default true;
 create index on notifications (sent_at) where awaits_mail_copy;
+
+-- Deleting a company follows each link to staff once for every person.
+create index on leave_requests (company_id, decided_by);
+create index on leave_allowances (company_id, staff_id);
+create index on correction_requests (company_id, decided_by);
+create index on review_dismissals (company_id, dismissed_by);
 `;
