@@ -1,5 +1,5 @@
 import { cellId } from '@tallyshift/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { showBanner } from '@/components/ui';
 import { CallFailure } from '@/lib/api/failure';
 import { showCount } from '@/lib/display';
@@ -62,6 +62,14 @@ export function useDraftSaving(store: GridStore) {
       .finally(() => store.setState({ saving: false }));
   });
 
+  // A failure is about the draft that was sent, so it goes once that is edited.
+  const { reset } = write;
+  useEffect(
+    () =>
+      store.subscribe((now, before) => !now.saving && now.changes !== before.changes && reset()),
+    [store, reset],
+  );
+
   function save(onSaved?: () => void) {
     if (!store.getState().saving) write.mutate(onSaved);
   }
@@ -80,10 +88,7 @@ export function useDraftSaving(store: GridStore) {
       save(onSaved);
     },
     /** Drops the draft's other changes. Undo brings them back. */
-    keepOnly(kept: Unsaved[]) {
-      store.setState((draft) => withOnly(draft, kept));
-      write.reset();
-    },
+    keepOnly: (kept: Unsaved[]) => store.setState((draft) => withOnly(draft, kept)),
   };
 }
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Chip, Icon } from '@/components/ui';
+import { Button, Chip, ChipScroller, Icon } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
 import { useWideWindow } from '@/hooks/use-wide-window';
@@ -36,23 +36,10 @@ export function BrushBar() {
       />
     </View>
   );
-  if (wide) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.gutter}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return wide ? chips : <ChipScroller>{chips}</ChipScroller>;
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  gutter: { paddingLeft: space.lg },
   row: { flexDirection: 'row', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
 });

@@ -84,7 +84,9 @@ export function DraftQuestions({ saving, count }: { saving: DraftSaving; count: 
         </>
       ) : (
         <>
-          <Text color="muted">Staff, summaries and PDFs only get what is saved.</Text>
+          <Text color="muted">
+            Until you save, staff do not see them, and summaries and PDFs leave them out.
+          </Text>
           <FailureNotice error={saving.failure} onRetry={() => saving.save(onSaved)} />
           <Button
             label="Save and continue"

@@ -56,7 +56,7 @@ export function GridFrame(parts: FrameParts) {
 // The ring around the cursor's cell shows the focus.
 const SCROLLER: CSSProperties = {
   overflow: 'auto',
-  overscrollBehavior: 'contain',
+  overscrollBehaviorX: 'contain',
   scrollbarWidth: 'thin',
   userSelect: 'none',
   outline: 'none',

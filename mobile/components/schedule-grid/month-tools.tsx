@@ -56,7 +56,7 @@ export function MonthTools({ month, onChange, onCopyWeek, children }: Props) {
 
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  fill: { flexGrow: 1, flexBasis: 140 },
+  fill: { flexGrow: 4, flexBasis: 140 },
   fixed: { width: 260 },
-  snug: { paddingHorizontal: space.md },
+  snug: { flexGrow: 1, paddingHorizontal: 6 },
 });

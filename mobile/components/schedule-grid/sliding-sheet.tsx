@@ -79,7 +79,7 @@ export function SlidingSheet({ children, ...head }: Props) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  handle: { alignItems: 'center', paddingTop: space.sm },
+  handle: { alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
   grabber: { width: 36, height: 4, borderRadius: radius.round },
   content: { gap: space.md, paddingHorizontal: space.xl },
 });

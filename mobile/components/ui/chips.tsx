@@ -49,14 +49,8 @@ export function Chip({ label, chosen, onPress, count, leading, opens }: ChipOpti
   );
 }
 
-/** A row of chips that scrolls sideways. Its children are further chips, after the choices. */
-export function FilterChips<Value>({
-  label,
-  choices,
-  value,
-  onChange,
-  children,
-}: OneOf<Value> & { children?: ReactNode }) {
+/** A row of chips that scrolls sideways. */
+export function ChipScroller({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       horizontal
@@ -65,6 +59,21 @@ export function FilterChips<Value>({
       style={styles.scroller}
       contentContainerStyle={[styles.row, styles.gutter]}
     >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** One choice among chips. Its children are further chips, after the choices. */
+export function FilterChips<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  children,
+}: OneOf<Value> & { children?: ReactNode }) {
+  return (
+    <ChipScroller>
       <View role="radiogroup" aria-label={label} style={styles.row}>
         {choices.map((choice) => (
           <Chip
@@ -77,7 +86,7 @@ export function FilterChips<Value>({
         ))}
       </View>
       {children}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 

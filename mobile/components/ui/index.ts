@@ -4,7 +4,7 @@ export { BrandMark } from './brand-mark';
 export { AddButton, Button, GlyphButton } from './button';
 export { Card } from './card';
 export { CardList } from './card-list';
-export { Chip, FilterChips } from './chips';
+export { Chip, ChipScroller, FilterChips } from './chips';
 export type { Choice } from './choice';
 export { ConfirmationSheet } from './confirmation-sheet';
 export { DateField, TimeField } from './date-time-fields';

@@ -60,10 +60,8 @@ export function gridActions(grid: GridMonth, store: GridStore, explain: (why: st
   return { spotOf, moveTo, assign, startBlock, press, pressThrough };
 }
 
-export type GridActions = ReturnType<typeof gridActions>;
-
 export interface OpenGrid {
   grid: GridMonth;
   store: GridStore;
-  actions: GridActions;
+  actions: ReturnType<typeof gridActions>;
 }

@@ -23,7 +23,7 @@ export interface ShownTypes {
 /** WCAG's relative luminance, at which black and white text have the same contrast. */
 const EVEN_LUMINANCE = 0.179;
 
-export function inkOn(colour: string) {
+function inkOn(colour: string) {
   const light = (at: number) => {
     const share = parseInt(colour.slice(at, at + 2), 16) / 255;
     return share <= 0.04045 ? share / 12.92 : ((share + 0.055) / 1.055) ** 2.4;
