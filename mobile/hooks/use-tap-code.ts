@@ -1,4 +1,4 @@
-import type { ClockStatus } from '@tallyshift/core';
+import { readToken, type ClockStatus } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { clockQuery } from '@/lib/clock-api';
@@ -14,18 +14,20 @@ export function useTapCode(
 ) {
   const { api } = useServices();
   const now = useNow();
-  const [shownAt] = useState(now);
-  const [code, setCode] = useState<{ token?: string; error?: Error }>({});
+  const [code, setCode] = useState<{ token?: string; error?: Error }>();
 
-  // By the clock and not by a timer, so that a phone which slept wakes up to a good code.
-  const round = Math.floor((now - shownAt) / RENEWAL);
+  // By the code's age and not by a timer, so that a phone which slept wakes up to a good one.
+  const age = now - (readToken(code?.token ?? '')?.ts ?? now);
+  const due = !code || Math.abs(age) >= RENEWAL;
   const renew = () =>
     signToken().then(
       (token) => setCode({ token }),
       (error: Error) => setCode({ error }),
     );
-  const startRound = useEffectEvent(renew);
-  useEffect(() => void startRound(), [round]);
+  const renewWhenDue = useEffectEvent(renew);
+  useEffect(() => {
+    if (due) void renewWhenDue();
+  }, [due, code]);
 
   // What was cached may be hours old, so only a change between two fresh readings is this code's.
   const { data, isSuccess, isFetchedAfterMount } = useQuery(clockQuery(api));
@@ -37,5 +39,5 @@ export function useTapCode(
     if (fresh && fresh.running?.id !== first.current?.running?.id) finish(fresh.running !== null);
   }, [fresh]);
 
-  return { ...code, renew, secondsLeft: shownAt + (round + 1) * RENEWAL - now };
+  return { ...code, renew, secondsLeft: RENEWAL - Math.min(RENEWAL, Math.max(0, age)) };
 }

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import { nfcDevice, settled, TOKEN } from './nfc-device';
 
 async function tap(door, token = TOKEN, os = 'ios') {

@@ -2,9 +2,7 @@ import { EventEmitter } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { compileFunction } from 'node:vm';
-
 import { buildSync } from 'esbuild';
-
 import { hceHalf, nfcManagerHalf } from './native-halves';
 
 export const TOKEN = [

@@ -1,5 +1,4 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-
 import { nfcDevice, TOKEN } from './nfc-device';
 import { hex, type4Tag } from './type4-tag';
 

@@ -1,8 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-
 import { writeToken } from '@tallyshift/core';
 import { expect, test } from 'vitest';
-
 import { settableClock } from '../../dev/scenario';
 import { watchForCodes } from '../../mobile/lib/recorder/code-watch';
 

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import { pinBlockedUntil, setPin, tryPin } from '../../mobile/lib/recorder/pin-lock';
 import { memoryStore } from './memory-store';
 

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-
 import { newDeviceKey, openCompany, signInAgain } from '../../dev/scenario';
 import { createTapDesk } from '../../mobile/lib/recorder/tap-desk';
 import { startRealBackend } from '../support/real-backend';

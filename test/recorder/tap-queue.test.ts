@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-
 import { openTapQueue } from '../../mobile/lib/recorder/tap-queue';
 import { memoryStore } from './memory-store';
 

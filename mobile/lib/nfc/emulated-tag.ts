@@ -1,5 +1,4 @@
 import { NativeModules } from 'react-native';
-
 import type { RecorderRadio } from '../tap-radio';
 import { nfcAvailability } from './nfc-hardware';
 

@@ -1,5 +1,4 @@
 import { Linking, Platform, TurboModuleRegistry } from 'react-native';
-
 import type { RadioAvailability } from '../tap-radio';
 
 /** The library throws at import in a build without its native half, so it is loaded on use. */

@@ -1,5 +1,4 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
-
 import nfc from '../../constants/nfc.json';
 
 const APPLICATION_ID = [...hexToBytes(nfc.applicationId)];

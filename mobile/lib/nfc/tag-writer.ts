@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-
 import type { PhoneRadio, SendOutcome } from '../tap-radio';
 import { loadNfcLibrary, nfcAvailability, openNfcSettings, type NfcLibrary } from './nfc-hardware';
 import { tagAccepted, tagWriteCommands } from './tag-commands';

@@ -1,7 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { HOUR, type Seconds } from '@tallyshift/core';
-
 import type { KeyValueStorage } from '../adapters';
 
 const KEY = 'door.pin.v1';

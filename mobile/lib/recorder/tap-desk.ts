@@ -6,7 +6,6 @@ import {
   type TapInput,
   type TapReason,
 } from '@tallyshift/core';
-
 import type { KeyValueStorage } from '../adapters';
 import { noticeOfAnswer, refusedNotice, savedNotice, type DoorNotice } from './door-notice';
 import { oneAtATime, stopWaitingAfter } from './pacing';

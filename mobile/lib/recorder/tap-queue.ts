@@ -1,5 +1,4 @@
 import type { TapInput } from '@tallyshift/core';
-
 import type { KeyValueStorage } from '../adapters';
 
 export type StoredTap = Required<Omit<TapInput, 'queued'>>;
@@ -18,8 +17,6 @@ function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
   lastStep = result;
   return result;
 }
-
-export type TapQueue = ReturnType<typeof openTapQueue>;
 
 /**
  * One company's unsent taps, a key each, so that no step costs more with a backlog.

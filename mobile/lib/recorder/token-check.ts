@@ -6,7 +6,6 @@ import {
   type Seconds,
   type TapReason,
 } from '@tallyshift/core';
-
 import type { KeyValueStorage } from '../adapters';
 import { verifyText } from '../tap-signature';
 
