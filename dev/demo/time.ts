@@ -46,6 +46,17 @@ export function timeChapter({ on, phoneOf }: Story) {
     breaks: [{ start: minutesIn(entry, 270), end: minutesIn(entry, 345), paid: false }],
     editReason: 'Longer lunch for the dentist',
   }));
+  on(-1, '10:05', async () => {
+    const ana = phoneOf('Ana').api;
+    const { items } = await ana.listEntries();
+    const { id, start, end } = found(items.find((entry) => entry.end && !entry.editedBy));
+    await ana.askCorrection({
+      entryId: id,
+      start,
+      end: toInstant(toSeconds(found(end)) + 35 * MINUTE),
+      note: 'I tapped out, and then stayed to box the wedding order',
+    });
+  });
   // A delegate's change to his own time goes to the owner for review.
   correct(-1, 'Marcus', 'closed', (entry) => ({
     start: minutesIn(entry, -40),

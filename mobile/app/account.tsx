@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { SignOutRow } from '@/components/accounts/sign-out-row';
 import { EraseAccount } from '@/components/own-account/erase-account';
@@ -5,6 +6,7 @@ import { OwnAccountRows } from '@/components/own-account/own-account-rows';
 import { Avatar, ChoiceRow, Row, RowGroup, Screen } from '@/components/ui';
 import { useServices } from '@/hooks/use-services';
 import { useMember } from '@/hooks/use-standing';
+import { mayOpen } from '@/lib/route-access';
 import { describeRole } from '@/lib/staff-words';
 
 const APPEARANCES = [
@@ -14,7 +16,8 @@ const APPEARANCES = [
 ] as const;
 
 export default function Account() {
-  const { user, company, staff } = useMember();
+  const member = useMember();
+  const { user, company, staff } = member;
   const { appearance } = useServices();
   const current = useStore(appearance).choice;
   return (
@@ -28,6 +31,16 @@ export default function Account() {
         <Row icon="storefront" label="Company" value={company.name} />
         <Row icon="badge" label="Role" value={describeRole(staff)} />
       </RowGroup>
+      {mayOpen(member, 'calendar-feed') && (
+        <RowGroup>
+          <Row
+            icon="event-repeat"
+            label="Calendar feed"
+            detail="Your shifts and leave in your own calendar"
+            onPress={() => router.push('/calendar-feed')}
+          />
+        </RowGroup>
+      )}
       <OwnAccountRows />
       <RowGroup caption="Appearance">
         {APPEARANCES.map(({ choice, ...words }) => (

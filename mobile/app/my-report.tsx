@@ -1,14 +1,14 @@
 import { ReportBody } from '@/components/reports/report-body';
 import { PeriodFilter } from '@/components/time/period-filter';
 import { Notice, Screen } from '@/components/ui';
-import { useReport } from '@/hooks/use-report';
+import { useReportWithPlan } from '@/hooks/use-report';
 import { useMember } from '@/hooks/use-standing';
 import { useTimeFilter } from '@/hooks/use-time-filter';
 import { showCount } from '@/lib/display';
 
 export default function MyReportPage() {
   const filter = useTimeFilter('month', useMember().staff.id);
-  const query = useReport(filter.selection);
+  const query = useReportWithPlan(filter.selection);
   const missing = query.data?.totals.missingClockOuts ?? 0;
   return (
     <Screen title="My report" back="/">

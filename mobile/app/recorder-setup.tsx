@@ -1,9 +1,12 @@
 import { PinField } from '@/components/recorder/pin-field';
 import { FormEnd, RowGroup, Screen, SwitchRow, Text, TextField } from '@/components/ui';
 import { useRecorderSetup } from '@/hooks/use-recorder-setup';
+import { COMMON_RULES, RULE_WORDS } from '@/lib/time/pay-rule-words';
+
+const BREAK = RULE_WORDS.autoBreak;
 
 export default function SetUpRecorder() {
-  const { form, hasPin, camera, cameraOnly, chooseCamera } = useRecorderSetup();
+  const { form, hasPin, camera, cameraOnly, chooseCamera, breakOffer } = useRecorderSetup();
   return (
     <Screen title="Recorder mode" back="/more">
       <Text color="muted">
@@ -38,6 +41,16 @@ export default function SetUpRecorder() {
           onChange={chooseCamera}
         />
       </RowGroup>
+      {breakOffer && (
+        <RowGroup footnote={`${BREAK.purpose} You can change it in More.`}>
+          <SwitchRow
+            label={BREAK.label}
+            icon={BREAK.icon}
+            detail={`${BREAK.show(COMMON_RULES)}, from today`}
+            {...breakOffer}
+          />
+        </RowGroup>
+      )}
       <FormEnd form={form} label="Start recorder" guarded={false} />
     </Screen>
   );

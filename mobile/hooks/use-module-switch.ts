@@ -1,22 +1,19 @@
 import type { Module } from '@tallyshift/core';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ME_KEY } from '@/lib/accounts-api';
-import { useServices } from './use-services';
+import { useCompanyChange } from './use-company-change';
 import { useMember } from './use-standing';
-import { useWrite } from './use-write';
 
 /** Switching a module on saves at once. Switching it off affects everyone, and so is asked about first. */
 export function useModuleSwitch(module: Module) {
-  const { api, queryClient } = useServices();
-  const { id, modules } = useMember().company;
+  const change = useCompanyChange();
+  const { modules } = useMember().company;
   const [asking, setAsking] = useState(false);
-  const write = useWrite(
-    async (on: boolean) => {
-      await api.changeCompany({ params: { id }, body: { modules: { [module]: on } } });
-      await queryClient.refetchQueries({ queryKey: ME_KEY });
-    },
-    { onSuccess: () => setAsking(false) },
-  );
+  // Unlike other writes, this reads nothing else again: screens of the module may not have closed yet.
+  const write = useMutation({
+    mutationFn: (on: boolean) => change({ modules: { [module]: on } }),
+    onSuccess: () => setAsking(false),
+  });
   return {
     on: write.isPending ? write.variables : modules[module],
     isLast: modules[module] && Object.values(modules).filter(Boolean).length === 1,

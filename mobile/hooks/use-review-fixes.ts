@@ -1,7 +1,13 @@
-import { localDate, localTime, noteField, toInstant, type ReviewItem } from '@tallyshift/core';
+import {
+  localDate,
+  localTime,
+  toInstant,
+  type CorrectionDecision,
+  type ReviewItem,
+} from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { z } from 'zod';
+import { showBanner } from '@/components/ui';
 import { workAroundQuery, type WorkAround } from '@/lib/review-api';
 import { asRuleEntry, foreseeTap } from '@/lib/review/foresee-tap';
 import { missedTapSchema, proposeTap, typedMoment } from '@/lib/review/missed-tap-form';
@@ -50,16 +56,9 @@ export function useMissedTapForm(item: PersonItem, work: WorkAround, onSaved: ()
   return { ...form, foreseen: at === undefined ? undefined : foreseeTap(entries, at, company) };
 }
 
-export function useCorrectionAnswer(
-  { id }: ReviewItem,
-  status: 'accepted' | 'declined',
-  onSaved: () => void,
-) {
+export function useCorrectionAnswer({ id }: ReviewItem) {
   const { api } = useServices();
-  return useSavingForm({
-    schema: z.object({ decisionNote: noteField }),
-    defaults: { decisionNote: '' },
-    save: (note) => api.decideCorrection({ params: { id }, body: { status, ...note } }),
-    onSaved,
+  return useWrite((body: CorrectionDecision) => api.decideCorrection({ params: { id }, body }), {
+    onSuccess: ({ status }) => showBanner(`Correction ${status}`),
   });
 }

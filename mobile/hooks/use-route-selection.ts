@@ -1,12 +1,15 @@
-import { periodQuery } from '@tallyshift/core';
+import { dateField, periodQuery } from '@tallyshift/core';
 import { useLocalSearchParams } from 'expo-router';
-import { showPeriod } from '@/lib/display';
+import { showDate, showPeriod } from '@/lib/display';
 import { useEveryone } from './use-everyone';
 
 /** The period and person in a route's address, with words for them. A broken address selects everything. */
 export function useRouteSelection() {
-  const { data: selection } = periodQuery.safeParse(useLocalSearchParams());
+  const params = useLocalSearchParams();
+  const { data: selection } = periodQuery.safeParse(params);
+  const { data: to } = dateField.safeParse(params.to);
   const person = useEveryone().data?.find(({ id }) => id === selection?.staffId);
+  if (to && !params.from) return { selection: { to }, words: `Up to ${showDate(to)}` };
   return {
     selection: selection ?? {},
     words: selection && [showPeriod(selection), person?.name].filter(Boolean).join(' · '),

@@ -14,10 +14,10 @@ type Unit = 'week' | 'month';
 export type TimeFilter = ReturnType<typeof useTimeFilter>;
 
 /** The period and person on show. The current week or month moves on with the calendar. */
-export function useTimeFilter(firstUnit: Unit, firstStaffId?: string) {
+export function useTimeFilter(first: Unit | PeriodChoice, firstStaffId?: string) {
   const { company } = useMember();
   const today = useToday();
-  const [chosen, setChosen] = useState<Unit | PeriodChoice>(firstUnit);
+  const [chosen, setChosen] = useState<Unit | PeriodChoice>(first);
   const [staffId, setStaffId] = useState(firstStaffId);
 
   const around = (unit: Unit, date: string) => periodAround(unit, date, company);
@@ -40,6 +40,7 @@ export function useTimeFilter(firstUnit: Unit, firstStaffId?: string) {
     isCurrent: typeof chosen === 'string',
     setPeriod,
     setStaffId,
+    showCurrent: (unit: Unit) => setChosen(unit),
     /** What steps to the period before or after, if there is one. */
     stepper(direction: 1 | -1) {
       const next = neighbourOf(period, direction, company);

@@ -32,6 +32,7 @@ const employeesIn =
   (staff, company) =>
     company.modules[module] && !manages(staff, module);
 const timeManagers = managersOf('time');
+const timeOwner: Rule = (staff, company) => staff.isOwner && company.modules.time;
 
 /**
  * Every route by its file's name, with the stage that it belongs to or the members who may open it.
@@ -58,6 +59,8 @@ const STACK: Record<string, Exclude<Stage, 'member'> | Rule> = {
   'replace-password': everyone,
   inbox: everyone,
   'planner/[id]': usersOf('schedule'),
+  'calendar-feed': (_, { modules }) => modules.schedule || modules.leave,
+  'import-staff': owner,
   'person/new': owner,
   'person/[id]/index': owner,
   'person/[id]/edit': owner,
@@ -74,10 +77,15 @@ const STACK: Record<string, Exclude<Stage, 'member'> | Rule> = {
   'my-report': usersOf('time'),
   'entry/[id]': usersOf('time'),
   'deleted-entries': usersOf('time'),
+  'ask-correction': usersOf('time'),
+  'my-corrections': usersOf('time'),
+  'correction/[id]': usersOf('time'),
   'entry-editor': timeManagers,
   'needs-review': timeManagers,
   'recorder-setup': timeManagers,
-  'recorder-list': (staff, company) => staff.isOwner && company.modules.time,
+  'recorder-list': timeOwner,
+  'close-period': timeOwner,
+  'pay-rules': timeOwner,
   'request-leave': usersOf('leave'),
   'leave-request/[id]': usersOf('leave'),
   'days-off/[id]': managersOf('leave'),

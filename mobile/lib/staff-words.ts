@@ -1,5 +1,6 @@
-import type { Staff } from '@tallyshift/core';
+import type { Staff, Terms } from '@tallyshift/core';
 import { appAddress } from './addresses';
+import { showHours, showMoney, showNumber } from './display';
 
 export const MODULES = [
   { name: 'time', label: 'Time', icon: 'watch-later' },
@@ -28,3 +29,10 @@ export const inviteMessage = (invite: {
     '2. Register, then choose “Enter an invite code”.',
     `3. Enter ${showInviteCode(invite.code)}. It works once, until ${invite.until}.`,
   ].join('\n');
+
+/** $18.50/h · 8 h a day · ×1.5 */
+export const describeTerms = (
+  { hourlyRate, dailyNormHours, overtimeMultiplier }: Terms,
+  currency: string,
+) =>
+  `${showMoney(hourlyRate, currency)}/h · ${showHours(dailyNormHours)} a day · ×${showNumber(overtimeMultiplier)}`;

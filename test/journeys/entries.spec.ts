@@ -12,6 +12,7 @@ test('a delegate corrects a tapped entry, and the employee reads who changed wha
   await bakery.tap(ana, '17:00', { via: 'qr' });
 
   const page = await openDevice({ as: dora, at: '/time' });
+  await page.getByRole('tab', { name: 'Entries' }).click();
   await button(page, /Ana.*Tapped/).click();
   await expect(page.getByText('Tapped by NFC')).toBeVisible();
   await expect(page.getByText('Tapped by QR code')).toBeVisible();
@@ -47,6 +48,7 @@ test('a night shift is typed, refused where it overlaps, mended, and deleted wit
   await setClock(bakery.at('2026-03-04 12:00'));
 
   const page = await openDevice({ as: bakery.owner, at: '/time', expectedErrors: /409/ });
+  await page.getByRole('tab', { name: 'Entries' }).click();
   await button(page, 'Add entry').click();
   await button(page, 'Person: Choose').click();
   await page.getByRole('radio', { name: 'Bob' }).click();
@@ -74,6 +76,7 @@ test('a night shift is typed, refused where it overlaps, mended, and deleted wit
 test('a tap at the door shows in the open list by itself', async ({ bakery, openDevice }) => {
   const ana = await bakery.hire('Ana');
   const page = await openDevice({ as: bakery.owner, at: '/time' });
+  await page.getByRole('tab', { name: 'Entries' }).click();
   await expect(page.getByText('No entries in this period')).toBeVisible();
   await bakery.tap(ana);
   await expect(button(page, /Ana.*Running/)).toBeVisible();

@@ -73,6 +73,7 @@ test('the list follows the person and the period that are chosen', async () => {
   await bakery.typeEntry(bob, '01:00', '03:00');
   await bakery.typeEntry(bob, '2026-02-25 01:00', '04:00');
   await launch(backend, { as: bakery.owner, at: '/time' });
+  await press('Entries', 'tab');
   expect(await screen.findByText('1 h')).toBeOnTheScreen();
 
   await press('Everyone');

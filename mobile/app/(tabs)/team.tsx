@@ -2,9 +2,15 @@ import { router } from 'expo-router';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { ADD_EMPLOYEE, FirstEmployee } from '@/components/team/first-employee';
 import { StaffList } from '@/components/team/staff-list';
-import { AddButton, Button, Loaded } from '@/components/ui';
+import { AddButton, Button, GlyphButton, Loaded } from '@/components/ui';
 import { useEveryone } from '@/hooks/use-everyone';
 import { useMember } from '@/hooks/use-standing';
+
+const IMPORT = {
+  label: 'Import from a file',
+  icon: 'upload-file',
+  onPress: () => router.push('/import-staff'),
+} as const;
 
 export default function Team() {
   const { staff } = useMember();
@@ -14,6 +20,7 @@ export default function Team() {
     <TabScreen
       title="Team"
       scroll={!hasEmployees}
+      actions={hasEmployees && <GlyphButton {...IMPORT} />}
       floating={hasEmployees && <AddButton {...ADD_EMPLOYEE} />}
     >
       <Loaded query={query}>
@@ -23,6 +30,7 @@ export default function Team() {
           ) : (
             <>
               <FirstEmployee line="A name and an hourly rate are enough. Then invite them to clock in by phone." />
+              <Button {...IMPORT} variant="quiet" compact />
               <Button
                 label="Edit my own name and rate"
                 variant="quiet"

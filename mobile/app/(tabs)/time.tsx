@@ -4,18 +4,21 @@ import { TeamReport } from '@/components/reports/team-report';
 import { ReviewWarning } from '@/components/review/review-warning';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { EntryList } from '@/components/time/entry-list';
+import { FillOffer } from '@/components/time/fill-offer';
 import { PeriodFilter } from '@/components/time/period-filter';
 import { PersonChip } from '@/components/time/person-choice';
+import { PresenceBoard } from '@/components/today/presence-board';
 import { AddButton, Button, Segments } from '@/components/ui';
 import { useTimeFilter } from '@/hooks/use-time-filter';
 
 const VIEWS = [
+  { value: 'today', label: 'Today' },
   { value: 'entries', label: 'Entries' },
   { value: 'report', label: 'Report' },
 ] as const;
 
 export default function TimeTab() {
-  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('entries');
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('today');
   const filter = useTimeFilter('week');
   const { selection, dateOnShow } = filter;
   const filters = (
@@ -32,6 +35,10 @@ export default function TimeTab() {
     filter.setStaffId(staffId);
     setView('entries');
   };
+  const showWeekOf = (staffId: string) => {
+    filter.showCurrent('week');
+    showEntriesOf(staffId);
+  };
 
   return (
     <TabScreen
@@ -44,10 +51,18 @@ export default function TimeTab() {
       floating={view === 'entries' && <AddButton label="Add entry" onPress={addEntry} />}
     >
       <Segments label="Time views" choices={VIEWS} value={view} onChange={setView} />
+      {view === 'today' && (
+        <PresenceBoard onOpenPerson={showWeekOf}>
+          <ReviewWarning />
+        </PresenceBoard>
+      )}
       {view === 'entries' && (
         <EntryList selection={selection}>
           {filters}
           <ReviewWarning />
+          {selection.staffId !== undefined && (
+            <FillOffer selection={{ ...selection, staffId: selection.staffId }} />
+          )}
         </EntryList>
       )}
       {view === 'report' && (

@@ -1,13 +1,13 @@
-import type { Report } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Caption, Card, StatusPill, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { showCount, showHours, showMoney } from '@/lib/display';
-import { reportColumns } from '@/lib/reports/report-columns';
+import type { ReportWithPlan } from '@/lib/reports-api';
+import { columnsWithPlan, showOverPlan } from '@/lib/reports/report-columns';
 
 interface Props {
-  report: Report;
-  person: Report['people'][number];
+  report: ReportWithPlan;
+  person: ReportWithPlan['people'][number];
   onPress: () => void;
 }
 
@@ -25,6 +25,8 @@ export function FiguresCard({ report, person, onPress }: Props) {
   const { name, pay, workedHours, overtimeHours, unpaidBreakHours, paidOffDays } = person;
   const details = [
     `${showHours(workedHours)} worked`,
+    person.plannedHours > 0 &&
+      `${showHours(person.plannedHours)} planned (${showOverPlan(person.overPlanHours)})`,
     overtimeHours > 0 && `${showHours(overtimeHours)} overtime`,
     unpaidBreakHours > 0 && `${showHours(unpaidBreakHours)} unpaid breaks`,
     paidOffDays > 0 && `${showCount(paidOffDays, 'paid day')} off`,
@@ -56,13 +58,13 @@ export function FiguresCard({ report, person, onPress }: Props) {
   );
 }
 
-export function FiguresTableHead({ report }: { report: Report }) {
+export function FiguresTableHead({ report }: { report: ReportWithPlan }) {
   return (
     <View style={[styles.line, styles.head]}>
       <View style={styles.nameCell}>
         <Caption>People</Caption>
       </View>
-      {reportColumns(report).map(({ label }) => (
+      {columnsWithPlan(report).map(({ label }) => (
         <Text key={label} aria-hidden variant="caption" color="muted" style={styles.cell}>
           {label}
         </Text>
@@ -72,7 +74,7 @@ export function FiguresTableHead({ report }: { report: Report }) {
 }
 
 export function FiguresTableRow({ report, person, onPress }: Props) {
-  const cells = reportColumns(report).map(({ label, show }) => ({
+  const cells = columnsWithPlan(report).map(({ label, show }) => ({
     label,
     value: show(person) ?? 'Hidden',
   }));

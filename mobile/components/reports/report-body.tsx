@@ -1,17 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BlankState, Loaded } from '@/components/ui';
-import type { useReport } from '@/hooks/use-report';
+import { space } from '@/constants/theme';
+import type { useReportWithPlan } from '@/hooks/use-report';
+import { useWideWindow } from '@/hooks/use-wide-window';
 import type { TimeSelection } from '@/lib/time/period-choice';
 import { ExportButton } from './export-button';
+import { PlanMeter } from './plan-meter';
 import { ReportSummary } from './report-summary';
 
 /** A report's totals, chart and export, or why there are none. */
 export function ReportBody({
   query,
   selection,
+  children,
 }: {
-  query: ReturnType<typeof useReport>;
+  query: ReturnType<typeof useReportWithPlan>;
   selection: TimeSelection;
+  /** Further actions, after the export. */
+  children?: ReactNode;
 }) {
+  const wide = useWideWindow();
   return (
     <Loaded query={query}>
       {(report) =>
@@ -24,10 +33,19 @@ export function ReportBody({
         ) : (
           <>
             <ReportSummary report={report} />
-            <ExportButton selection={selection} />
+            <PlanMeter {...report.totals} />
+            <View style={[styles.actions, wide && styles.sideBySide]}>
+              <ExportButton selection={selection} />
+              {children}
+            </View>
           </>
         )
       }
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: space.sm },
+  sideBySide: { flexDirection: 'row-reverse', alignItems: 'center' },
+});

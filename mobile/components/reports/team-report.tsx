@@ -1,9 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Caption, CardList } from '@/components/ui';
+import { Button, Caption, CardList } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useReport } from '@/hooks/use-report';
+import { useReportWithPlan } from '@/hooks/use-report';
+import { useMember } from '@/hooks/use-standing';
 import { useWideWindow } from '@/hooks/use-wide-window';
+import { mayOpen } from '@/lib/route-access';
 import type { TimeSelection } from '@/lib/time/period-choice';
 import { FiguresCard, FiguresTableHead, FiguresTableRow } from './person-figures';
 import { ReportBody } from './report-body';
@@ -16,8 +19,9 @@ interface Props {
 }
 
 export function TeamReport({ selection, onOpenPerson, children }: Props) {
-  const query = useReport(selection);
+  const query = useReportWithPlan(selection);
   const wide = useWideWindow();
+  const mayClose = mayOpen(useMember(), 'close-period');
   const report = query.data;
   const Figures = wide ? FiguresTableRow : FiguresCard;
   return (
@@ -32,7 +36,17 @@ export function TeamReport({ selection, onOpenPerson, children }: Props) {
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          <ReportBody query={query} selection={selection} />
+          <ReportBody query={query} selection={selection}>
+            {mayClose && (
+              <Button
+                label="Close a period"
+                icon="lock"
+                variant="quiet"
+                compact
+                onPress={() => router.push('/close-period')}
+              />
+            )}
+          </ReportBody>
           {report && report.people.length > 0 && (
             <View style={styles.caption}>
               {wide ? <FiguresTableHead report={report} /> : <Caption>People</Caption>}

@@ -1,16 +1,7 @@
 import type { ReviewItem } from '@tallyshift/core';
-import {
-  ConfirmationSheet,
-  FormEnd,
-  Loaded,
-  Sheet,
-  showBanner,
-  Text,
-  TextField,
-} from '@/components/ui';
+import { ConfirmationSheet, Loaded, Sheet, showBanner, Text } from '@/components/ui';
 import {
   namesSomeone,
-  useCorrectionAnswer,
   useDismissal,
   useWorkAround,
   type PersonItem,
@@ -19,7 +10,7 @@ import { KIND_WORDS } from '@/lib/review/review-words';
 import { DayAroundTap } from './day-around-tap';
 import { MissedTapFields } from './missed-tap';
 
-export type Fix = 'tap' | 'day' | 'dismiss' | 'accepted' | 'declined';
+export type Fix = 'tap' | 'day' | 'dismiss';
 
 interface Props<Which = Fix, Item = ReviewItem> {
   fix: Which;
@@ -49,21 +40,6 @@ function Dismissal({ item, onClose }: Omit<Props, 'fix'>) {
   );
 }
 
-function CorrectionAnswer({ fix, item, onClose }: Props<'accepted' | 'declined'>) {
-  const form = useCorrectionAnswer(item, fix, closeWith(onClose, `Correction ${fix}`));
-  const verb = fix === 'accepted' ? 'Accept' : 'Decline';
-  return (
-    <Sheet open title={`${verb} this correction?`} onClose={onClose}>
-      <TextField
-        label="Note (optional)"
-        hint={`${item.staffName} can read it.`}
-        {...form.field('decisionNote')}
-      />
-      <FormEnd form={form} label={verb} guarded={false} />
-    </Sheet>
-  );
-}
-
 function TimeFix({ fix, item, onClose }: Props<'tap' | 'day', PersonItem>) {
   const { data, error, isFetching, refetch } = useWorkAround(item);
   return (
@@ -84,7 +60,5 @@ function TimeFix({ fix, item, onClose }: Props<'tap' | 'day', PersonItem>) {
 
 export function FixSheet({ fix, item, onClose }: Props) {
   if (fix === 'dismiss') return <Dismissal item={item} onClose={onClose} />;
-  if (fix === 'accepted' || fix === 'declined')
-    return <CorrectionAnswer fix={fix} item={item} onClose={onClose} />;
   return namesSomeone(item) && <TimeFix fix={fix} item={item} onClose={onClose} />;
 }

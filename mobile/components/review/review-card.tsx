@@ -9,6 +9,7 @@ import { useMember } from '@/hooks/use-standing';
 import { showDate, showDuration } from '@/lib/display';
 import { explainItem, KIND_WORDS } from '@/lib/review/review-words';
 import { showSpan } from '@/lib/time/entry-words';
+import { CorrectionAnswer } from './correction-answer';
 import type { Fix } from './fix-sheet';
 
 interface Props {
@@ -21,8 +22,6 @@ function actionsFor({ item: { kind, staffId, entry, tap, change }, onFix }: Prop
   const opens = (fix: Fix, label: string) => ({ label, onPress: () => onFix(fix) });
   const dismiss = opens('dismiss', 'Dismiss');
   const addTap = opens('tap', 'Add a missed tap');
-  if (kind === 'correction_request')
-    return [opens('accepted', 'Accept'), opens('declined', 'Decline')];
   if (change) return [{ label: 'Open entry', onPress: () => openEntry(change.entryId) }, dismiss];
   if (tap) return staffId ? [addTap, opens('day', 'Check the day'), dismiss] : [dismiss];
   if (!entry) return [dismiss];
@@ -63,17 +62,21 @@ export function ReviewCard({ item, onFix }: Props) {
           reason={correction.note}
         />
       )}
-      <View style={styles.actions}>
-        {actions.map((action, index) => (
-          <Button
-            key={action.label}
-            {...action}
-            compact
-            variant={index === 0 && actions.length > 1 ? 'tinted' : 'secondary'}
-            style={index === 0 && actions.length > 2 ? styles.first : styles.action}
-          />
-        ))}
-      </View>
+      {correction ? (
+        <CorrectionAnswer key={item.id} item={item} />
+      ) : (
+        <View style={styles.actions}>
+          {actions.map((action, index) => (
+            <Button
+              key={action.label}
+              {...action}
+              compact
+              variant={index === 0 && actions.length > 1 ? 'tinted' : 'secondary'}
+              style={index === 0 && actions.length > 2 ? styles.first : styles.action}
+            />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

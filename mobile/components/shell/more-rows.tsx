@@ -39,6 +39,20 @@ const GROUPS: Record<string, Destination[]> = {
       detail: 'Hand over, download or delete the company',
     },
   ],
+  Payroll: [
+    {
+      href: '/close-period',
+      icon: 'lock',
+      label: 'Close the period',
+      detail: 'Check, lock and export',
+    },
+    {
+      href: '/pay-rules',
+      icon: 'more-time',
+      label: 'Overtime and breaks',
+      detail: 'Weekly overtime and the automatic break',
+    },
+  ],
   Planning: [
     {
       href: '/schedule-types',

@@ -5,6 +5,7 @@ import { usePersonActions } from '@/hooks/use-person-actions';
 import { searchFor } from '@/lib/search';
 import { describeRole } from '@/lib/staff-words';
 import { FirstEmployee } from './first-employee';
+import { PayPrivacy } from './pay-privacy';
 import { PermissionSwitches } from './permission-switches';
 import { PersonCard } from './person-card';
 import { NOBODY_FOUND } from './staff-list';
@@ -39,6 +40,7 @@ export function PermissionList({ everyone }: { everyone: Staff[] }) {
   if (people.length === 0) return <FirstEmployee line="Then you can hand them part of the work." />;
   return (
     <>
+      <PayPrivacy />
       <SearchBox label="Search by name" value={search} onChange={setSearch} />
       <CardList
         key={search}

@@ -4,6 +4,7 @@ import { Row, RowGroup, StatusPill, Totals } from '@/components/ui';
 import { useToday } from '@/hooks/use-now';
 import { useMember } from '@/hooks/use-standing';
 import { showDate, showHours, showMoney, showNumber } from '@/lib/display';
+import { describeTerms } from '@/lib/staff-words';
 
 /** Today's terms, and all dated terms once there is more than one set. */
 export function TermsRows({ person: { id, terms: history } }: { person: Staff }) {
@@ -22,22 +23,20 @@ export function TermsRows({ person: { id, terms: history } }: { person: Staff })
       />
       {history.length > 1 && (
         <RowGroup caption="Pay history">
-          {[...history]
-            .reverse()
-            .map(({ from, hourlyRate, dailyNormHours, overtimeMultiplier }) => (
-              <Row
-                key={from}
-                label={from === LIMITS.firstDate ? 'From the beginning' : `From ${showDate(from)}`}
-                detail={`${showMoney(hourlyRate, currency)}/h · ${showHours(dailyNormHours)} a day · ×${showNumber(overtimeMultiplier)}`}
-                trailing={
-                  <>
-                    {from > today && <StatusPill label="Planned" tone="accent" />}
-                    {from === current.from && <StatusPill label="Now" tone="success" />}
-                  </>
-                }
-                onPress={() => router.push({ pathname: '/person/[id]/edit', params: { id, from } })}
-              />
-            ))}
+          {[...history].reverse().map(({ from, ...terms }) => (
+            <Row
+              key={from}
+              label={from === LIMITS.firstDate ? 'From the beginning' : `From ${showDate(from)}`}
+              detail={describeTerms(terms, currency)}
+              trailing={
+                <>
+                  {from > today && <StatusPill label="Planned" tone="accent" />}
+                  {from === current.from && <StatusPill label="Now" tone="success" />}
+                </>
+              }
+              onPress={() => router.push({ pathname: '/person/[id]/edit', params: { id, from } })}
+            />
+          ))}
         </RowGroup>
       )}
     </>

@@ -1,6 +1,7 @@
 import { isLocked, readTimes, type EntryChange, type TimeEntry } from '@tallyshift/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { EntryCorrection } from '@/components/corrections/entry-correction';
 import {
   Button,
   FailureNotice,
@@ -100,6 +101,13 @@ export function EntryDetails({ entry, history }: { entry: TimeEntry; history: En
             value={showSpan(pause, zone)}
           />
         ))}
+        {entry.breaks.length === 0 && entry.unpaidBreakSeconds > 0 && (
+          <Row
+            icon="free-breakfast"
+            label="Automatic break"
+            value={showDuration(entry.unpaidBreakSeconds)}
+          />
+        )}
         {entry.end && (
           <Row
             icon="logout"
@@ -109,7 +117,12 @@ export function EntryDetails({ entry, history }: { entry: TimeEntry; history: En
           />
         )}
       </RowGroup>
-      {mayOpen(member, 'entry-editor') && !locked && <Corrections id={entry.id} />}
+      {!locked &&
+        (mayOpen(member, 'entry-editor') ? (
+          <Corrections id={entry.id} />
+        ) : (
+          <EntryCorrection entry={entry} />
+        ))}
     </>
   );
 }

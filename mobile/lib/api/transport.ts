@@ -9,7 +9,7 @@ interface TransportRequest {
   /** Asks for the reply's bytes instead of its JSON. */
   file?: boolean;
   signal: AbortSignal;
-  /** To be called whenever more of the reply has arrived. */
+  /** To be called whenever more of a file has left, or more of the reply has arrived. */
   onProgress: () => void;
 }
 

@@ -13,6 +13,6 @@ export function subjectOf(row: Notification): Href {
     case 'leaveDecision':
       return `/leave-request/${row.refId}`;
     case 'correctionDecision':
-      return '/my-hours';
+      return `/correction/${row.refId}`;
   }
 }

@@ -1,10 +1,11 @@
-import type { Report, ReportFigures } from '@tallyshift/core';
+import type { Report, ReportFigures, WorkedAndPlanned } from '@tallyshift/core';
 import { showHours, showMoney, showNumber } from '../display';
+import type { ReportWithPlan } from '../reports-api';
 
-interface Column {
+interface Column<Figures = ReportFigures> {
   label: string;
   /** Undefined for pay that the reader may not see. */
-  show: (figures: ReportFigures) => string | undefined;
+  show: (figures: Figures) => string | undefined;
 }
 
 /** The figures that a report has to show, in the order of its totals and its table. */
@@ -23,4 +24,20 @@ export function reportColumns({ totals, people, currency }: Report): Column[] {
     },
   ];
   return columns.filter((column) => column !== false);
+}
+
+/** +1.5 h, −8 h */
+export const showOverPlan = (hours: number) =>
+  `${['−', '±', '+'][Math.sign(hours) + 1]}${showHours(Math.abs(hours))}`;
+
+const PLAN_COLUMNS: Column<WorkedAndPlanned>[] = [
+  { label: 'Planned', show: ({ plannedHours }) => showHours(plannedHours) },
+  { label: 'Over plan', show: ({ overPlanHours }) => showOverPlan(overPlanHours) },
+];
+
+/** Where there is a plan, the table sets it beside the worked hours. */
+export function columnsWithPlan(report: ReportWithPlan): Column<WorkedAndPlanned>[] {
+  const columns = reportColumns(report);
+  if (report.totals.plannedHours === 0) return columns;
+  return [...columns.slice(0, 1), ...PLAN_COLUMNS, ...columns.slice(1)];
 }

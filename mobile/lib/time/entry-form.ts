@@ -132,14 +132,18 @@ export function timesSoFar(
   return data && placeTimes(data, zone, stored);
 }
 
-/** A new entry may go without a reason, and an edit may not. */
-export const entryFormSchema = (zone: string, stored?: EntryTimes) =>
+/** Unless told otherwise, a new entry may go without a reason, and an edit may not. */
+export const entryFormSchema = (
+  zone: string,
+  stored?: EntryTimes,
+  { needsReason = stored !== undefined } = {},
+) =>
   typedTimes
     .safeExtend({
       staffId: z.string().min(1, 'Choose a person.'),
       editReason: z
         .string()
-        .transform((text) => (stored ? text : text.trim() || undefined))
+        .transform((text) => (needsReason ? text : text.trim() || undefined))
         .pipe(reasonField.optional()),
     })
     .transform(({ staffId, editReason, ...typed }, context) => {

@@ -1,0 +1,15 @@
+import { Row, RowGroup, StatusPill } from '@/components/ui';
+
+const NEEDED = <StatusPill label="Needed" tone="accent" />;
+
+export const FileGuide = () => (
+  <RowGroup
+    caption="Columns"
+    footnote="One person a row, under these headings in any order. You see who is in the file before anyone is added."
+  >
+    <Row icon="person" label="Name" detail="Such as Ana Silva" trailing={NEEDED} />
+    <Row icon="payments" label="Rate" detail="By the hour: 18.50 or 18,50" trailing={NEEDED} />
+    <Row icon="schedule" label="Daily norm" detail="8 hours if left out" />
+    <Row icon="more-time" label="Overtime multiplier" detail="1.5 if left out" />
+  </RowGroup>
+);
