@@ -2,7 +2,12 @@ import { defineConfig } from 'vitest/config';
 
 const contractOn = (backend: 'real' | 'fake') => ({
   extends: true as const,
-  test: { name: backend, include: ['test/contract/*.test.ts'], provide: { backendKind: backend } },
+  test: {
+    name: backend,
+    include: ['test/contract/*.test.ts'],
+    provide: { backendKind: backend },
+    isolate: false,
+  },
 });
 
 export default defineConfig({
