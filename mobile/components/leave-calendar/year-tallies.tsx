@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.sm },
   item: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   tally: { width: 330, maxWidth: '100%' },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   sample: { width: 22, height: 14, borderRadius: 4 },
 });

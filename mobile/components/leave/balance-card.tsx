@@ -46,7 +46,7 @@ export function BalanceCard({ balance }: { balance: TypedBalance }) {
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   meter: { flexDirection: 'row', gap: 2 },
   share: { height: 10, borderRadius: radius.round },
 });

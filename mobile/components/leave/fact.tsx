@@ -30,5 +30,5 @@ export function Fact({ icon, quiet, lines, children }: Props) {
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: space.sm },
-  words: { flex: 1, marginTop: -1 },
+  words: { flex: 1, minWidth: 0, marginTop: -1 },
 });

@@ -3,17 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { AlertOffer } from '@/components/notifications/alert-offer';
 import { AddButton, Caption } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useMember } from '@/hooks/use-standing';
 import { LeaveList } from './leave-list';
 import { YearBalances } from './year-balances';
 
 /** One person's totals, then their requests. */
 export function PersonLeave({ staffId }: { staffId: string }) {
+  const own = useMember().staff.id === staffId;
   return (
     <LeaveList
       filter={{ staffId }}
       blankLine="Press + to ask for days off, or to report sick days."
     >
-      <AlertOffer once />
+      {own && <AlertOffer once />}
       <YearBalances staffId={staffId} />
       <View style={styles.caption}>
         <Caption>Requests</Caption>

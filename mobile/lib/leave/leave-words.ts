@@ -34,7 +34,7 @@ export const showDays = (dates: IsoDate[]) => runsOf(dates).map(showRun).join(',
 /** 2 taken · 1 pending */
 export const describeTally = (tally: Pick<LeaveBalance, 'taken' | 'planned' | 'pending'>) =>
   DAY_STATES.filter(({ state }) => tally[state] > 0)
-    .map(({ state }) => `${tally[state]} ${state}`)
+    .map(({ state }) => `${tally[state]}\u00A0${state}`)
     .join(' · ');
 
 export function describeShifts(shifts: LeavePreview['shifts']) {
