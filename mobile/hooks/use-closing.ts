@@ -2,16 +2,17 @@ import {
   addDays,
   dateField,
   monthAround,
-  payWeekOf,
+  periodQuery,
   type IsoDate,
   type Period,
 } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 import { looseEndsQuery } from '@/lib/closing-api';
 import { showDate } from '@/lib/display';
 import { exportWorkbook } from '@/lib/reports-api';
-import { periodAround } from '@/lib/time/period-choice';
+import { periodToClose } from '@/lib/time/period-choice';
 import { useCompanyChange } from './use-company-change';
 import { useToday } from './use-now';
 import { usePolling } from './use-polling';
@@ -21,16 +22,9 @@ import { useMember } from './use-standing';
 import { useTimeFilter } from './use-time-filter';
 import { useWrite } from './use-write';
 
-/** Starts on last month, or on last week where the lock shows that the company closes weeks. */
 export function usePeriodToClose() {
-  const { company } = useMember();
-  const today = useToday();
-  const lock = company.lockedThrough;
-  const weekly =
-    lock && lock !== monthAround(lock).to && lock === payWeekOf(company.payRules, lock).to;
-  const unit = weekly ? 'week' : 'month';
-  const lastDay = addDays(periodAround(unit, today, company).from, -1);
-  return useTimeFilter(periodAround(unit, lastDay, company));
+  const { data: asked } = periodQuery.safeParse(useLocalSearchParams());
+  return useTimeFilter(periodToClose(useMember().company, useToday(), asked));
 }
 
 export const useLooseEnds = (to: IsoDate) =>

@@ -41,7 +41,11 @@ export function useCorrectionForm(date: IsoDate, entry?: TimeEntry) {
   const zone = company.timeZone;
   const [stored] = useState(() => entry && readTimes(entry));
   const defaults: EntryFormValues = stored
-    ? { ...filledEntryForm(staff.id, stored, zone), open: false }
+    ? {
+        ...filledEntryForm(staff.id, stored, zone),
+        open: false,
+        editReason: stored.end ? '' : 'I forgot to tap out',
+      }
     : blankEntryForm(date, staff.id);
 
   const form = useSavingForm({

@@ -8,6 +8,7 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showBanner } from '@/components/ui';
+import { CallFailure } from '@/lib/api/failure';
 import { workAroundQuery, type WorkAround } from '@/lib/review-api';
 import { asRuleEntry, foreseeTap } from '@/lib/review/foresee-tap';
 import { missedTapSchema, proposeTap, typedMoment } from '@/lib/review/missed-tap-form';
@@ -60,5 +61,10 @@ export function useCorrectionAnswer({ id }: ReviewItem) {
   const { api } = useServices();
   return useWrite((body: CorrectionDecision) => api.decideCorrection({ params: { id }, body }), {
     onSuccess: ({ status }) => showBanner(`Correction ${status}`),
+    onError(error) {
+      // Its card is about to leave the list, which would look like success.
+      if (error instanceof CallFailure && error.code === 'already_decided')
+        showBanner(error.message, 'danger');
+    },
   });
 }

@@ -72,6 +72,17 @@ test('closing locks and exports, and the lock moves back but not forward', async
   expect(await lock()).toBe('2026-02-19');
 });
 
+test.each([
+  ['2026-02-22', '', 'Feb 23 – Mar 1, 2026'],
+  ['2026-01-31', '?from=2026-03-02&to=2026-03-08', 'February 2026'],
+  [null, '?from=2026-02-01&to=2026-02-15', 'Feb 1 – Feb 15, 2026'],
+])('locked up to %s, the address “%s” starts on %s', async (lockedThrough, query, shown) => {
+  const { backend, bakery } = await fakeBakery();
+  await bakery.owner.api.changeCompany({ id: bakery.company.id, lockedThrough });
+  await launch(backend, { as: bakery.owner, at: `/close-period${query}` });
+  expect(await screen.findByText(shown)).toBeOnTheScreen();
+});
+
 test('a delegate cannot close a period', async () => {
   const { ana, open } = await withAna();
   await open(ana);

@@ -92,6 +92,19 @@ test('a note goes with the answer to a correction request', async () => {
   expect((await ana.api.listCorrections()).items).toMatchObject([{ decisionNote: 'We were shut' }]);
 });
 
+test('accepting a request that was just withdrawn says so', async () => {
+  const { bakery, ana, review, entries } = await withAna();
+  const times = { start: bakery.at('01:00'), end: bakery.at('07:00') };
+  const { id } = await ana.api.askCorrection({ ...times, note: 'Early' });
+  await review();
+  await screen.findByText('Accept');
+  await ana.api.decideCorrection({ id, status: 'withdrawn' });
+  await press('Accept');
+  await screen.findByText('Nothing to review');
+  expect(screen.getByText('This request is already withdrawn.')).toBeOnTheScreen();
+  expect(await entries()).toEqual([]);
+});
+
 test('the owner is shown the paid days that a delegate gave themselves', async () => {
   const { ana, review } = await withAna({ perms: { schedule: true } });
   const [vacation] = (await ana.api.listOffTypes()).items;

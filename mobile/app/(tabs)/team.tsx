@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { ADD_EMPLOYEE, FirstEmployee } from '@/components/team/first-employee';
 import { StaffList } from '@/components/team/staff-list';
-import { AddButton, Button, GlyphButton, Loaded } from '@/components/ui';
+import { AddButton, Button, Loaded } from '@/components/ui';
 import { useEveryone } from '@/hooks/use-everyone';
 import { useMember } from '@/hooks/use-standing';
 
@@ -20,7 +20,17 @@ export default function Team() {
     <TabScreen
       title="Team"
       scroll={!hasEmployees}
-      actions={hasEmployees && <GlyphButton {...IMPORT} />}
+      actions={
+        hasEmployees && (
+          <Button
+            label="Import"
+            aria-label={IMPORT.label}
+            variant="tinted"
+            compact
+            onPress={IMPORT.onPress}
+          />
+        )
+      }
       floating={hasEmployees && <AddButton {...ADD_EMPLOYEE} />}
     >
       <Loaded query={query}>

@@ -1,11 +1,16 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
-import { Button, Card, ConfirmationSheet, Row, RowGroup, Text } from '@/components/ui';
+import { Button, Card, ConfirmationSheet, Row, RowGroup, showBanner, Text } from '@/components/ui';
 import { useFeedStep, type FeedStep } from '@/hooks/use-calendar-feed';
 
 // Android's calendar opens no webcal address: there it is added on the calendar's web site.
 const CAN_SUBSCRIBE = Platform.OS !== 'android';
+
+const subscribeTo = (address: string) =>
+  Linking.openURL(address.replace(/^https?:/, 'webcal:')).catch(() =>
+    showBanner('No calendar app opened. Copy the address instead.', 'danger'),
+  );
 
 const QUESTIONS = {
   renewFeed: {
@@ -49,11 +54,7 @@ export function FeedControls({ address }: { address: string }) {
         </Text>
       </Card>
       {CAN_SUBSCRIBE && (
-        <Button
-          label="Subscribe"
-          icon="event-available"
-          onPress={() => Linking.openURL(address.replace(/^https?:/, 'webcal:'))}
-        />
+        <Button label="Subscribe" icon="event-available" onPress={() => subscribeTo(address)} />
       )}
       <Button
         label={copied ? 'Copied' : 'Copy address'}
@@ -61,7 +62,7 @@ export function FeedControls({ address }: { address: string }) {
         variant={CAN_SUBSCRIBE ? 'secondary' : 'primary'}
         onPress={() => setStringAsync(address).then(setCopied)}
       />
-      <RowGroup footnote="Anyone with the address can see your shifts. Renew it if it gets out.">
+      <RowGroup footnote="Anyone with the address can see your shifts and leave. Renew it if it gets out.">
         <Row
           icon="autorenew"
           tone="accent"

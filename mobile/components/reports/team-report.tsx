@@ -22,6 +22,7 @@ export function TeamReport({ selection, onOpenPerson, children }: Props) {
   const query = useReportWithPlan(selection);
   const wide = useWideWindow();
   const mayClose = mayOpen(useMember(), 'close-period');
+  const { from, to } = selection;
   const report = query.data;
   const Figures = wide ? FiguresTableRow : FiguresCard;
   return (
@@ -43,7 +44,7 @@ export function TeamReport({ selection, onOpenPerson, children }: Props) {
                 icon="lock"
                 variant="quiet"
                 compact
-                onPress={() => router.push('/close-period')}
+                onPress={() => router.push({ pathname: '/close-period', params: { from, to } })}
               />
             )}
           </ReportBody>
