@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
+  breaksField,
   dateField,
   instantField,
   loginInput,
@@ -8,6 +9,7 @@ import {
   redeemInput,
   timeField,
   typedNumber,
+  workDaysField,
 } from '..';
 
 test.each([
@@ -74,4 +76,22 @@ test.each([
   [nameField, [' ', 'a\0b', '\ud83e', 'a'.repeat(101)]],
 ])('field %# refuses what is out of bounds', (field, values) => {
   expect(values.filter((value) => field.safeParse(value).success)).toEqual([]);
+});
+
+test.each([
+  '2026-03-02T13:00Z',
+  '2026-03-02T08:00-05:00',
+  '2026-03-02T08:00:00-05',
+  '2026-03-02T18:30:00.250+0530',
+])('%s is 13:00 UTC', (text) => expect(instantField.parse(text)).toBe('2026-03-02T13:00:00Z'));
+
+test('a megabyte of digits that ends in a letter is not a number', () => {
+  expect(typedNumber.safeParse(`${'1'.repeat(2 ** 20)}x`).success).toBe(false);
+});
+
+test.each([
+  [workDaysField, 'Choose at most 7 days.'],
+  [breaksField, 'An entry can have at most 20 breaks.'],
+])('list %# is refused for its length, without a look at its items', (field, message) => {
+  expect(field.safeParse(Array(21).fill(9)).error.issues).toMatchObject([{ message }]);
 });

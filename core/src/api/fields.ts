@@ -31,6 +31,7 @@ export const weekdayField = z.int(BAD_WEEKDAY).min(0, BAD_WEEKDAY).max(6, BAD_WE
 export const workDaysField = z
   .array(weekdayField)
   .min(1, 'Choose at least one day.')
+  .max(7, 'Choose at most 7 days.')
   .overwrite((days) => [...new Set(days)].sort())
   .nullable();
 
@@ -49,9 +50,20 @@ export const dateField = z.iso
   .date({ error: 'Enter a real date.', abort: true })
   .refine(inYearRange, YEAR_OUT_OF_RANGE);
 
+const BAD_INSTANT = 'Enter a real date and time.';
+
+/** ISO 8601 may leave out the seconds, and an offset's colon or minutes. The check needs them all. */
+const writtenInFull = (instant: string) =>
+  instant
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)?$/, (_, hours: string, minutes = '00') => `${hours}:${minutes}`);
+
 /** Any offset comes in, and UTC in whole seconds comes out. */
-export const anyInstantField = z.iso
-  .datetime({ offset: true, error: 'Enter a real date and time.', abort: true })
+export const anyInstantField = z
+  .string(BAD_INSTANT)
+  .overwrite(writtenInFull)
+  .meta({ format: 'date-time' })
+  .pipe(z.iso.datetime({ offset: true, error: BAD_INSTANT, abort: true }))
   .transform((text) => toInstant(toSeconds(text)));
 
 export const instantField = anyInstantField.refine(inYearRange, YEAR_OUT_OF_RANGE);

@@ -22,7 +22,7 @@ const timeCursorField = z
   .string()
   .transform((cursor) => ({ at: cursor.slice(0, 20), id: cursor.slice(21) }))
   .refine(
-    ({ at, id }) => instantField.safeParse(at).success && idField.safeParse(id).success,
+    ({ at, id }) => instantField.safeParse(at).data === at && idField.safeParse(id).success,
     'Pass a nextCursor from this list.',
   );
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const PLAIN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+const PLAIN = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;
 const COMMA_GROUPS = /^-?\d{1,3}(,\d{3})+(\.\d+)?$/;
 const DOT_GROUPS = /^-?\d{1,3}(\.\d{3})+(,\d+)?$/;
 const SPACE_GROUPS = /^-?\d{1,3}(\s\d{3})+([.,]\d+)?$/;

@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { inModules, type Endpoint } from '../api/endpoint';
 import { idField, idParams, instantField, reasonField, shown } from '../api/fields';
 import { pageOf, timeListQuery } from '../api/paging';
+import { LIMITS } from '../limits';
 import { TAP_VIAS } from './entry';
+import { TOO_MANY_BREAKS } from './entry-times';
 
-export const breaksField = z.array(
-  z.object({ start: instantField, end: instantField, paid: z.boolean().default(false) }),
-);
+export const breaksField = z
+  .array(z.object({ start: instantField, end: instantField, paid: z.boolean().default(false) }))
+  .max(LIMITS.breaksPerEntry, TOO_MANY_BREAKS);
 
 const times = { start: instantField, end: instantField.nullable(), breaks: breaksField };
 

@@ -26,6 +26,8 @@ export const readTimes = converter(toSeconds);
 /** From seconds to the API's instants. */
 export const showTimes = converter(toInstant);
 
+export const TOO_MANY_BREAKS = `An entry can have at most ${LIMITS.breaksPerEntry} breaks.`;
+
 /** What is wrong with these times in themselves, each beside the field to mend. */
 export function timesProblems({ start, end, breaks }: EntryTimes) {
   const latestEnd = start + LIMITS.entryHours * HOUR;
@@ -34,9 +36,7 @@ export function timesProblems({ start, end, breaks }: EntryTimes) {
   if (end !== null && end > latestEnd) {
     return problem(`An entry can be at most ${LIMITS.entryHours} hours long.`, 'end');
   }
-  if (breaks.length > LIMITS.breaksPerEntry) {
-    return problem(`An entry can have at most ${LIMITS.breaksPerEntry} breaks.`, 'breaks');
-  }
+  if (breaks.length > LIMITS.breaksPerEntry) return problem(TOO_MANY_BREAKS, 'breaks');
   return breaks.flatMap((pause, index) => {
     const beside = (field: string, message: string) => problem(message, 'breaks', index, field);
     if (pause.end <= pause.start) return beside('end', 'A break must end after it starts.');
