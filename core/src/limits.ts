@@ -20,6 +20,7 @@ export const LIMITS = {
   leaveDays: 60,
   fillDays: 31,
   importRows: 100_000,
+  importCells: 1_000_000,
   waitSeconds: 25,
   bodyBytes: 1024 * 1024,
   largeBodyBytes: 5 * 1024 * 1024,

@@ -17,6 +17,8 @@ const FIELDS = Object.keys(COLUMNS) as Field[];
 
 const MOST_ERRORS = 100;
 
+const TOTAL = /^(grand |sub-?)?totals?:?$/i;
+
 function textOf(cell: unknown): string {
   // A spreadsheet shows 15 digits, and hides the binary noise after them.
   if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
@@ -80,8 +82,19 @@ function readRow(cells: string[], fields: (Field | undefined)[]) {
 const unreadable = (message: string, fields?: Record<string, string>) =>
   new Refusal('invalid', { message, fields });
 
-/** The people in a table. A name that the team already has is marked, so that nobody is added twice. */
-export function readStaffTable(table: StaffTable, team: Pick<Person, 'name'>[]): ImportedPerson[] {
+export function checkTableSize(rows: number, columns: number) {
+  const { importRows, importCells } = LIMITS;
+  if (rows <= importRows && rows * columns <= importCells) return;
+  throw unreadable(
+    `This file reaches to row ${rows} and column ${columns}. The limit is ${importRows} rows and ${importCells} cells, empty ones included. Copy the staff into a new file.`,
+  );
+}
+
+const keyOf = (name: string) => textOf(name).toLowerCase();
+
+type ListedPerson = Omit<ImportedPerson, 'onTeam'>;
+
+export function readStaffTable(table: StaffTable): ListedPerson[] {
   const headingsAt = table.findIndex(isHeadingRow);
   if (headingsAt < 0) throw unreadable('No row has the headings Name and Rate.');
   const fields = fieldsIn(table[headingsAt] ?? []);
@@ -89,13 +102,12 @@ export function readStaffTable(table: StaffTable, team: Pick<Person, 'name'>[]):
   if (twice)
     throw unreadable(`Two columns hold the ${COLUMNS[twice][0].toLowerCase()}. Remove one.`);
 
-  const keyOf = (name: string) => textOf(name).toLowerCase();
-  const onTeam = new Set(team.map((person) => keyOf(person.name)));
-  const people = new Map<string, ImportedPerson>();
+  const people = new Map<string, ListedPerson>();
   const problems: [row: number, problem: string][] = [];
   for (const [index, raw] of table.entries()) {
     const cells = raw.map(textOf);
     if (index <= headingsAt || !cells.some(Boolean) || isHeadingRow(cells)) continue;
+    if (TOTAL.test(cells[fields.indexOf('name')] ?? '')) continue;
     const row = index + 1;
     const person = readRow(cells, fields);
     const key = typeof person === 'string' ? '' : keyOf(person.name);
@@ -106,12 +118,11 @@ export function readStaffTable(table: StaffTable, team: Pick<Person, 'name'>[]):
         row,
         `Row ${namesake.row} has the same name. Add an initial to tell them apart.`,
       ]);
-    else people.set(key, { ...person, row, onTeam: onTeam.has(key) });
+    else people.set(key, { ...person, row });
     if (people.size > LIMITS.staffPerCompany || problems.length === MOST_ERRORS) break;
   }
 
   const items = [...people.values()];
-  checkTeamSize(team.length + items.filter((person) => !person.onTeam).length);
   if (problems[0]) {
     throw unreadable(
       `Row ${problems[0].join(': ')}`,
@@ -119,5 +130,13 @@ export function readStaffTable(table: StaffTable, team: Pick<Person, 'name'>[]):
     );
   }
   if (items.length === 0) throw unreadable('There is nobody under the headings.');
+  return items;
+}
+
+/** Marks the names that the team already has, so that nobody is added twice. */
+export function markOnTeam(listed: ListedPerson[], team: Pick<Person, 'name'>[]): ImportedPerson[] {
+  const names = new Set(team.map((person) => keyOf(person.name)));
+  const items = listed.map((person) => ({ ...person, onTeam: names.has(keyOf(person.name)) }));
+  checkTeamSize(team.length + items.filter((person) => !person.onTeam).length);
   return items;
 }

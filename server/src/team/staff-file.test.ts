@@ -17,7 +17,7 @@ const HEADINGS = {
   dailyNormHours: 'Daily norm',
 };
 
-const read = async (bytes) => readStaffTable(await readStaffFile(bytes), []);
+const read = async (bytes) => readStaffTable(await readStaffFile(bytes));
 
 async function workbookOf(sheets) {
   const workbook = new ExcelJS.Workbook();
@@ -82,7 +82,38 @@ test('a workbook’s formulas, times and cover sheet are read as they show', asy
   ]);
 });
 
+async function anaWith(address, cell) {
+  const workbook = new ExcelJS.Workbook();
+  const sheet = workbook.addWorksheet('Staff');
+  sheet.addRows([
+    ['Name', 'Rate', 'Daily norm', 'Notes'],
+    ['Ana', 20, 6],
+  ]);
+  Object.assign(sheet.getCell(address), cell);
+  return workbook.xlsx.writeBuffer();
+}
+
 test.each([
+  ['a row of totals', () => Buffer.from('Name,Rate,Daily norm\nAna,20,6\nTOTAL:,20,6')],
+  ['an error in another column', () => anaWith('D2', { value: { error: '#N/A' } })],
+  ['a far cell with only a format', () => anaWith('XFD200000', { numFmt: '0.00' })],
+])('%s is passed over', async (_, file) => {
+  expect(await read(await file())).toMatchObject([{ name: 'Ana', dailyNormHours: 6 }]);
+});
+
+test.each([
+  ['Daily norm “#N/A”', () => anaWith('C2', { value: { error: '#N/A' } })],
+  [
+    'Daily norm “#DIV/0!”',
+    () => anaWith('C2', { value: { formula: '30/0', result: { error: '#DIV/0!' } } }),
+  ],
+  ['Daily norm “=30/5”', () => anaWith('C2', { value: { formula: '30/5' } })],
+  ['row 90000 and column 16384', () => anaWith('XFD90000', { value: 'x' })],
+  [
+    'row 101 and column 16002',
+    () => Buffer.from(`Name,Rate${','.repeat(16_000)}${'\nAna,1'.repeat(100)}`),
+  ],
+  ['limit is 100000 rows', () => Buffer.from(`Name,Rate${'\n'.repeat(100_000)}Ana,1`)],
   ['CSV UTF-8', () => Buffer.from('Name;Rate\nZoë;18', 'latin1')],
   ['headings Name and Rate', () => Buffer.from('Ana,18')],
   ['nobody under the headings', () => Buffer.from('Name,Rate\n')],

@@ -1,12 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { isHeadingRow, LIMITS, Refusal, type StaffTable } from '@tallyshift/core';
-import { unzipSync } from 'fflate';
+import { checkTableSize, isHeadingRow, LIMITS, Refusal, type StaffTable } from '@tallyshift/core';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/universal';
+import { readSheets } from './staff-workbook';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const ROWS_ABOVE_HEADINGS = 50;
-const UNPACKED_MB = 20;
 const ZIP = '504b0304';
 const COMPOUND_FILE = 'd0cf11e0';
 
@@ -31,23 +29,15 @@ function readCsv(bytes: Uint8Array): StaffTable {
     throw unreadable(
       `Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed properly.`,
     );
+  checkTableSize(
+    data.length,
+    data.reduce((widest, row) => Math.max(widest, row.length), 0),
+  );
   return data;
 }
 
 async function readXlsx(bytes: Uint8Array): Promise<StaffTable> {
-  let unpacked = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      unpacked += originalSize;
-      return false;
-    },
-  });
-  if (unpacked > UNPACKED_MB * 2 ** 20) {
-    throw unreadable(
-      `This workbook unpacks to more than ${UNPACKED_MB} MB. Save the staff sheet as a file of its own.`,
-    );
-  }
-  const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
+  const sheets = await readSheets(bytes);
   const lists = sheets.filter(({ data }) => data.slice(0, ROWS_ABOVE_HEADINGS).some(isHeadingRow));
   if (lists.length > 1) {
     throw unreadable(
@@ -64,17 +54,13 @@ export async function readStaffFile(bytes: Uint8Array): Promise<StaffTable> {
     throw unreadable(
       'This is an old .xls workbook, or one with a password. Save it as a plain .xlsx.',
     );
-  const table =
-    signature === ZIP
-      ? await readXlsx(bytes).catch((error: unknown) => {
-          throw error instanceof Refusal
-            ? error
-            : unreadable(
-                'This file is damaged, or is no .xlsx workbook. Save it again as .xlsx or CSV.',
-              );
-        })
-      : readCsv(bytes);
-  if (table.length > LIMITS.importRows)
-    throw unreadable(`A file can have at most ${LIMITS.importRows} rows, empty ones included.`);
-  return table;
+  return signature === ZIP
+    ? await readXlsx(bytes).catch((error: unknown) => {
+        throw error instanceof Refusal
+          ? error
+          : unreadable(
+              'This file is damaged, or is no .xlsx workbook. Save it again as .xlsx or CSV.',
+            );
+      })
+    : readCsv(bytes);
 }
