@@ -31,8 +31,12 @@ const NUDGE = 1e-10;
 export const dayNumber = (reading: Seconds) =>
   DAY_NUMBER_OF_1970 + reading / DAY + (reading % DAY ? NUDGE : 0);
 
-// A spreadsheet reads _x0041_ as the letter A, unless its underscore is escaped the same way.
-const literal = (text: string) => text.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
+// A spreadsheet reads _x0041_ as the letter A. That spells such an underscore, and what XML cannot hold.
+const literal = (text: string) =>
+  text.replace(
+    /_(?=x[0-9a-f]{4})|(?![\t\n])[\p{Cc}\ufffe\uffff]/giu,
+    (sign) => `_x${sign.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
 
 /** Adds a sheet with frozen headings. Each row is written out as soon as it is added. */
 export function addSheet(

@@ -80,6 +80,8 @@ test('names stay text, no cell is a formula, and headings are frozen', async () 
     'Two\nlines',
     '007',
     'a_x0041_b',
+    'a\uffff\ufffeb',
+    'a\u0001\r\nb',
     '李明 🥐',
     '__proto__',
   ];
