@@ -7,6 +7,17 @@ const BAD_SMTP = 'must be a mail server’s address, such as smtps://user:passwo
 const BAD_SENDER =
   'must be the address that mail comes from, such as Tallyshift <time@example.com>';
 const BAD_PUBLIC_URL = 'must be the address that people open, such as https://time.example.com';
+const BAD_PROXY = 'must be your proxies’ addresses, such as 127.0.0.1,10.0.0.0/8';
+
+const proxy = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const isProxyList = (text: string) =>
+  text.split(',').every((each) => proxy.safeParse(each.trim()).success);
 
 const SENDER = /^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/;
 
@@ -20,7 +31,9 @@ const settings = z
       .max(65_535, BAD_PORT)
       .default(3000),
     HOST: z.string().default('127.0.0.1'),
-    TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+    TRUST_PROXY: z
+      .union([z.stringbool(), z.string().refine(isProxyList, BAD_PROXY)], BAD_PROXY)
+      .default(false),
     PUBLIC_URL: z.url({ protocol: /^https?$/, error: BAD_PUBLIC_URL }).optional(),
     SMTP_URL: z
       .string()
