@@ -39,3 +39,16 @@ test('a report that starts mid-week knows the whole week, also after Monday chan
   await owner.api.deleteEntry({ id: monday.id, editReason: 'Wrong person' });
   expect(await sunday()).toBe(0);
 });
+
+test('today’s settings, sent again without a date, leave a planned change alone', async ({
+  bakery,
+  owner,
+}) => {
+  const { id } = bakery.company;
+  const off = { weeklyOvertimeHours: null, autoBreak: null };
+  const on = { weeklyOvertimeHours: 40, autoBreak: { afterHours: 6, minutes: 30 } };
+  const rulesAfter = async (change) => (await owner.api.changeCompany({ id, ...change })).payRules;
+  await rulesAfter({ ...on, termsFrom: '2026-06-01' });
+  expect(await rulesAfter(off)).toMatchObject([off, { ...on, from: '2026-06-01' }]);
+  expect(await rulesAfter({ ...off, termsFrom: '2026-06-01' })).toMatchObject([off]);
+});

@@ -40,11 +40,17 @@ export const newCompany = (
 });
 
 function changePayRules({ payRules }: Company, change: CompanyChange, today: IsoDate) {
-  const { weekStart, weeklyOvertimeHours, autoBreak, termsFrom } = change;
+  const { weekStart, termsFrom } = change;
+  // Without a date, neither today's value nor the one that replies show disturbs a planned change.
+  const unlessInForce = <Rule extends 'weeklyOvertimeHours' | 'autoBreak'>(rule: Rule) =>
+    termsFrom || !dequal(change[rule], termsOn(payRules, today)[rule]) ? change[rule] : undefined;
   const nextWeek = addDays(payWeekOf(payRules, today).to, 1);
   const changed = changeDated(
     payRules,
-    { weeklyOvertimeHours, autoBreak },
+    {
+      weeklyOvertimeHours: unlessInForce('weeklyOvertimeHours'),
+      autoBreak: unlessInForce('autoBreak'),
+    },
     termsFrom,
     LIMITS.lastDate,
     today,
