@@ -12,6 +12,18 @@ test('one press adds the usual shifts and opens the grid', async () => {
   expect(items.map(({ name }) => name)).toEqual(['Morning', 'Day', 'Night']);
 });
 
+test('days off show in the grid before there is any shift type', async () => {
+  const { backend, bakery } = await fakeBakery();
+  const { api, id: staffId } = bakery.owner;
+  const [vacation] = (await api.listOffTypes({})).items;
+  await api.saveCells({
+    cells: [{ staffId, date: '2026-03-04', kind: 'off', typeId: vacation.id }],
+  });
+  await launch(backend, { as: bakery.owner, at: '/schedule' });
+  expect(await screen.findByLabelText('Olivia, Wed, Mar 4: Vacation')).toBeOnTheScreen();
+  expect(screen.getByText('No shifts yet')).toBeOnTheScreen();
+});
+
 test('an overnight shift is added once its break fits', async () => {
   const { backend, bakery } = await fakeBakery();
   await launch(backend, { as: bakery.owner, at: '/more' });

@@ -76,6 +76,7 @@ function OpenedCell({ place }: { place: CellPlace }) {
           <Button
             label="Repeat a pattern"
             icon="repeat"
+            disabled={offered('shift').length === 0}
             variant="tinted"
             compact
             onPress={() => setRepeating(true)}

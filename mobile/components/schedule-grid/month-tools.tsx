@@ -11,7 +11,7 @@ import { showDate } from '@/lib/display';
 interface Props {
   month: Period;
   onChange: (month: Period) => void;
-  onCopyWeek: () => void;
+  onCopyWeek?: () => void;
   children: ReactNode;
 }
 
@@ -39,7 +39,8 @@ export function MonthTools({ month, onChange, onCopyWeek, children }: Props) {
         label={wide ? 'Copy a week' : 'Copy'}
         aria-label="Copy a week"
         icon={wide ? 'content-copy' : undefined}
-        onPress={onCopyWeek}
+        disabled={!onCopyWeek}
+        onPress={() => onCopyWeek?.()}
       />
       <Button
         {...tool}

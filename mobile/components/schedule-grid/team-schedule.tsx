@@ -27,13 +27,10 @@ export function TeamSchedule() {
   // A failed save is reported beside Save, and the read that fails after it adds nothing.
   const drafting = useStore(store, ({ earlier }) => earlier.length > 0);
   const error = grid && drafting ? null : query.error;
+  const noShifts = grid?.types.shifts.length === 0;
+  // Approved leave is on the schedule even before there is a shift type.
+  const blank = noShifts && !drafting && Object.keys(grid.saved).length === 0;
 
-  if (grid?.types.shifts.length === 0)
-    return (
-      <ScrollView>
-        <NoShiftsYet />
-      </ScrollView>
-    );
   return (
     <View style={styles.page}>
       <ScrollView
@@ -42,7 +39,11 @@ export function TeamSchedule() {
         style={styles.scroller}
         contentContainerStyle={styles.content}
       >
-        <MonthTools month={month} onChange={setMonth} onCopyWeek={() => setCopying(true)}>
+        <MonthTools
+          month={month}
+          onChange={setMonth}
+          onCopyWeek={grid && !blank ? () => setCopying(true) : undefined}
+        >
           {query.largeTeam && (
             <SearchBox
               label="Find a person"
@@ -54,22 +55,27 @@ export function TeamSchedule() {
         </MonthTools>
         <View style={styles.middle}>
           <Loaded query={{ ...query, error }}>
-            {(open) => (
-              <OpenGridContext value={open}>
-                <BrushBar />
-                {open.grid.people.length > 0 ? (
-                  <MonthTable key={month.from + search} />
-                ) : (
-                  <BlankState icon="search-off" title="Nobody by that name" />
-                )}
-                <AssignSheet />
-                {copying && <CopyWeekSheet onClose={() => setCopying(false)} />}
-              </OpenGridContext>
-            )}
+            {(open) =>
+              blank ? (
+                <NoShiftsYet />
+              ) : (
+                <OpenGridContext value={open}>
+                  {noShifts && <NoShiftsYet brief />}
+                  <BrushBar />
+                  {open.grid.people.length > 0 ? (
+                    <MonthTable key={month.from + search} />
+                  ) : (
+                    <BlankState icon="search-off" title="Nobody by that name" />
+                  )}
+                  <AssignSheet />
+                  {copying && <CopyWeekSheet onClose={() => setCopying(false)} />}
+                </OpenGridContext>
+              )
+            }
           </Loaded>
         </View>
       </ScrollView>
-      <DraftBar store={store} month={month} grid={grid} />
+      {!blank && <DraftBar store={store} month={month} grid={grid} />}
     </View>
   );
 }
