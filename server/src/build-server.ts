@@ -1,10 +1,11 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { endpoints, LIMITS, Refusal, type Notifier } from '@tallyshift/core';
+import AsyncLock from 'async-lock';
 import Fastify, { LogController } from 'fastify';
-import { sql } from 'kysely';
 import { connect } from './database/connect';
 import { migrate } from './database/migrate';
+import { createFileThread } from './file-thread/thread';
 import { readBodies } from './http/bodies';
 import { answerError } from './http/errors';
 import { publishOpenApi } from './http/openapi';
@@ -17,6 +18,9 @@ import type { Mailer } from './mail/mailer';
 import { openDoorbell } from './notifications/doorbell';
 import { notifying } from './notifications/notifier';
 import { routes } from './routes';
+
+// With a timeout, because a database that has dropped off the network closes no connection.
+const HEALTH_PROBE = { text: 'select 1', query_timeout: 3000 };
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -37,11 +41,12 @@ export interface ServerOptions {
 /** Migrates the database and gives a server that is ready to listen. */
 export async function buildServer(options: ServerOptions) {
   const { databaseUrl, clock = Date.now, webRoot, trustProxy = false, logger = false } = options;
-  const { db, pool } = connect(databaseUrl, 11);
-  const forExports = connect(databaseUrl, 2);
+  const { db, pool } = connect(databaseUrl, 7);
+  const forDoors = connect(databaseUrl, 6);
   const forCompanyData = connect(databaseUrl, 2);
+  const fileThread = createFileThread();
   const disconnect = () =>
-    Promise.all([pool.end(), forExports.pool.end(), forCompanyData.pool.end()]);
+    Promise.all([pool.end(), forDoors.pool.end(), forCompanyData.pool.end(), fileThread.close()]);
   await migrate(db).catch(async (error: unknown) => {
     await disconnect();
     throw error;
@@ -76,7 +81,7 @@ export async function buildServer(options: ServerOptions) {
   await publishOpenApi(app);
 
   app.get('/health', { schema: { summary: '200 while the database answers' } }, async () => {
-    await sql`select 1`.execute(db).catch(() => Promise.reject(new Refusal('unavailable')));
+    await pool.query(HEALTH_PROBE).catch(() => Promise.reject(new Refusal('unavailable')));
     return { status: 'ok' };
   });
   const doorbell = await openDoorbell(databaseUrl);
@@ -91,8 +96,11 @@ export async function buildServer(options: ServerOptions) {
   );
   const services = {
     db,
-    exportDb: forExports.db,
+    doorDb: forDoors.db,
     companyDataDb: forCompanyData.db,
+    databaseUrl,
+    fileThread,
+    companyTurns: new AsyncLock({ maxPending: Infinity }),
     sendsMail: mailer !== undefined,
     rateLimits: createRateLimits(pool),
     doorbell,

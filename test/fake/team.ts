@@ -9,6 +9,7 @@ import {
   found,
   invitePerson,
   managesAnything,
+  markOnTeam,
   newPerson,
   pageAfter,
   readStaffTable,
@@ -68,7 +69,7 @@ export const teamHandlers: Handlers<typeof teamEndpoints> = {
       .toString()
       .split('\n')
       .map((line) => line.split(','));
-    const items = readStaffTable(table, all(books.people));
+    const items = markOnTeam(readStaffTable(table), all(books.people));
     for (const input of query.dryRun ? [] : items.filter((person) => !person.onTeam)) {
       keep(books.people, newPerson({ id: randomUUID(), companyId: books.company.id }, input));
     }

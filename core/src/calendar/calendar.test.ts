@@ -28,8 +28,11 @@ test('kept offsets agree with the zone database, above all around clock changes'
       expect(`${localDate(at, zone)} ${localTime(at, zone)}`).toBe(
         DateTime.fromSeconds(at, { zone }).toFormat('yyyy-MM-dd HH:mm'),
       );
+      const reading = toInstant(at).slice(0, -1);
+      const meanings = DateTime.fromISO(reading, { zone }).getPossibleOffsets();
+      expect(instantAt(...reading.split('T'), zone)).toBe(Math.min(...meanings) / 1000);
     }),
-    { seed: 6, numRuns: 500 },
+    { seed: 6, numRuns: 3000 },
   );
 });
 

@@ -1,6 +1,6 @@
-import { DateTime, IANAZone } from 'luxon';
+import { IANAZone } from 'luxon';
 import type { IsoDate } from './dates';
-import { DAY, MINUTE, toInstant, type Seconds } from './instants';
+import { DAY, MINUTE, toInstant, toSeconds, type Seconds } from './instants';
 
 export const isTimeZone = (zone: string): boolean => IANAZone.isValidZone(zone);
 
@@ -33,6 +33,8 @@ export const localTime = (at: Seconds, zone: string): string =>
 
 /** A time that the clocks skip moves forward, and one that they repeat is the earlier of the two. */
 export function instantAt(date: IsoDate, time: string, zone: string): Seconds {
-  const readings = DateTime.fromISO(`${date}T${time}`, { zone }).getPossibleOffsets();
-  return Math.min(...readings.map((reading) => reading.toSeconds()));
+  const reading = toSeconds(`${date}T${time}Z`);
+  const byOldOffset = reading - offsetAt(reading - DAY, zone);
+  const byNewOffset = reading - offsetAt(reading + DAY, zone);
+  return [byOldOffset, byNewOffset].find((at) => wallClock(at, zone) === reading) ?? byOldOffset;
 }

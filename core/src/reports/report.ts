@@ -2,6 +2,8 @@ import { guardPay, type Member } from '../accounts/access';
 import { termsOn } from '../calendar/dated';
 import type { IsoDate, Period } from '../calendar/dates';
 import { toHours } from '../calendar/instants';
+import { LIMITS } from '../limits';
+import { Refusal } from '../refusal';
 import type { DatedTerms } from '../team/terms';
 import type { Report, ReportFigures } from './api';
 import { centsToAmount, dayOffPay, toCents, type ExactPay } from './money';
@@ -49,6 +51,14 @@ export function buildReport({ from, to }: Period, currency: string, sums: Person
     ...figuresOf([person]),
   }));
   return { from, to, currency, people, totals: figuresOf(sums) };
+}
+
+/** A workbook has one sheet for all the entries, and one for all the paid days off. */
+export function checkFitsSheets(people: { entryCount: number; paidOffDays: number }[]) {
+  const rowsOf = (sheet: 'entryCount' | 'paidOffDays') =>
+    people.reduce((rows, person) => rows + person[sheet], 0);
+  if (Math.max(rowsOf('entryCount'), rowsOf('paidOffDays')) > LIMITS.exportRows)
+    throw new Refusal('export_too_large');
 }
 
 export function showReport(report: Report, viewer: Member): Report {

@@ -67,7 +67,7 @@ export const typedEntry = (
 export const isCorrected = (entry: Entry): boolean =>
   entry.source === 'manual' || entry.editedBy !== null;
 
-export const isMissingClockOut = (entry: EntryTimes, now: Seconds): boolean =>
+export const isMissingClockOut = (entry: Omit<EntryTimes, 'breaks'>, now: Seconds): boolean =>
   entry.end === null && now - entry.start > RUNNING_LIMIT;
 
 export const isRunning = (entry: EntryTimes, at: Seconds): boolean =>

@@ -27,18 +27,21 @@ export interface CompanyWork {
 
 /** Schedule, leave and settings change one request at a time in a company. Taps do not wait for this lock. */
 export async function withCompany<Result>(
-  { db, withNotifier, caller, now }: MemberCall,
+  { db, companyTurns, withNotifier, caller, now }: MemberCall,
   work: (scene: CompanyWork) => Promise<Result>,
 ) {
   let notices: Notice[] = [];
   const notify = (more: Notice[]) => void (notices = notices.concat(more));
-  const result = await db.transaction().execute(async (transaction) => {
+  async function underLock(transaction: Db) {
     const company = await lockCompany(transaction, caller.company.id);
     const today = localDate(now, company.timeZone);
     const done = await work({ transaction, company, actor: caller.person, now, today, notify });
     await storeNotices(transaction, company.id, notices, now);
     return done;
-  });
+  }
+  const result = await companyTurns.acquire(caller.company.id, () =>
+    db.transaction().execute(underLock),
+  );
   for (const { staffId, kind, refId } of notices)
     withNotifier((notifier) => notifier.send(staffId, kind, refId));
   return result;

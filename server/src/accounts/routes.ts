@@ -14,7 +14,7 @@ import { lockAccount } from '../own-account/queries';
 import { revokeRecorder } from '../recorders/queries';
 import { lockEveryone } from '../team/queries';
 import { listRunning } from '../time/queries';
-import { recountCompany } from '../time/timesheets';
+import { recountCompany } from '../time/recount-company';
 import { companyRow } from './companies';
 import { withCompany } from './company-work';
 import { createCompany, redeemInvite } from './joining';
@@ -85,7 +85,7 @@ export const accountRoutes: Routes<typeof accountEndpoints> = {
         .where('id', '=', company.id)
         .execute();
       const outdatedFrom = firstDateOutdated(before, company);
-      if (outdatedFrom) await recountCompany(transaction, company.id, outdatedFrom);
+      if (outdatedFrom) await recountCompany(transaction, company, outdatedFrom);
       if (company.lockedThrough !== before.lockedThrough) {
         // Taps and edits under way finish first, and later ones see the lock.
         await lockEveryone(transaction, company.id);

@@ -1,11 +1,16 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
+
+// A hash keeps a core busy, and a burst of sign-ins must leave some for taps.
+const inTurn = pLimit(Math.ceil(availableParallelism() / 4));
 
 // The library's default is Argon2id. NFKC, because keyboards differ in how they spell an accent.
-export const hashSecret = (secret: string) => hash(secret.normalize('NFKC'));
+export const hashSecret = (secret: string) => inTurn(() => hash(secret.normalize('NFKC')));
 
 export const matchesSecret = (stored: string, secret: string) =>
-  verify(stored, secret.normalize('NFKC'));
+  inTurn(() => verify(stored, secret.normalize('NFKC')));
 
 export const newToken = () => randomBytes(32).toString('base64url');
 

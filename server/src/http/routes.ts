@@ -10,21 +10,26 @@ import {
   type Endpoint,
   type Seconds,
 } from '@tallyshift/core';
+import type AsyncLock from 'async-lock';
 import type { FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { findCaller } from '../accounts/callers';
 import type { Db } from '../database/connect';
+import type { FileThread } from '../file-thread/thread';
 import type { Doorbell } from '../notifications/doorbell';
 import type { WithNotifier } from '../notifications/notifier';
 import type { RateLimits } from './rate-limits';
 
 export interface Services {
   db: Db;
-  /** Connections of their own, so that long exports never keep a tap waiting for one. */
-  exportDb: Db;
-  /** Likewise for downloads of a whole company, which last as long as their reader takes. */
+  /** What `db` is for a recorder's calls, so that nothing else keeps a tap waiting for a connection. */
+  doorDb: Db;
+  /** For downloads of a whole company, which last as long as their reader takes. */
   companyDataDb: Db;
+  databaseUrl: string;
+  fileThread: FileThread;
+  /** Requests queue here for their company's lock, where waiting holds no connection. */
+  companyTurns: AsyncLock;
   sendsMail: boolean;
   rateLimits: RateLimits;
   doorbell: Doorbell;
@@ -84,14 +89,21 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
   clock: () => Seconds,
 ) {
   app.decorateRequest('caller', null);
-  app.setSerializerCompiler(serializerCompiler);
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input ?? {});
-    return error ? { error: invalidInput(error.issues) } : { value: data };
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (answer) => JSON.stringify(compiled.parse(answer));
+  });
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (input) => {
+      const { data, error } = compiled.safeParse(input ?? {});
+      return error ? { error: invalidInput(error.issues) } : { value: data };
+    };
   });
 
   for (const [name, endpoint] of Object.entries(table)) {
     const handle = routes[name] as (call: unknown) => Promise<unknown>;
+    const db = endpoint.access === 'door' ? services.doorDb : services.db;
     app.route({
       method: endpoint.method,
       url: endpoint.path,
@@ -102,7 +114,7 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
         const caller =
           endpoint.access === 'public'
             ? null
-            : await findCaller(services.db, request.headers.authorization, clock());
+            : await findCaller(db, request.headers.authorization, clock());
         request.setDecorator('caller', admit(endpoint, caller));
       },
       async handler(request, reply) {
@@ -110,6 +122,7 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
         const caller = request.getDecorator<Admitted[Access]>('caller');
         const answer = await handle({
           ...services,
+          db,
           params,
           query,
           body,

@@ -3,6 +3,7 @@ import {
   toHours,
   toInstant,
   withPaidDays,
+  type CountedEntry,
   type DatedTerms,
   type IsoDate,
   type PersonSums,
@@ -54,6 +55,25 @@ export async function sumByPerson(
   return rows.map((row) =>
     withPaidDays({ ...row, pay: BigInt(row.pay) }, row.paidDates ?? [], row.terms),
   );
+}
+
+/** What a workbook shows of an entry. */
+export type EntryLine = Omit<
+  CountedEntry,
+  'id' | 'breaks' | 'source' | 'editedBy' | 'startTap' | 'endTap' | 'overlong'
+>;
+
+/** By start. As one JSON value, which is read in half the time of as many rows. */
+export async function readEntryLines(db: Db, selection: Selection, staffIds: string[]) {
+  const { rows } = await sql<{ lines: (Omit<EntryLine, 'pay'> & { pay: string })[] | null }>`
+    select json_agg(line order by start) as lines from (
+      select staff_id as "staffId", work_date as "workDate", edit_reason as "editReason",
+        date_part('epoch', starts_at)::bigint as start, date_part('epoch', ends_at)::bigint as "end",
+        worked_seconds as "workedSeconds", overtime_seconds as "overtimeSeconds",
+        unpaid_break_seconds as "unpaidBreakSeconds", exact_pay::text as pay
+      from time_entries e where ${entriesIn(selection)} and e.staff_id = any(${staffIds})
+    ) line`.execute(db);
+  return (rows[0]?.lines ?? []).map((line): EntryLine => ({ ...line, pay: BigInt(line.pay) }));
 }
 
 export interface PaidDays {

@@ -12,14 +12,11 @@ import { startExport } from './export';
 import { sumByDate, sumByPerson } from './queries';
 
 export const reportRoutes: Routes<typeof reportEndpoints> = {
-  async getReport({ db, exportDb, caller, query, now }) {
+  async getReport(call) {
+    const { db, caller, query, now } = call;
     const selection = await selectFor(db, caller, query, timeScope);
     if (query.format === 'xlsx') {
-      return new Download(
-        workbookName(query),
-        WORKBOOK_TYPE,
-        await startExport(exportDb, caller, selection, now),
-      );
+      return new Download(workbookName(query), WORKBOOK_TYPE, await startExport(call, selection));
     }
     const sums = await sumByPerson(db, selection, now);
     return showReport(buildReport(query, caller.company.currency, sums), caller);

@@ -115,3 +115,22 @@ test('a workbook of several reads has every entry once, and adds up to the repor
     Math.round(totals.pay * 100),
   );
 });
+
+test('with pay hidden, a delegate’s workbook holds their own pay and no other, nor a total', async () => {
+  const { company, owner, add, hire, typeEntry } = await openCompany(backend);
+  const bob = await add('Bob');
+  const tim = await hire('Tim', { hourlyRate: 11, perms: { time: true } });
+  for (const person of [bob, tim]) await typeEntry(person, '2026-03-02 08:00', '09:00');
+  const vacation = (await owner.api.listOffTypes()).items.find((type) => type.paid);
+  await owner.api.saveCells({
+    cells: [{ staffId: bob.id, date: '2026-03-03', kind: 'off', typeId: vacation.id }],
+  });
+  await owner.api.changeCompany({ id: company.id, hidePayFromDelegates: true });
+
+  const sheets = await readWorkbook(await download(tim));
+  expect(
+    sheets.map(({ data: [headings, ...rows] }) =>
+      rows.map((row) => row[headings.indexOf('Pay (USD)')]),
+    ),
+  ).toEqual([[null, 11], [null], [null, 11, null]]);
+});

@@ -11,13 +11,12 @@ import {
   toHours,
   toSeconds,
   wallClock,
-  type CountedEntry,
   type PlannedReport,
   type Report,
   type Seconds,
 } from '@tallyshift/core';
 import ExcelJS from 'exceljs';
-import type { PaidDays } from './queries';
+import type { EntryLine, PaidDays } from './queries';
 import { addSheet, dayNumber, sharedColumns } from './sheets';
 import { addSummary } from './summary-sheet';
 
@@ -28,13 +27,13 @@ interface WorkbookContent {
   report: Report;
   planned: PlannedReport;
   /** Each person of the report in turn, with their entries by start. */
-  timesheets: AsyncIterable<{ staffId: string; name: string; entries: CountedEntry[] }>;
+  timesheets: AsyncIterable<{ staffId: string; name: string; entries: EntryLine[] }>;
   paidDays: PaidDays[];
   zone: string;
   now: Seconds;
 }
 
-function noteOn(entry: CountedEntry, now: Seconds): string | null {
+function noteOn(entry: EntryLine, now: Seconds): string | null {
   if (isMissingClockOut(entry, now)) return 'Missing clock-out';
   if (entry.end === null) return 'Still clocked in';
   return entry.editReason && `Edited: ${entry.editReason}`;
@@ -48,6 +47,7 @@ export async function writeWorkbook(
     stream,
     useStyles: true,
     useSharedStrings: true,
+    zip: { zlib: { level: 3 } },
   });
   workbook.creator = workbook.lastModifiedBy = 'Tallyshift';
   const { name, date, hours, overtime, pay } = sharedColumns(report.currency);
@@ -85,7 +85,7 @@ export async function writeWorkbook(
         payOf(entry.pay),
         noteOn(entry, now),
       ]);
-      // Lets taps and other requests through.
+      // Lets the zipping keep up, or the rows would pile up in memory.
       if (++written % ROWS_PER_TURN === 0) await nextTurn();
     }
   }

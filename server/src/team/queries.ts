@@ -79,12 +79,9 @@ export const lockPerson = async (transaction: Db, companyId: string, id: string)
   found(await lockIfPresent(transaction, companyId, id));
 
 export async function lockEveryone(transaction: Db, companyId: string) {
-  const rows = await selectPeople(transaction)
-    .where('company_id', '=', companyId)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  return rows.map(readPerson);
+  await sql`select from staff where company_id = ${companyId} order by id for no key update`.execute(
+    transaction,
+  );
 }
 
 /** Does work on a person in a transaction of its own, under their lock. */

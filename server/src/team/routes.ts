@@ -9,14 +9,13 @@ import {
   found,
   invitePerson,
   managesAnything,
+  markOnTeam,
   newPerson,
-  readStaffTable,
   restorePerson,
   showStaff,
   toInstant,
   type teamEndpoints,
 } from '@tallyshift/core';
-import { lockCompany } from '../accounts/companies';
 import { withCompany } from '../accounts/company-work';
 import { retryOnDuplicate } from '../database/connect';
 import type { Routes } from '../http/routes';
@@ -33,7 +32,6 @@ import {
   savePerson,
   withPerson,
 } from './queries';
-import { readStaffFile } from './staff-file';
 import { unlink } from './unlink';
 
 export const teamRoutes: Routes<typeof teamEndpoints> = {
@@ -48,9 +46,9 @@ export const teamRoutes: Routes<typeof teamEndpoints> = {
     return showStaff(found(await findInCompany(db, caller.company.id, params.id)), caller, now);
   },
 
-  createStaff: ({ db, caller, body, now }) =>
-    db.transaction().execute(async (transaction) => {
-      const { id: companyId } = await lockCompany(transaction, caller.company.id);
+  createStaff: (call) =>
+    withCompany(call, async ({ transaction, company: { id: companyId } }) => {
+      const { caller, body, now } = call;
       const id = body.id ?? randomUUID();
       const stored = await findInCompany(transaction, companyId, id);
       if (stored) return showStaff(stored, caller, now);
@@ -63,9 +61,9 @@ export const teamRoutes: Routes<typeof teamEndpoints> = {
     }),
 
   async importStaff(call) {
-    const table = await readStaffFile(call.body);
+    const listed = await call.fileThread.run('readImport', call.body);
     return withCompany(call, async ({ transaction, company: { id: companyId } }) => {
-      const items = readStaffTable(table, [...(await readPeople(transaction, companyId)).values()]);
+      const items = markOnTeam(listed, [...(await readPeople(transaction, companyId)).values()]);
       const newcomers = call.query.dryRun ? [] : items.filter((person) => !person.onTeam);
       await addPeople(
         transaction,

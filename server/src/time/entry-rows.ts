@@ -25,9 +25,19 @@ export const readEntry = (row: EntryRow): CountedEntry => ({
   overlong: row.overlong,
 });
 
+/** The columns that counting an entry gives. */
+export const figuresRow = (entry: CountedEntry) => ({
+  id: entry.id,
+  work_date: entry.workDate,
+  worked_seconds: entry.workedSeconds,
+  overtime_seconds: entry.overtimeSeconds,
+  unpaid_break_seconds: entry.unpaidBreakSeconds,
+  exact_pay: String(entry.pay),
+  overlong: entry.overlong,
+});
+
 export const entryRow = (companyId: string, entry: CountedEntry): EntryRow => ({
   company_id: companyId,
-  id: entry.id,
   staff_id: entry.staffId,
   starts_at: toInstant(entry.start),
   ends_at: instantOrNull(entry.end),
@@ -39,10 +49,5 @@ export const entryRow = (companyId: string, entry: CountedEntry): EntryRow => ({
   start_via: entry.startTap?.via ?? null,
   end_tap_id: entry.endTap?.id ?? null,
   end_via: entry.endTap?.via ?? null,
-  work_date: entry.workDate,
-  worked_seconds: entry.workedSeconds,
-  overtime_seconds: entry.overtimeSeconds,
-  unpaid_break_seconds: entry.unpaidBreakSeconds,
-  exact_pay: String(entry.pay),
-  overlong: entry.overlong,
+  ...figuresRow(entry),
 });

@@ -15,7 +15,6 @@ import {
 import { sql, type Insertable } from 'kysely';
 import { prepared, type Db } from '../database/connect';
 import type { Tables } from '../database/tables';
-import { lockEveryone } from '../team/queries';
 import { entryRow, readEntry, type EntryRow } from './entry-rows';
 import { entriesIn } from './queries';
 
@@ -101,10 +100,4 @@ export async function storeUpdate(transaction: Db, companyId: string, update: Sh
 export async function recountPerson(transaction: Db, person: Person, from: IsoDate) {
   const sheet = await loadSheet(transaction, person, toSeconds(from));
   await storeUpdate(transaction, person.companyId, recount(sheet));
-}
-
-export async function recountCompany(transaction: Db, companyId: string, from: IsoDate) {
-  for (const person of await lockEveryone(transaction, companyId)) {
-    await recountPerson(transaction, person, from);
-  }
 }
