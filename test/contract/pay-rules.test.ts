@@ -51,4 +51,6 @@ test('today’s settings, sent again without a date, leave a planned change alon
   await rulesAfter({ ...on, termsFrom: '2026-06-01' });
   expect(await rulesAfter(off)).toMatchObject([off, { ...on, from: '2026-06-01' }]);
   expect(await rulesAfter({ ...off, termsFrom: '2026-06-01' })).toMatchObject([off]);
+  await rulesAfter({ ...on, termsFrom: '2026-06-01' });
+  expect(await rulesAfter(on)).toMatchObject([off, { ...on, from: '2026-03-02' }]);
 });

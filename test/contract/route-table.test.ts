@@ -4,6 +4,9 @@ import { clientOf, openCompany, signUp } from '../../dev/scenario';
 import { test } from './fixtures';
 import { BOBS_SECRETS, furnishCompany, ROLES, ROUTE_TABLE, sendTo } from './route-table';
 
+const SEE_PAY = ['owner', 'time delegate', 'schedule delegate'];
+const HASHES = 'argon2|(Hash|_hash|pushTokens)"';
+
 const CAST = {
   owner: (world) => world.owner,
   'time delegate': (world) => world.hire('Tim', { perms: { time: true } }),
@@ -48,9 +51,21 @@ test.for(Object.keys(ROUTE_TABLE))(
   async (name, { backend }) => {
     const [allowed, inputIn] = ROUTE_TABLE[name];
     const { method, status } = endpoints[name];
+    const leaks = [];
     const tryOn = async ({ world, as }, role) => {
       const client = await as(role);
-      return (await sendTo(client, name, await inputIn(world, client, backend))).status;
+      const reply = await sendTo(client, name, await inputIn(world, client, backend));
+      const secrets = [
+        HASHES,
+        role !== 'owner' && world.inviteCode,
+        !SEE_PAY.includes(role) && BOBS_SECRETS.pay,
+      ];
+      leaks.push(
+        ...secrets.filter(
+          (secret) => secret && new RegExp(secret).test(JSON.stringify(reply.body)),
+        ),
+      );
+      return reply.status;
     };
     // A write may spoil its company for the next, which is then tried in a fresh one.
     async function write(role) {
@@ -68,11 +83,12 @@ test.for(Object.keys(ROUTE_TABLE))(
         : tryOn(pristine, role));
     }
     expect(answered).toEqual(expected);
+    expect(leaks).toEqual([]);
   },
 );
 
 test.for([
-  { hidePayFromDelegates: false, seePay: ['owner', 'time delegate', 'schedule delegate'] },
+  { hidePayFromDelegates: false, seePay: SEE_PAY },
   { hidePayFromDelegates: true, seePay: ['owner'] },
 ])(
   'Bob’s pay reaches only $seePay, and no reply holds a secret',
@@ -97,6 +113,6 @@ test.for([
     expect(hearing(BOBS_SECRETS.note)).toEqual(['owner', 'leave delegate']);
     expect(hearing(world.inviteCode)).toEqual(['owner']);
     expect(hearing(world.bob.email)).toEqual(['owner']);
-    expect(hearing(`argon2|[hH]ash|pushTokens|${world.feedKey}|${world.bob.token}`)).toEqual([]);
+    expect(hearing(`${HASHES}|${world.feedKey}|${world.bob.token}`)).toEqual([]);
   },
 );

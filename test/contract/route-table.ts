@@ -242,7 +242,7 @@ export function sendTo(client, name, { file, ...input }) {
   const { method, path, body, params } = endpoints[name];
   const { id, ...others } = input;
   const fields = params ? others : input;
-  const address = path.replace(':id', encodeURIComponent(id));
+  const address = path.replace(':id', () => encodeURIComponent(id));
   return body && !file
     ? client.send(method, address, fields)
     : client.send(method, `${address}?${new URLSearchParams(asText(fields))}`, file);

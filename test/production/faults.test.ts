@@ -3,17 +3,27 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { administer } from '../../dev/database';
 import { clientOf, openCompany } from '../../dev/scenario';
+import { startSmtpServer } from '../support/smtp';
 import { eventually, SERVERS_CONNECTIONS, test, whileLocked } from './fixtures';
 
 const DAYS = 12;
 const CUT = `select pg_terminate_backend(pid) from ${SERVERS_CONNECTIONS}`;
 const BUSY = `select state from ${SERVERS_CONNECTIONS} and state <> 'idle'`;
 
-test('through kills and cut connections, every acknowledged write is there exactly once', async ({
+const download = ({ origin }, { token }, signal) =>
+  fetch(`${origin}/reports?from=2026-03-01&to=2028-02-28&format=xlsx`, {
+    signal,
+    headers: { authorization: `Bearer ${token}` },
+  });
+
+test('through kills, cut connections, no SMTP and abandoned downloads, every acknowledged write is there exactly once', async ({
   start,
   database,
 }) => {
-  let server = start();
+  const smtp = await startSmtpServer();
+  await smtp.stop();
+  const settings = { SMTP_URL: smtp.url, MAIL_FROM: 'time@example.com' };
+  let server = start(settings);
   const bakery = await openCompany({
     clock: (await server).clock,
     wire: async (request) => (await server).wire(request),
@@ -22,12 +32,24 @@ test('through kills and cut connections, every acknowledged write is there exact
   const first = wholeMinute(Date.now() / 1000) - (DAYS + 1) * 24 * HOUR;
   const at = (day, hour) => first + (day * 24 + hour) * HOUR;
 
-  const kill = () => void (server = server.then((old) => old.stop('SIGKILL')).then(() => start()));
+  const kill = () =>
+    void (server = server.then((old) => old.stop('SIGKILL')).then(() => start(settings)));
+  const askForCode = () =>
+    bakery.owner.send('POST', '/auth/codes', { email: bakery.owner.email }).catch(() => {});
+  const abandonDownload = () =>
+    server
+      .then((running) => download(running, bakery.owner))
+      .then((reply) => reply.body.cancel())
+      .catch(() => {});
   const faults = {
+    15: askForCode,
     30: () => database.query(CUT),
+    45: abandonDownload,
     60: kill,
     90: () => database.query(CUT),
+    105: askForCode,
     120: kill,
+    135: abandonDownload,
   };
   let acknowledged = 0;
   let failed = 0;
@@ -102,22 +124,17 @@ test('abandoned downloads leave no connection behind', async ({ start, database 
   const server = await start();
   const { owner, typeEntry } = await openCompany(server);
   await typeEntry(owner, '2026-03-02 08:00', '16:00');
-  const download = (signal) =>
-    fetch(`${server.origin}/reports?from=2026-03-01&to=2026-03-31&format=xlsx`, {
-      signal,
-      headers: { authorization: `Bearer ${owner.token}` },
-    });
 
   // More rounds than exports have connections.
   for (let round = 0; round < 3; round++) {
     await whileLocked(database, 'time_entries', async (blocked) => {
       const giveUp = new AbortController();
-      const abandoned = download(giveUp.signal).catch((error) => error.name);
+      const abandoned = download(server, owner, giveUp.signal).catch((error) => error.name);
       await blocked();
       giveUp.abort();
       expect(await abandoned).toBe('AbortError');
     });
     await eventually(() => database.query(BUSY)).toEqual([]);
   }
-  expect((await (await download()).text()).slice(0, 2)).toBe('PK');
+  expect((await (await download(server, owner)).text()).slice(0, 2)).toBe('PK');
 });

@@ -40,22 +40,10 @@ export const newCompany = (
 });
 
 function changePayRules({ payRules }: Company, change: CompanyChange, today: IsoDate) {
-  const { weekStart, termsFrom } = change;
-  // Without a date, neither today's value nor the one that replies show disturbs a planned change.
-  const unlessInForce = <Rule extends 'weeklyOvertimeHours' | 'autoBreak'>(rule: Rule) =>
-    termsFrom || !dequal(change[rule], termsOn(payRules, today)[rule]) ? change[rule] : undefined;
-  const nextWeek = addDays(payWeekOf(payRules, today).to, 1);
-  const changed = changeDated(
-    payRules,
-    {
-      weeklyOvertimeHours: unlessInForce('weeklyOvertimeHours'),
-      autoBreak: unlessInForce('autoBreak'),
-    },
-    termsFrom,
-    LIMITS.lastDate,
-    today,
-  );
-  return changeDated(changed, { weekStart }, termsFrom, LIMITS.lastDate, nextWeek);
+  const { weekStart, weeklyOvertimeHours, autoBreak, termsFrom } = change;
+  const changed = changeDated(payRules, { weeklyOvertimeHours, autoBreak }, termsFrom, today);
+  // A new week start waits for the week's end, and until then sending today's takes it back.
+  return changeDated(changed, { weekStart }, termsFrom, addDays(payWeekOf(payRules, today).to, 1));
 }
 
 export function changeCompany(company: Company, change: CompanyChange, now: Seconds): Company {

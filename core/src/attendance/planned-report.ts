@@ -30,7 +30,6 @@ const NO_WORK = {
   unpaidBreakHours: 0,
   paidOffDays: 0,
   missingClockOuts: 0,
-  pay: 0,
 };
 
 /** A report with each row's plan beside it. People who were planned and never came follow the rest. */
@@ -38,7 +37,14 @@ export function besidePlan(report: Report, planned: PlannedReport) {
   const hoursOf = new Map(planned.people.map((person) => [person.staffId, person.plannedHours]));
   const reported = new Set(report.people.map((person) => person.staffId));
   const absent = planned.people.filter((person) => !reported.has(person.staffId));
-  const people = [...report.people, ...absent.map((person) => ({ ...person, ...NO_WORK }))];
+  const people = [
+    ...report.people,
+    ...absent.map((person) => ({
+      ...person,
+      ...NO_WORK,
+      pay: report.totals.pay === undefined ? undefined : 0,
+    })),
+  ];
   return {
     people: people.map((person) => withPlan(person, hoursOf.get(person.staffId))),
     totals: withPlan(report.totals, planned.plannedHours),

@@ -9,17 +9,16 @@ export const termsOn = <Terms extends { from: IsoDate }>(history: Terms[], date:
 
 /**
  * Each given field takes its value from the chosen date on, or else from the usual one, in place of
- * any later change to that field. `shownDate` is the date whose values replies show.
+ * any later change to that field.
  */
 export function changeDated<Terms extends { from: IsoDate }>(
   history: Terms[],
   given: Partial<Terms>,
   chosenDate: IsoDate | undefined,
-  shownDate: IsoDate,
-  usualDate = shownDate,
+  usualDate: IsoDate,
 ): Terms[] {
   const from = chosenDate ?? usualDate;
-  const current = termsOn(history, shownDate);
+  const current = termsOn(history, from);
   const values = Object.fromEntries(
     // A form that sends every field back must not cancel a change that is already planned.
     Object.entries(given).filter(
@@ -27,10 +26,7 @@ export function changeDated<Terms extends { from: IsoDate }>(
         value !== undefined && (chosenDate || !dequal(value, current[field as keyof Terms])),
     ),
   );
-  const onward = [
-    { ...termsOn(history, from), from },
-    ...history.filter((terms) => terms.from > from),
-  ];
+  const onward = [{ ...current, from }, ...history.filter((terms) => terms.from > from)];
   return [
     ...history.filter((terms) => terms.from < from),
     ...onward.map((terms) => ({ ...terms, ...values })),

@@ -39,6 +39,8 @@ export function connect(databaseUrl: string, connections: number) {
     max: connections,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
+    // A machine that vanishes in mid-write must not keep a person locked.
+    idle_in_transaction_session_timeout: 120_000,
     types,
   });
   // A cut connection fails its query and the pool replaces it. Unheard, it would end the process.

@@ -40,7 +40,7 @@ const asParameter = (value) =>
 
 test.for(Object.keys(ROUTE_TABLE))('no input makes %s fail', async (name, { backend }) => {
   const [roles, inputIn] = ROUTE_TABLE[name];
-  const { body, params } = endpoints[name];
+  const { body, query, params } = endpoints[name];
   const world = await furnishCompany(backend);
   const client = roles.includes('owner') ? world.owner : await signUp(backend);
   const valid = await inputIn(world, client, backend);
@@ -50,7 +50,10 @@ test.for(Object.keys(ROUTE_TABLE))('no input makes %s fail', async (name, { back
   ];
 
   const failures = [];
-  for (const path of pathsIn(valid)) {
+  const optional = Object.keys((body ?? query)?.shape ?? {}).filter(
+    (field) => !(field in valid) && field !== 'wait',
+  );
+  for (const path of [...pathsIn(valid), ...optional.map((field) => [field])]) {
     const inAddress = !body || path[0] === 'dryRun' || (params && path[0] === 'id');
     for (const value of inAddress ? values.map(asParameter) : values) {
       const { status } = await sendTo(client, name, withValue(valid, path, value));
