@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { Activity, useState } from 'react';
+import { useState } from 'react';
+import { Freeze } from 'react-freeze';
 import { Platform, StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/constants/theme';
 
@@ -21,7 +22,7 @@ export function CardList<Item>({ onRefresh, ...list }: Props<Item>) {
   // A browser gives a covered screen no size, and rows of no height would all be in view.
   const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <Activity mode={covered ? 'hidden' : 'visible'}>
+    <Freeze freeze={covered}>
       <View style={styles.frame}>
         <FlashList
           ItemSeparatorComponent={Gap}
@@ -34,7 +35,7 @@ export function CardList<Item>({ onRefresh, ...list }: Props<Item>) {
           {...list}
         />
       </View>
-    </Activity>
+    </Freeze>
   );
 }
 
