@@ -1,4 +1,5 @@
-import { Readable, Writable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import type { MessagePort } from 'node:worker_threads';
 import {
   buildReport,
@@ -24,14 +25,20 @@ interface ExportOrder {
   port: MessagePort;
 }
 
-async function write(snapshot: Db, { viewer, selection, now }: ExportOrder, file: Writable) {
+async function write(
+  snapshot: Db,
+  { viewer, selection, now, port }: ExportOrder,
+  signal: AbortSignal,
+) {
   const { company } = viewer;
   const people = await sumByPerson(snapshot, selection, now);
   checkFitsSheets(people);
   const timesheets = withEntries(people, (staffIds) => {
-    if (file.destroyed) throw new Error('The download was abandoned.');
+    signal.throwIfAborted();
     return readEntryLines(snapshot, selection, staffIds);
   });
+  // Never destroyed, not even when abandoned: the library would wait for its end for ever.
+  const file = new PassThrough().on('data', (bytes) => port.postMessage(bytes));
   await writeWorkbook(file, {
     report: showReport(buildReport(selection, company.currency, people), viewer),
     planned: await readPlanned(snapshot, company, selection),
@@ -41,19 +48,16 @@ async function write(snapshot: Db, { viewer, selection, now }: ExportOrder, file
     zone: company.timeZone,
     now,
   });
+  await finished(file);
+  port.postMessage(null);
 }
 
 /** Writes a workbook, all of it from one snapshot, on a connection of its own. */
 export async function writeExport(order: ExportOrder) {
-  const { port } = order;
-  const file = new Writable({
-    write(bytes, _, done) {
-      port.postMessage(bytes);
-      done();
-    },
-  });
-  port.once('close', () => file.destroy()).start();
+  const abandoned = new AbortController();
+  order.port.once('close', () => abandoned.abort()).start();
   const { db } = connect(order.databaseUrl, 1);
-  await inSnapshot(db, (snapshot) => write(snapshot, order, file)).finally(() => db.destroy());
-  port.postMessage(null);
+  await inSnapshot(db, (snapshot) => write(snapshot, order, abandoned.signal)).finally(() =>
+    db.destroy(),
+  );
 }
