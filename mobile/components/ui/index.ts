@@ -9,6 +9,7 @@ export type { Choice } from './choice';
 export { ConfirmationSheet } from './confirmation-sheet';
 export { DateField, TimeField } from './date-time-fields';
 export { FormEnd } from './form-end';
+export { Grabber } from './grabber';
 export { Icon, type IconName } from './icon';
 export { FailureNotice, Notice } from './notice';
 export { PagedList } from './paged-list';

@@ -1,10 +1,20 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { usePullDown } from '@/hooks/use-pull-down';
 import { useWideWindow } from '@/hooks/use-wide-window';
 import { GlyphButton } from './button';
+import { Grabber } from './grabber';
 import { OnCardContext } from './surface';
 import { Text } from './text';
 
@@ -36,6 +46,7 @@ export function Sheet({ open, onClose, title, tall, children }: Props) {
   const { card, scrim } = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useWideWindow();
+  const { drop, handlers } = usePullDown(onClose);
   return (
     <Modal
       visible={open}
@@ -55,15 +66,19 @@ export function Sheet({ open, onClose, title, tall, children }: Props) {
           { backgroundColor: scrim, paddingTop: insets.top + space.xxl },
         ]}
       >
-        <View
+        <Animated.View
           style={[
             styles.sheet,
+            { transform: [{ translateY: drop }] },
             tall && styles.tall,
             wide && styles.dialog,
             { backgroundColor: card, paddingBottom: insets.bottom },
           ]}
         >
-          <SheetHead title={title} onClose={onClose} />
+          <View style={wide ? styles.dialogHead : styles.grip} {...(!wide && handlers)}>
+            {!wide && <Grabber />}
+            <SheetHead title={title} onClose={onClose} />
+          </View>
           <OnCardContext value>
             {tall ? (
               <View style={[styles.content, styles.list]}>{children}</View>
@@ -76,7 +91,7 @@ export function Sheet({ open, onClose, title, tall, children }: Props) {
               </ScrollView>
             )}
           </OnCardContext>
-        </View>
+        </Animated.View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Modal>
@@ -96,10 +111,12 @@ const styles = StyleSheet.create({
   },
   tall: { height: 640 },
   dialog: { maxWidth: sizes.column.narrow, borderRadius: radius.sheet, marginBottom: space.xxl },
+  dialogHead: { paddingTop: space.md },
+  grip: { touchAction: 'none', userSelect: 'none' },
   head: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: space.lg,
+    paddingTop: space.xs,
     paddingLeft: space.xl,
     paddingRight: space.sm,
   },
