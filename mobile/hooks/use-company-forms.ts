@@ -1,4 +1,4 @@
-import { newCompanyInput, type Company } from '@tallyshift/core';
+import { LIMITS, newCompanyInput, type Company } from '@tallyshift/core';
 import { showBanner } from '@/components/ui';
 import { ME_KEY } from '@/lib/accounts-api';
 import { changedFields } from '@/lib/changed-fields';
@@ -26,8 +26,13 @@ export function useNewCompanyForm() {
       workDays: null as Company['workDays'],
       ...deviceSettings(),
     },
-    async save(values, id) {
+    async save(values, id, { superseded }) {
       await api.createCompany({ body: { ...values, id } });
+      if (superseded.length > 0)
+        await api.changeCompany({
+          params: { id },
+          body: { ...values, termsFrom: LIMITS.firstDate },
+        });
       addressOffer.setState({ open: true });
       await queryClient.refetchQueries({ queryKey: ME_KEY });
     },
@@ -40,8 +45,8 @@ export function useCompanySettingsForm() {
   return useSavingForm({
     schema,
     defaults: { name, weekStart, workDays, timeZone, currency },
-    save: (values, _, opened) =>
-      api.changeCompany({ params: { id }, body: changedFields(opened, values) }),
+    save: (values, _, { opened, superseded }) =>
+      api.changeCompany({ params: { id }, body: changedFields(opened, values, superseded) }),
     onSaved() {
       showBanner('Settings saved');
       leaveScreen('/more');

@@ -1,6 +1,6 @@
 import { readTimes, reasonField, type TimeEntry } from '@tallyshift/core';
 import { useState } from 'react';
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { showBanner } from '@/components/ui';
 import { leaveScreen } from '@/lib/leave-screen';
 import { removeEntry, saveEntryEdit, saveNewEntry } from '@/lib/time-api';
@@ -40,9 +40,9 @@ export function useEntryForm({ staffId, date, start, settles }: EditorParams, en
           ...(stored.missingClockOut && { open: false }),
         }
       : blankEntryForm(date ?? today, staffId, start),
-    async save(typed, newId) {
+    async save(typed, newId, { superseded }) {
       await (stored
-        ? saveEntryEdit(api, stored.id, stored, typed)
+        ? saveEntryEdit(api, stored.id, [stored, ...superseded.map(({ times }) => times)], typed)
         : saveNewEntry(api, newId, typed));
       if (settles) await api.dismissReviewItem({ params: { id: settles } });
     },

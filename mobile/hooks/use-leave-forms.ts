@@ -5,7 +5,7 @@ import {
   type LeaveBalance,
   type OffType,
 } from '@tallyshift/core';
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { showBanner } from '@/components/ui';
 import { sendLeaveRequest } from '@/lib/leave-api';
 import { leaveScreen } from '@/lib/leave-screen';
@@ -96,9 +96,10 @@ export function useAllowancesForm(
   return useSavingForm({
     schema: allowancesSchema,
     defaults: Object.fromEntries(types.map(({ id }) => [id, String(ownDays(id) ?? '')])),
-    async save(values, _, opened) {
+    async save(values, _, { opened, superseded }) {
       for (const [offTypeId, days] of Object.entries(values)) {
-        if (String(days ?? '') === opened[offTypeId]) continue;
+        const retyped = superseded.some((sent) => sent[offTypeId] !== days);
+        if (!retyped && String(days ?? '') === opened[offTypeId]) continue;
         await api.setAllowance({ body: { staffId, offTypeId, year, days } });
       }
     },

@@ -1,6 +1,8 @@
 import { companyChangeInput } from '@tallyshift/core';
-import { z } from 'zod';
+import { useState } from 'react';
+import * as z from '@tallyshift/core/zod';
 import { changedFields } from '@/lib/changed-fields';
+import { rowsToRestore } from '@/lib/rows-to-restore';
 import { COMMON_RULES, type OptionalRule } from '@/lib/time/pay-rule-words';
 import { useCompanyChange } from './use-company-change';
 import { useToday } from './use-now';
@@ -12,6 +14,7 @@ export function usePayRuleForm(rule: OptionalRule, onSaved: () => void) {
   const { company } = useMember();
   const today = useToday();
   const change = useCompanyChange();
+  const [history] = useState(company.payRules);
   const lastSet = company.payRules.findLast(
     (rules, index, all) => rule in changedFields(all[index - 1] ?? {}, rules),
   );
@@ -31,7 +34,11 @@ export function usePayRuleForm(rule: OptionalRule, onSaved: () => void) {
       // A change that is planned keeps its date.
       termsFrom: lastSet && lastSet.from > today ? lastSet.from : today,
     },
-    save: change,
+    async save(values, _, { superseded }) {
+      for (const rules of rowsToRestore(history, superseded))
+        await change({ termsFrom: rules.from, [rule]: rules[rule] });
+      await change(values);
+    },
     onSaved,
   });
 }

@@ -12,6 +12,7 @@ import { useState } from 'react';
 import { showBanner } from '@/components/ui';
 import { changedFields } from '@/lib/changed-fields';
 import { leaveScreen } from '@/lib/leave-screen';
+import { rowsToRestore } from '@/lib/rows-to-restore';
 import { addPerson, rememberStaff } from '@/lib/team-api';
 import { useToday } from './use-now';
 import { useSavingForm } from './use-saving-form';
@@ -56,6 +57,10 @@ export function usePersonEditForm(person: Staff, from?: IsoDate) {
   const today = useToday();
   const termsFrom = from ?? today;
   const [shownTerms] = useState(asTyped(person.terms ? termsOn(person.terms, termsFrom) : person));
+  const [history] = useState(person.terms ?? []);
+  const params = { id: person.id };
+  const changedTerms = (typed: Parameters<typeof asTyped>[0]) =>
+    changedFields(shownTerms, asTyped(typed));
   const form = useSavingForm({
     schema: editSchema,
     defaults: {
@@ -65,15 +70,22 @@ export function usePersonEditForm(person: Staff, from?: IsoDate) {
       perms: person.perms,
       termsFrom,
     },
-    save(values, _, opened) {
+    async save(values, _, { opened, superseded }) {
+      const withTerms = superseded.filter((sent) => hasFields(changedTerms(sent)));
+      for (const { from: date, ...terms } of rowsToRestore(history, withTerms))
+        await api.changeStaff({ params, body: { ...terms, termsFrom: date } });
       // A term that was left alone is not sent, or the date would apply to it as well.
-      const terms = changedFields(shownTerms, asTyped(values));
+      const terms = changedTerms(values);
       const body = {
-        ...changedFields(opened, { name: values.name, workDays: values.workDays }),
-        perms: changedFields(opened.perms, values.perms ?? {}),
+        ...changedFields(opened, { name: values.name, workDays: values.workDays }, superseded),
+        perms: changedFields(
+          opened.perms,
+          values.perms ?? {},
+          superseded.map(({ perms }) => perms ?? {}),
+        ),
         ...(hasFields(terms) && { ...terms, termsFrom: values.termsFrom }),
       };
-      return api.changeStaff({ params: { id: person.id }, body });
+      return api.changeStaff({ params, body });
     },
     onSaved(saved) {
       rememberStaff(queryClient, saved);
@@ -81,6 +93,6 @@ export function usePersonEditForm(person: Staff, from?: IsoDate) {
       leaveScreen(`/person/${person.id}`);
     },
   });
-  const needsDate = hasFields(changedFields(shownTerms, asTyped(form.values)));
+  const needsDate = hasFields(changedTerms(form.values));
   return { ...form, showsDate: needsDate || from !== undefined || form.values.termsFrom !== today };
 }

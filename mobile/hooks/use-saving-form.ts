@@ -9,8 +9,9 @@ import {
   type Path,
   type PathValue,
 } from 'react-hook-form';
-import type { z } from 'zod';
-import { CallFailure } from '@/lib/api/failure';
+import type * as z from '@tallyshift/core/zod';
+import { CallFailure, explainFailure } from '@/lib/api/failure';
+import { isSame } from '@/lib/changed-fields';
 import { newId } from '@/lib/new-id';
 import { useWrite } from './use-write';
 
@@ -31,15 +32,19 @@ export interface BoundField<Value> {
   onChange: (value: Value) => void;
 }
 
+interface Earlier<Typed, Checked> {
+  /** What the form showed at first. */
+  opened: Typed;
+  /** Tries that got no answer and have been retyped since. Any of them may have been stored. */
+  superseded: Checked[];
+}
+
 interface Options<Typed, Checked, Result> {
   schema: z.ZodType<Checked, FieldValues>;
   /** Every field that the form shows. */
   defaults: Typed;
-  /**
-   * `id` is the same on each try, so that a record created with it is never saved twice. `opened` is
-   * what the form showed at first.
-   */
-  save: (values: Checked, id: string, opened: Typed) => Promise<Result>;
+  /** `id` is the same on each try, so that a record created with it is never saved twice. */
+  save: (values: Checked, id: string, earlier: Earlier<Typed, Checked>) => Promise<Result>;
   onSaved?: (result: Result) => void;
 }
 
@@ -54,6 +59,7 @@ export function useSavingForm<Typed extends FieldValues, Checked, Result>({
   'use no memo';
   const [id, setId] = useState(newId);
   const [opened] = useState(defaults);
+  const [unanswered, setUnanswered] = useState<Checked[]>([]);
   const form = useForm<Typed, unknown, Checked>({
     resolver: zodResolver(schema as z.ZodType<Checked, Typed>),
     defaultValues: opened as DefaultValues<Typed>,
@@ -66,9 +72,15 @@ export function useSavingForm<Typed extends FieldValues, Checked, Result>({
       ([name]) => get(values, name) !== undefined,
     );
 
-  const write = useWrite((checked: Checked) => save(checked, id, opened), {
-    onSuccess: () => setId(newId()),
-    onError(error) {
+  const send = (checked: Checked) =>
+    save(checked, id, { opened, superseded: unanswered.filter((sent) => !isSame(sent, checked)) });
+  const write = useWrite(send, {
+    onSuccess() {
+      setId(newId());
+      setUnanswered([]);
+    },
+    onError(error, sent) {
+      if (explainFailure(error).retry) setUnanswered((tries) => [...tries, sent]);
       for (const [name, message] of fieldErrors(error))
         form.setError(name as Path<Typed>, { message });
     },

@@ -1,6 +1,6 @@
 import { newOffTypeInput, newShiftTypeInput } from '@tallyshift/core';
 import { useState } from 'react';
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { showBanner } from '@/components/ui';
 import { shiftColours } from '@/constants/theme';
 import { leaveScreen } from '@/lib/leave-screen';
@@ -38,10 +38,11 @@ export function useShiftTypeForm(type: ShownShift | undefined, all: ShownShift[]
       unpaidBreakMin: String(type?.unpaidBreakMin || ''),
       colour: type?.colour ?? unused ?? shiftColours.Amber,
     },
-    save: (body, id) =>
-      type
-        ? api.changeShiftType({ params: { id: type.id }, body })
-        : api.createShiftType({ body: { ...body, id } }),
+    async save(body, id, { superseded }) {
+      if (!type) await api.createShiftType({ body: { ...body, id } });
+      if (type || superseded.length > 0)
+        await api.changeShiftType({ params: { id: type?.id ?? id }, body });
+    },
     onSaved: () => backToList('shift', 'Shift type saved'),
   });
 }
@@ -55,10 +56,11 @@ export function useOffTypeForm(type: ShownOff | undefined) {
       paid: type?.paid ?? false,
       yearlyDays: String(type?.yearlyDays ?? ''),
     },
-    save: (body, id) =>
-      type
-        ? api.changeOffType({ params: { id: type.id }, body })
-        : api.createOffType({ body: { ...body, id } }),
+    async save(body, id, { superseded }) {
+      if (!type) await api.createOffType({ body: { ...body, id } });
+      if (type || superseded.length > 0)
+        await api.changeOffType({ params: { id: type?.id ?? id }, body });
+    },
     onSaved: () => backToList('off', 'Day-off type saved'),
   });
 }

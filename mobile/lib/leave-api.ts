@@ -10,6 +10,7 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import type { Api } from './api/client';
 import { BY_CURSOR } from './api/cursor-paging';
 import { changedFields } from './changed-fields';
+import { idAfter } from './new-id';
 
 export type LeaveFilter = Pick<LeaveListQuery, 'status' | 'staffId'>;
 
@@ -75,10 +76,10 @@ export const outlookQuery = (api: Api, { staffId, offTypeId, from, to }: LeavePl
   });
 
 /** A second try is answered with what the first one stored. If the form has changed since, that is replaced. */
-export async function sendLeaveRequest(api: Api, values: NewLeave, id: string) {
+export async function sendLeaveRequest(api: Api, values: NewLeave, id: string): Promise<void> {
   const stored = await api.fileLeave({ body: { ...values, id } });
   const same = Object.keys(changedFields(stored, values)).length === 0;
-  if (same && stored.status !== 'cancelled') return stored;
+  if (same && stored.status !== 'cancelled') return;
   if (stored.status === 'pending') await api.cancelLeave({ params: { id } });
-  return api.fileLeave({ body: values });
+  await sendLeaveRequest(api, values, idAfter(id));
 }

@@ -1,9 +1,12 @@
 import {
   addDays,
   HOUR,
+  toInstant,
   USUAL_TERMS,
+  wholeMinute,
   type IsoDate,
   type Seconds,
+  type TapAnswer,
   type TimeEntry,
 } from '@tallyshift/core';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
@@ -47,3 +50,18 @@ export const workAroundQuery = (api: Api, staffId: string, date: IsoDate) =>
     gcTime: 0,
     meta: { transient: true },
   });
+
+/** A tap cannot be taken back. If an earlier try added it at another time, its entry is edited. */
+export async function moveAddedTap(
+  api: Api,
+  { entryId, result }: TapAnswer,
+  at: Seconds,
+  editReason: string,
+) {
+  if (!entryId) return;
+  const params = { id: entryId };
+  const side = result === 'started' ? 'start' : 'end';
+  const wanted = toInstant(wholeMinute(at));
+  if ((await api.getEntry({ params }))[side] !== wanted)
+    await api.editEntry({ params, body: { [side]: wanted, editReason } });
+}

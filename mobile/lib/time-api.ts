@@ -16,6 +16,12 @@ export const entriesQuery = (api: Api, selection: TimeSelection) =>
     meta: { transient: !selection.staffId },
   });
 
+export const anyEntryQuery = (api: Api) =>
+  queryOptions({
+    queryKey: ['any-entry'],
+    queryFn: async () => (await api.listEntries({ query: { limit: 1 } })).items.length > 0,
+  });
+
 export const deletionsQuery = (api: Api, selection: Partial<TimeSelection>) =>
   infiniteQueryOptions({
     queryKey: ['deletions', selection],
@@ -35,9 +41,11 @@ export const entryRecordQuery = (api: Api, id: string) =>
     },
   });
 
-export async function saveEntryEdit(api: Api, id: string, stored: EntryTimes, typed: TypedEntry) {
+/** `stored` lists all that the entry may hold by now. */
+export async function saveEntryEdit(api: Api, id: string, stored: EntryTimes[], typed: TypedEntry) {
   const { times, editReason = 'Changed while it was being saved' } = typed;
-  await api.editEntry({ params: { id }, body: { ...changedTimes(stored, times), editReason } });
+  const changes = stored.reduce((all, before) => ({ ...all, ...changedTimes(before, times) }), {});
+  await api.editEntry({ params: { id }, body: { ...changes, editReason } });
 }
 
 /** A try whose answer was lost may have been stored, and the form changed since. The form wins. */
@@ -50,7 +58,7 @@ export async function saveNewEntry(api: Api, id: string, typed: TypedEntry) {
   }
   const stored = readTimes(saved);
   if (Object.keys(changedTimes(stored, times)).length > 0)
-    await saveEntryEdit(api, id, stored, typed);
+    await saveEntryEdit(api, id, [stored], typed);
 }
 
 /** Safe to repeat: an entry that is gone counts as deleted. */
