@@ -1,6 +1,7 @@
 import { PinField } from '@/components/recorder/pin-field';
-import { FormEnd, RowGroup, Screen, SwitchRow, Text, TextField } from '@/components/ui';
+import { FormEnd, Notice, RowGroup, Screen, SwitchRow, Text, TextField } from '@/components/ui';
 import { useRecorderSetup } from '@/hooks/use-recorder-setup';
+import { appAddress } from '@/lib/addresses';
 import { COMMON_RULES, RULE_WORDS } from '@/lib/time/pay-rule-words';
 
 const BREAK = RULE_WORDS.autoBreak;
@@ -13,6 +14,13 @@ export default function SetUpRecorder() {
         Leave this device at the entrance, and staff clock in and out by holding their phone to it.
         You are signed out here, so nobody can reach your account from it.
       </Text>
+      {!hasPin && (
+        <Notice
+          tone="info"
+          title="Is this your own device?"
+          detail={`Use the one that stays at the door instead. Get the app there from ${appAddress}, sign in, and choose Recorder mode in More.`}
+        />
+      )}
       <TextField label="Name" hint="Where it stands." {...form.field('name')} />
       <PinField
         label="PIN"

@@ -37,7 +37,7 @@ test('a code signs in without a password, and another can be had after a minute'
 test('joining leads straight to the clock, beside an offer to confirm the address', async () => {
   const { backend, ana } = await joinAsAna();
   expect(await screen.findByText('Hold near recorder')).toBeVisible();
-  await press('Confirm e-mail');
+  await press(/^Confirm your e-mail/);
   await press('Send code');
   await fill('Code', await codeMailedTo(backend, ana.email));
   await press('Confirm');

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { ADD_EMPLOYEE, FirstEmployee } from '@/components/team/first-employee';
+import { OpeningStep } from '@/components/team/opening-step';
 import { StaffList } from '@/components/team/staff-list';
 import { AddButton, Button, Loaded } from '@/components/ui';
 import { useEveryone } from '@/hooks/use-everyone';
@@ -33,6 +34,7 @@ export default function Team() {
       }
       floating={hasEmployees && <AddButton {...ADD_EMPLOYEE} />}
     >
+      {hasEmployees && <OpeningStep />}
       <Loaded query={query}>
         {(everyone) =>
           hasEmployees ? (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { TeamReport } from '@/components/reports/team-report';
 import { ReviewWarning } from '@/components/review/review-warning';
 import { TabScreen } from '@/components/shell/tab-screen';
+import { OpeningStep } from '@/components/team/opening-step';
 import { EntryList } from '@/components/time/entry-list';
 import { FillOffer } from '@/components/time/fill-offer';
 import { PeriodFilter } from '@/components/time/period-filter';
@@ -53,6 +54,7 @@ export default function TimeTab() {
       <Segments label="Time views" choices={VIEWS} value={view} onChange={setView} />
       {view === 'today' && (
         <PresenceBoard onOpenPerson={showWeekOf}>
+          <OpeningStep />
           <ReviewWarning />
         </PresenceBoard>
       )}

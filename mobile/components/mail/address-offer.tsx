@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Card, Text } from '@/components/ui';
+import { Button, Card, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOwnAccount } from '@/hooks/use-own-account';
 import { useServices } from '@/hooks/use-services';
@@ -11,20 +11,15 @@ function OpenOffer({ onDecline }: { onDecline: () => void }) {
   if (!account?.serverSendsMail || account.emailConfirmed) return null;
   return (
     <Card style={styles.card}>
-      <Text variant="strong">Confirm your e-mail</Text>
-      <Text variant="detail" color="muted">
-        Then what you miss in the app is mailed to {account.email}.
-      </Text>
-      <View style={styles.buttons}>
-        <Button
-          label="Confirm"
-          aria-label="Confirm e-mail"
-          variant="tinted"
-          compact
-          onPress={() => router.push('/confirm-address')}
-        />
-        <Button label="Later" variant="quiet" compact onPress={onDecline} />
-      </View>
+      <Touchable onPress={() => router.push('/confirm-address')} style={styles.offer}>
+        <Text variant="action" color="accent">
+          Confirm your e-mail
+        </Text>
+        <Text variant="detail" color="muted">
+          Get what you miss here by mail.
+        </Text>
+      </Touchable>
+      <Button label="Later" variant="secondary" compact onPress={onDecline} />
     </Card>
   );
 }
@@ -36,6 +31,11 @@ export function AddressOffer() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs },
-  buttons: { flexDirection: 'row', gap: space.sm, marginTop: space.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingRight: space.sm,
+  },
+  offer: { flex: 1, justifyContent: 'center' },
 });
