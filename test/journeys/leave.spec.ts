@@ -42,6 +42,11 @@ test('acceptance check 10: Bob asks for 3 days on his phone, the owner and Ana a
   await openNotification(anasPhone, 'Bob requests leave');
   await approveShown(anasPhone);
   await expectApprovalReached(bobsPhone, desk);
+
+  // Her list emptied while it was covered.
+  await button(anasPhone, 'Back').click();
+  await button(anasPhone, 'Back').click();
+  await expect(anasPhone.getByText('No requests')).toBeVisible();
 });
 
 test('acceptance check 10: the owner files 3 days for Bob, who has no app, and the decision waits for him', async ({

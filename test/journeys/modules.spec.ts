@@ -58,7 +58,7 @@ for (const module of MODULES) {
     for (const other of MODULES.filter((name) => name !== module)) {
       await owner.getByRole('switch', { name: other }).click();
       await button(owner, 'Switch off').click();
-      await expect(owner.getByRole('dialog')).toHaveCount(0);
+      await expect(button(owner, 'Switch off')).toHaveCount(0);
     }
     await button(owner, 'Back').click();
     await expectTabs(owner, [module, 'Team', 'More']);
