@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { LeaveForm } from '@/components/leave/leave-form';
 import { Loaded, Screen } from '@/components/ui';
-import { useLeaveTab } from '@/hooks/use-leave-forms';
+import { useLeaveTab } from '@/hooks/use-leave';
 import { useScheduleTypes } from '@/hooks/use-schedule';
 
 export default function AskLeaveRoute() {

@@ -1,23 +1,13 @@
-import {
-  leaveDecisionInput,
-  newLeaveInput,
-  yearlyDaysField,
-  type LeaveBalance,
-  type OffType,
-} from '@tallyshift/core';
+import { leaveDecisionInput, newLeaveInput, type OffType } from '@tallyshift/core';
 import * as z from '@tallyshift/core/zod';
 import { showBanner } from '@/components/ui';
 import { sendLeaveRequest } from '@/lib/leave-api';
 import { leaveScreen } from '@/lib/leave-screen';
 import { LEAVE_STEPS, type LeaveIntent } from '@/lib/leave/leave-steps';
-import { mayOpen } from '@/lib/route-access';
+import { useLeaveTab } from './use-leave';
 import { useToday } from './use-now';
 import { useSavingForm } from './use-saving-form';
 import { useServices } from './use-services';
-import { useMember } from './use-standing';
-
-/** The user's own tab of this module. */
-export const useLeaveTab = () => (mayOpen(useMember(), 'leave') ? '/leave' : '/my-leave');
 
 const requestSchema = newLeaveInput.safeExtend({
   staffId: z.guid('Choose a person.'),
@@ -69,43 +59,6 @@ export function useLeaveStepForm({ step, request }: LeaveIntent, onDone: () => v
     onSaved() {
       onDone();
       showBanner(done);
-    },
-  });
-}
-
-const allowancesSchema = z.record(
-  z.string(),
-  z.preprocess((typed: string) => typed.trim() || null, yearlyDaysField),
-);
-
-export interface PersonYear {
-  staffId: string;
-  year: number;
-  types: OffType[];
-  balances: LeaveBalance[];
-}
-
-/** A field for each type, by its id. An empty one stands for the type's own yearly days. */
-export function useAllowancesForm(
-  { staffId, year, types, balances }: PersonYear,
-  onDone: () => void,
-) {
-  const { api } = useServices();
-  const ownDays = (id: string) =>
-    balances.find(({ offTypeId, personal }) => personal && offTypeId === id)?.allowance;
-  return useSavingForm({
-    schema: allowancesSchema,
-    defaults: Object.fromEntries(types.map(({ id }) => [id, String(ownDays(id) ?? '')])),
-    async save(values, _, { opened, superseded }) {
-      for (const [offTypeId, days] of Object.entries(values)) {
-        const retyped = superseded.some((sent) => sent[offTypeId] !== days);
-        if (!retyped && String(days ?? '') === opened[offTypeId]) continue;
-        await api.setAllowance({ body: { staffId, offTypeId, year, days } });
-      }
-    },
-    onSaved() {
-      onDone();
-      showBanner('Allowances saved');
     },
   });
 }

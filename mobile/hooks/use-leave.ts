@@ -13,6 +13,9 @@ import { usePolling } from './use-polling';
 import { useServices } from './use-services';
 import { useMember } from './use-standing';
 
+/** The user's own tab of this module. */
+export const useLeaveTab = () => (mayOpen(useMember(), 'leave') ? '/leave' : '/my-leave');
+
 /** A withdrawal or another approver's decision sends no notification, so screens look for themselves. */
 const useLeavePolling = () => usePolling(20);
 

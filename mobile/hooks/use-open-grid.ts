@@ -2,6 +2,7 @@ import type { Period } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useMemo } from 'react';
 import { showBanner } from '@/components/ui';
+import { jointProgress } from '@/lib/api/joint-progress';
 import { gridActions, type OpenGrid } from '@/lib/schedule/grid-actions';
 import { savedRowsQuery } from '@/lib/schedule/grid-api';
 import { gridMonth } from '@/lib/schedule/grid-month';
@@ -35,14 +36,7 @@ export function useGridQuery(month: Period, search: string, store: GridStore) {
     return { grid, store, actions: gridActions(grid, store, (why) => showBanner(why, 'neutral')) };
   }, [staff.data, types.data, saved.data, month, today, company, search, store]);
 
-  const queries = [staff, types, saved];
-  return {
-    data,
-    largeTeam,
-    error: staff.error ?? types.error ?? saved.error,
-    isFetching: queries.some((query) => query.isFetching),
-    refetch: () => queries.map((query) => query.refetch()),
-  };
+  return { data, largeTeam, ...jointProgress(staff, types, saved) };
 }
 
 export const OpenGridContext = createContext<OpenGrid | null>(null);

@@ -1,6 +1,7 @@
 import { dateField, type IsoDate, type Staff } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import { jointProgress } from '@/lib/api/joint-progress';
 import { periodCellsQuery, scheduleTypesQuery } from '@/lib/schedule-api';
 import { periodToRead, type PersonPlan } from '@/lib/schedule/person-month';
 import { useToday } from './use-now';
@@ -26,12 +27,7 @@ export function usePersonPlan(person: Staff, date: IsoDate) {
   const cells = useCells(periodToRead(company, date, useToday()), person.id);
   const data: PersonPlan | undefined = types.data &&
     cells.data && { company, person, types: types.data, cells: cells.data };
-  return {
-    data,
-    error: cells.error ?? types.error,
-    isFetching: cells.isFetching || types.isFetching,
-    refetch: () => Promise.all([cells.refetch(), types.refetch()]),
-  };
+  return { data, ...jointProgress(cells, types) };
 }
 
 /** Keeps the user's own schedule on the device, so that it is there offline before it was ever opened. */

@@ -1,6 +1,6 @@
+import { covers } from '@tallyshift/core';
 import { useState } from 'react';
 import {
-  covers,
   neighbourOf,
   periodAround,
   type PeriodChoice,

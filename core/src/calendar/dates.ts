@@ -18,6 +18,10 @@ export const countDays = ({ from, to }: Period): number =>
 export const datesIn = (period: Period): IsoDate[] =>
   Array.from({ length: countDays(period) }, (_, index) => addDays(period.from, index));
 
+export const covers = ({ from, to }: Period, date: IsoDate): boolean => from <= date && date <= to;
+
+export const dayOfMonth = (date: IsoDate): number => Number(date.slice(8));
+
 /** 0 is Sunday. */
 export const weekdayOf = (date: IsoDate): number => new Date(date).getUTCDay();
 

@@ -1,4 +1,4 @@
-import type { IsoDate, Period } from '../calendar/dates';
+import { covers, type IsoDate, type Period } from '../calendar/dates';
 import { groupBy, groupByPerson } from '../collections';
 import { found } from '../refusal';
 import type { OffType } from '../schedule/api';
@@ -39,7 +39,7 @@ export function daysAway(
     ...pending.flatMap(({ id, staffId, offTypeId, dates }) =>
       dates.map((date): DayAway => ({ staffId, date, offTypeId, requestId: id, state: 'pending' })),
     ),
-  ].filter(({ date }) => date >= period.from && date <= period.to);
+  ].filter(({ date }) => covers(period, date));
 }
 
 /** An unpaid day that was set in the grid is a rest day of the rota, unless its type is counted. */

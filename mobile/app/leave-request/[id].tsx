@@ -4,8 +4,7 @@ import { LeaveCard } from '@/components/leave/leave-card';
 import { LeaveTotalsRow } from '@/components/leave/leave-totals-row';
 import { StepSheet } from '@/components/leave/step-sheet';
 import { Loaded, Screen } from '@/components/ui';
-import { useLeaveRequest } from '@/hooks/use-leave';
-import { useLeaveTab } from '@/hooks/use-leave-forms';
+import { useLeaveRequest, useLeaveTab } from '@/hooks/use-leave';
 import type { LeaveIntent } from '@/lib/leave/leave-steps';
 
 export default function LeaveRequestRoute() {

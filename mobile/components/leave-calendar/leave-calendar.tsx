@@ -1,14 +1,13 @@
-import { yearOf } from '@tallyshift/core';
+import { monthAround, yearOf } from '@tallyshift/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NOBODY_FOUND } from '@/components/team/staff-list';
-import { CardList, Loaded, SearchBox, Stepper } from '@/components/ui';
+import { CardList, Loaded, MonthStepper, SearchBox } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useLeaveCalendar } from '@/hooks/use-leave-calendar';
 import { useToday } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
 import { useWideWindow } from '@/hooks/use-wide-window';
-import { showDate } from '@/lib/display';
 import { hasLeave, type AwayRow } from '@/lib/leave/calendar-rows';
 import { searchFor } from '@/lib/search';
 import { AwayCard, AwayColumns } from './away-card';
@@ -21,20 +20,21 @@ const PINNED = [0];
 
 /** Who is away when: a row per person, under day numbers that stay in view. */
 export function LeaveCalendar() {
-  const { month, steps, ...query } = useLeaveCalendar();
+  const today = useToday();
+  const [month, setMonth] = useState(monthAround(today));
+  const query = useLeaveCalendar(month);
   const { page } = usePalette();
   const [search, setSearch] = useState('');
-  const scale = { month, today: useToday(), wide: useWideWindow() };
+  const scale = { month, today, wide: useWideWindow() };
   const rows = query.data?.rows ?? [];
   const matches = searchFor(search);
   const found = rows.filter(({ person }) => matches(person.name));
   return (
     <>
-      <Stepper
-        unit="month"
-        title={showDate(month.from, 'month')}
+      <MonthStepper
+        month={month}
+        onChange={setMonth}
         detail={query.data && `${rows.filter(hasLeave).length} of ${rows.length} with leave`}
-        {...steps}
       />
       <Loaded query={query}>
         {({ tallies }) => (

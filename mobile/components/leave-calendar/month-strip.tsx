@@ -1,4 +1,12 @@
-import { countDays, datesIn, weekdayOf, type IsoDate, type Period } from '@tallyshift/core';
+import {
+  countDays,
+  covers,
+  datesIn,
+  dayOfMonth,
+  weekdayOf,
+  type IsoDate,
+  type Period,
+} from '@tallyshift/core';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { stateLook } from '@/components/leave/state-look';
 import { Text } from '@/components/ui';
@@ -6,7 +14,6 @@ import { usePalette } from '@/hooks/use-palette';
 import { showDate } from '@/lib/display';
 import type { Absence } from '@/lib/leave/calendar-rows';
 import { runsOf } from '@/lib/leave/runs';
-import { covers } from '@/lib/time/period-choice';
 
 export interface MonthScale {
   month: Period;
@@ -14,8 +21,6 @@ export interface MonthScale {
   /** There is room to write in a single day. */
   wide: boolean;
 }
-
-const dayOfMonth = (date: IsoDate) => Number(date.slice(8));
 
 function placeOf(run: Period, month: Period): ViewStyle {
   const share = 100 / countDays(month);

@@ -1,5 +1,5 @@
 import { Button, FailureNotice, Sheet, Text, TextField } from '@/components/ui';
-import { useAllowancesForm, type PersonYear } from '@/hooks/use-leave-forms';
+import { useAllowancesForm, type PersonYear } from '@/hooks/use-allowances-form';
 import { showNumber } from '@/lib/display';
 
 export function AllowancesSheet({ onClose, ...personYear }: PersonYear & { onClose: () => void }) {

@@ -1,4 +1,11 @@
-import { datesIn, weekAround, type IsoDate, type Period } from '@tallyshift/core';
+import {
+  covers,
+  datesIn,
+  dayOfMonth,
+  weekAround,
+  type IsoDate,
+  type Period,
+} from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { radius, sizes, space } from '@/constants/theme';
@@ -6,7 +13,6 @@ import { usePalette } from '@/hooks/use-palette';
 import { useMember } from '@/hooks/use-standing';
 import { showDate } from '@/lib/display';
 import { showDays } from '@/lib/leave/leave-words';
-import { covers } from '@/lib/time/period-choice';
 
 /** The weeks of a span. Days that count are tinted, and the others are struck out. */
 export function CountedDays({ span, dates }: { span: Period; dates: IsoDate[] }) {
@@ -51,7 +57,7 @@ export function CountedDays({ span, dates }: { span: Period; dates: IsoDate[] })
                   tabular
                   style={!counts && covers(span, date) && styles.struck}
                 >
-                  {covers(span, date) ? Number(date.slice(8)) : '·'}
+                  {covers(span, date) ? dayOfMonth(date) : '·'}
                 </Text>
               </View>
             );

@@ -11,8 +11,8 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { useLeaveOutlook } from '@/hooks/use-leave';
-import { useLeaveRequestForm, useLeaveTab } from '@/hooks/use-leave-forms';
+import { useLeaveOutlook, useLeaveTab } from '@/hooks/use-leave';
+import { useLeaveRequestForm } from '@/hooks/use-leave-forms';
 import { useMember } from '@/hooks/use-standing';
 import { showCount } from '@/lib/display';
 import type { LeavePlan } from '@/lib/leave-api';

@@ -1,4 +1,4 @@
-import { datesIn, monthAround, weekAround, type IsoDate } from '@tallyshift/core';
+import { datesIn, dayOfMonth, monthAround, weekAround, type IsoDate } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
@@ -36,7 +36,7 @@ function DayTile({ plan, today, chosen, choose, date }: Props & { date: IsoDate 
           maxFontSizeMultiplier={MOST_TEXT_GROWTH}
           style={[ink, isToday && styles.today]}
         >
-          {Number(date.slice(8))}
+          {dayOfMonth(date)}
         </Text>
         <Text variant="tiny" maxFontSizeMultiplier={MOST_TEXT_GROWTH} numberOfLines={1} style={ink}>
           {type?.label}

@@ -1,12 +1,11 @@
-import { addDays, monthAround, type Staff } from '@tallyshift/core';
+import { covers, monthAround, type Staff } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
 import { AlertOffer } from '@/components/notifications/alert-offer';
-import { Loaded, Stepper } from '@/components/ui';
+import { Loaded, MonthStepper } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useChosenDay, usePersonPlan } from '@/hooks/use-person-plan';
 import { useMember } from '@/hooks/use-standing';
 import { useWideWindow } from '@/hooks/use-wide-window';
-import { showDate } from '@/lib/display';
 import { DayCalendar } from './day-calendar';
 import { NextShift } from './next-shift';
 import { PdfCard } from './pdf-card';
@@ -23,11 +22,6 @@ export function PersonSchedule({ person }: { person: Staff }) {
   const plan = query.data;
   const pdf = <PdfCard person={person} plan={plan} month={month} />;
 
-  function showMonthOf(date: string) {
-    const { from, to } = monthAround(date);
-    day.choose(day.today >= from && day.today <= to ? day.today : from);
-  }
-
   return (
     <View style={[styles.stack, wide && styles.sideBySide]}>
       <View style={[styles.stack, wide && styles.main]}>
@@ -35,11 +29,9 @@ export function PersonSchedule({ person }: { person: Staff }) {
         {own ? <AlertOffer once /> : pdf}
         <NextShift person={person} />
         <View style={styles.month}>
-          <Stepper
-            unit="month"
-            title={showDate(month.from, 'month')}
-            onBack={() => showMonthOf(addDays(month.from, -1))}
-            onForward={() => showMonthOf(addDays(month.to, 1))}
+          <MonthStepper
+            month={month}
+            onChange={(next) => day.choose(covers(next, day.today) ? day.today : next.from)}
           />
           <Loaded query={query}>{(loaded) => <DayCalendar plan={loaded} {...day} />}</Loaded>
         </View>

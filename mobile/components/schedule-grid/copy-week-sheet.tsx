@@ -1,4 +1,4 @@
-import { addDays } from '@tallyshift/core';
+import { addDays, covers } from '@tallyshift/core';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Button, ChoiceRow, RowGroup, Segments, Sheet, Text } from '@/components/ui';
@@ -19,7 +19,7 @@ export function CopyWeekSheet({ onClose }: { onClose: () => void }) {
   const [reach, setReach] = useState<'month' | 'week'>('month');
   const fullest = Math.max(...weeks.map(({ shifts }) => shifts));
   const week =
-    weeks.find(({ from, to }) => from <= chosen && chosen <= to) ??
+    weeks.find((choice) => covers(choice, chosen)) ??
     weeks.findLast(({ shifts }) => shifts === fullest);
   const cells = week
     ? copyWeek(grid, changes, week, reach === 'week' ? addDays(week.to, 7) : grid.month.to)

@@ -1,4 +1,4 @@
-import { isLocked, weekdayOf, type IsoDate } from '@tallyshift/core';
+import { dayOfMonth, isLocked, weekdayOf, type IsoDate } from '@tallyshift/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -55,7 +55,7 @@ export const DayHeads = memo(function DayHeads({ dayWidth }: { dayWidth: number 
               tabular
               maxFontSizeMultiplier={1.2}
             >
-              {Number(date.slice(8))}
+              {dayOfMonth(date)}
             </Text>
           </View>
         </View>

@@ -1,4 +1,4 @@
-import { monthAround, type Period } from '@tallyshift/core';
+import { covers, monthAround, type Period } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, FailureNotice, GlyphButton, Notice, Text } from '@/components/ui';
@@ -32,7 +32,7 @@ export function DraftBar({ store, month, grid }: Props) {
 
   const unsaved = changes.length > 0;
   const possible = changes.filter((change) => !grid || canAssign(grid, change));
-  const elsewhere = changes.filter(({ date }) => date < month.from || date > month.to);
+  const elsewhere = changes.filter(({ date }) => !covers(month, date));
   const otherMonths = [...new Set(elsewhere.map(({ date }) => monthAround(date).from))].sort();
 
   return (

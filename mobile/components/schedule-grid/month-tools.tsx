@@ -1,12 +1,11 @@
-import { addDays, LIMITS, monthAround, type IsoDate, type Period } from '@tallyshift/core';
+import type { Period } from '@tallyshift/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Stepper } from '@/components/ui';
+import { Button, MonthStepper } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useTeamPdf } from '@/hooks/use-schedule-pdf';
 import { useTabExit } from '@/hooks/use-tab-exit';
 import { useWideWindow } from '@/hooks/use-wide-window';
-import { showDate } from '@/lib/display';
 
 interface Props {
   month: Period;
@@ -19,20 +18,11 @@ export function MonthTools({ month, onChange, onCopyWeek, children }: Props) {
   const wide = useWideWindow();
   const exit = useTabExit();
   const pdf = useTeamPdf();
-  const stepTo = (date: IsoDate) =>
-    date < LIMITS.firstDate || date > LIMITS.lastDate
-      ? undefined
-      : () => onChange(monthAround(date));
   const tool = { variant: 'secondary', compact: true, style: !wide && styles.snug } as const;
   return (
     <View style={styles.tools}>
       <View style={wide ? styles.fixed : styles.fill}>
-        <Stepper
-          unit="month"
-          title={showDate(month.from, wide ? 'month' : 'shortMonth')}
-          onBack={stepTo(addDays(month.from, -1))}
-          onForward={stepTo(addDays(month.to, 1))}
-        />
+        <MonthStepper month={month} onChange={onChange} brief={!wide} />
       </View>
       <Button
         {...tool}

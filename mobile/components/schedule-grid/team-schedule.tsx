@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { NoShiftsYet } from '@/components/schedule-types/no-shifts-yet';
-import { BlankState, Loaded, SearchBox } from '@/components/ui';
+import { NOBODY_FOUND } from '@/components/team/staff-list';
+import { Loaded, SearchBox } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useToday } from '@/hooks/use-now';
 import { OpenGridContext, useGridQuery } from '@/hooks/use-open-grid';
@@ -46,7 +47,7 @@ export function TeamSchedule() {
         >
           {query.largeTeam && (
             <SearchBox
-              label="Find a person"
+              label="Search by name"
               value={search}
               onChange={setSearch}
               style={styles.search}
@@ -65,7 +66,7 @@ export function TeamSchedule() {
                   {open.grid.people.length > 0 ? (
                     <MonthTable key={month.from + search} />
                   ) : (
-                    <BlankState icon="search-off" title="Nobody by that name" />
+                    NOBODY_FOUND
                   )}
                   <AssignSheet />
                   {copying && <CopyWeekSheet onClose={() => setCopying(false)} />}

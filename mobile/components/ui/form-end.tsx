@@ -1,4 +1,4 @@
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useExitGuard } from '@/hooks/use-exit-guard';
 import type { FormProgress } from '@/hooks/use-saving-form';
 import { Button } from './button';
 import { ConfirmationSheet } from './confirmation-sheet';
@@ -14,7 +14,7 @@ interface Props {
 
 /** Ends a form: why saving failed, its button, and the question before typed text is discarded. */
 export function FormEnd({ form, label, guarded = true }: Props) {
-  const leaving = useLeaveGuard(guarded && form.unsaved);
+  const leaving = useExitGuard(guarded && form.unsaved);
   return (
     <>
       <FailureNotice error={form.failure} onRetry={form.submit} />

@@ -11,6 +11,7 @@ export { DateField, TimeField } from './date-time-fields';
 export { FormEnd } from './form-end';
 export { Grabber } from './grabber';
 export { Icon, type IconName } from './icon';
+export { MonthStepper } from './month-stepper';
 export { FailureNotice, Notice } from './notice';
 export { PagedList } from './paged-list';
 export { PickerField, PickerSheet } from './picker';

@@ -1,5 +1,6 @@
 import {
   datesIn,
+  dayOfMonth,
   endsNextDay,
   termsOn,
   weekAround,
@@ -37,7 +38,7 @@ const STYLE = `
 
 function dayBox(plan: PersonPlan, date: IsoDate | null) {
   if (!date) return markup`<td></td>`;
-  const day = Number(date.slice(8));
+  const day = dayOfMonth(date);
   const type = typeOn(plan, date);
   if (!type) return markup`<td><time>${day}</time></td>`;
   if (type.kind === 'off')

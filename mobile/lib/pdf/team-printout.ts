@@ -1,6 +1,7 @@
 import {
   cellId,
   datesIn,
+  dayOfMonth,
   termsOn,
   weekdayOf,
   type Company,
@@ -68,7 +69,7 @@ export function teamPrintout({ company, staff, types, cells }: TeamPlan, month: 
     .filter(({ person, days }) => person.status !== 'archived' || days.some((day) => day.type));
   const dayHeads = dates.map(
     (date) => markup`
-      <th class="${dayClass(date)}"><small>${showDate(date, 'shortWeekday')}</small>${Number(date.slice(8))}</th>`,
+      <th class="${dayClass(date)}"><small>${showDate(date, 'shortWeekday')}</small>${dayOfMonth(date)}</th>`,
   );
 
   const pageCount = Math.ceil(rows.length / PEOPLE_PER_PAGE);

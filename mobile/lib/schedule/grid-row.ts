@@ -1,4 +1,5 @@
 import {
+  covers,
   datesIn,
   emptyCell,
   MOST_DAYS_IN_A_ROW,
@@ -25,10 +26,10 @@ export function shiftsInRow(grid: GridMonth, staffId: string, changes?: ByDate<U
   );
 }
 
-export const hoursWithin = ({ from, to }: Period, shifts: PlannedShift[]) =>
+export const hoursWithin = (period: Period, shifts: PlannedShift[]) =>
   toHours(
     shifts
-      .filter(({ date }) => from <= date && date <= to)
+      .filter(({ date }) => covers(period, date))
       .reduce((sum, shift) => sum + workedSeconds(shift), 0),
   );
 

@@ -1,5 +1,6 @@
 import {
   addDays,
+  covers,
   datesIn,
   firstCellAffecting,
   indexById,
@@ -42,7 +43,7 @@ export function calendarRows(month: Period, weekStart: number) {
   const rows: (IsoDate | null)[][] = [];
   for (let day = weekAround(month.from, weekStart).from; day <= month.to; day = addDays(day, 7)) {
     const week = datesIn(weekAround(day, weekStart));
-    rows.push(week.map((date) => (date >= month.from && date <= month.to ? date : null)));
+    rows.push(week.map((date) => (covers(month, date) ? date : null)));
   }
   return rows;
 }

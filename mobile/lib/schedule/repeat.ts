@@ -1,6 +1,7 @@
 import {
   addDays,
   countDays,
+  covers,
   datesIn,
   weekAround,
   type CellPlace,
@@ -42,7 +43,7 @@ export function repeatCycle(
 ): Assignment[] {
   return datesIn(period).flatMap((date, index) => {
     const typeId = cycle[index % cycle.length];
-    if (typeId === undefined || date < grid.month.from || date > grid.month.to) return [];
+    if (typeId === undefined || !covers(grid.month, date)) return [];
     const cell = { staffId, date, typeId };
     const alters = typeId !== typeAt(grid.saved, changes, cell);
     return alters && canAssign(grid, cell) && !isAbsence(grid, changes, cell) ? cell : [];

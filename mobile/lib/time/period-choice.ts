@@ -26,8 +26,6 @@ export const periodAround = (
   ...(unit === 'week' ? payWeekOf(payRules, date) : monthAround(date)),
 });
 
-export const covers = ({ from, to }: Period, date: IsoDate) => from <= date && date <= to;
-
 /** The period just before or after this one, unless that leaves the calendar. */
 export function neighbourOf(
   period: PeriodChoice,

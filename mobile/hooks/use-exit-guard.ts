@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 /** While `active`, holds back any way of leaving the screen until the user has answered. */
-export function useLeaveGuard(active: boolean) {
+export function useExitGuard(active: boolean) {
   const navigation = useNavigation();
   const [held, setHeld] = useState<{ resume: () => void }>();
   usePreventRemove(active, ({ data }) =>
