@@ -17,6 +17,13 @@ export default defineConfig([
     rules: Object.assign({}, ...typescript.configs.strict.map((config) => config.rules)),
   },
   {
+    files: ['{core,mobile}/**'],
+    ignores: ['core/src/zod.ts'],
+    rules: {
+      'no-restricted-imports': ['error', { name: 'zod', message: 'Use @tallyshift/core/zod.' }],
+    },
+  },
+  {
     settings: { react: { version: '19.2' } },
     rules: {
       // tsc and dependency-cruiser resolve imports, and do it faster.

@@ -1,5 +1,8 @@
 import preset from 'jest-expo/jest-preset.js';
 
+const SCRIPTS = '\\.[jt]sx?$';
+const [babelJest, babelOptions] = preset.transform[SCRIPTS];
+
 export default {
   preset: 'jest-expo',
   rootDir: '..',
@@ -7,6 +10,13 @@ export default {
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
+  // Jest cannot run `import()` as it stands.
+  transform: {
+    [SCRIPTS]: [
+      babelJest,
+      { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+  },
   // Beyond Expo's list, these ship only as ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(@noble|country-to-currency|@shopify/flash-list|'),

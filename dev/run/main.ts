@@ -16,7 +16,8 @@ function runAlongside(command: string, ...args: string[]) {
   const script = createRequire(import.meta.url).resolve(command);
   const child = spawn(process.execPath, [script, ...args], {
     cwd: dirname(import.meta.dirname),
-    env: { ...process.env, ...EXPO_ALONE },
+    // Metro builds every screen at the start, so that none waits for it later.
+    env: { ...process.env, ...EXPO_ALONE, EXPO_NO_METRO_LAZY: '1' },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   child.on('exit', (code) => process.exit(code ?? 1));

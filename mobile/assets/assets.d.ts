@@ -7,3 +7,8 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.woff2' {
+  const address: string;
+  export default address;
+}

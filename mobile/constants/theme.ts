@@ -147,6 +147,9 @@ export const fonts = {
   bold: 'Inter_700Bold',
 } as const;
 
+/** In a browser. On a phone the icon set names its own font. */
+export const iconFont = 'MaterialIcons';
+
 const face = (weight: keyof typeof fonts, fontSize: number, lineHeight: number) => ({
   fontFamily: fonts[weight],
   fontSize,

@@ -8,7 +8,7 @@ import {
 } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { looseEndsQuery } from '@/lib/closing-api';
 import { showDate } from '@/lib/display';
 import { exportWorkbook } from '@/lib/reports-api';

@@ -1,5 +1,5 @@
 import { loginInput, redeemInput, registerInput } from '@tallyshift/core';
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { ME_KEY } from '@/lib/accounts-api';
 import { useSavingForm } from './use-saving-form';
 import { useServices } from './use-services';

@@ -108,6 +108,12 @@ export const routesByStage = Object.entries(STACK).map(([name, rule]) => ({
   stage: typeof rule === 'string' ? rule : 'member',
 }));
 
+export const routeFiles = [
+  '_layout',
+  ...Object.keys(STACK).map((name) => (name === '(tabs)' ? '(tabs)/_layout' : name)),
+  ...Object.keys(TABS).map((name) => `(tabs)/${name}`),
+].map((name) => `./${name}.tsx`);
+
 export function mayOpen(standing: Standing, route: string) {
   const rule = STACK[route] ?? TABS[route];
   if (typeof rule !== 'function') return rule === standing.stage;

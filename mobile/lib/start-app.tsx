@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { ExpoRoot } from 'expo-router';
 import Head from 'expo-router/head';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { AppRoutes } from '@/components/shell/app-routes';
 import { ServicesProvider } from '@/components/shell/services-provider';
 import type { Adapters } from './adapters';
 import { checkInBackground } from './notifications/background-check';
@@ -13,7 +13,7 @@ export function startApp(adapters: Adapters) {
   registerRootComponent(() => (
     <ServicesProvider adapters={adapters}>
       <Head.Provider>
-        <ExpoRoot context={require.context('../app', true, /\.tsx$/)} />
+        <AppRoutes />
       </Head.Provider>
     </ServicesProvider>
   ));

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import type { Access, Module } from '../accounts/access';
 
 /** One call of the API. The server, the app's client and `/openapi.json` are all built from these. */

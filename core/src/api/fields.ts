@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { countDays } from '../calendar/dates';
 import { toInstant, toSeconds } from '../calendar/instants';
 import { LIMITS } from '../limits';

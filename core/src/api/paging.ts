@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { LIMITS } from '../limits';
 import { checkPeriod, dateField, idField, instantField } from './fields';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 
 const PLAIN = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;
 const COMMA_GROUPS = /^-?\d{1,3}(,\d{3})+(\.\d+)?$/;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import type { Endpoint } from '../api/endpoint';
 import { idParams, shown } from '../api/fields';
 import { limitField, pageOf, positionField } from '../api/paging';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { emailField, loginInput, newPasswordField } from '../accounts/api';
 import type { Endpoint } from '../api/endpoint';
 

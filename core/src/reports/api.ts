@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { inModules, type Endpoint } from '../api/endpoint';
 import { checkPeriod, dateField, idField, shown } from '../api/fields';
 import type { Period } from '../calendar/dates';

@@ -1,8 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { FailureNotice, Sheet, showBanner, Text, type SheetState } from '@/components/ui';
 import { codeColors, radius, space } from '@/constants/theme';
+import { useChunk } from '@/hooks/use-chunk';
 import { useTapCode } from '@/hooks/use-tap-code';
+import { qrChunk } from './qr-chunk';
 
 const LARGEST = 340;
 
@@ -17,12 +18,15 @@ function LiveCode({ signToken, onClose }: Props) {
     onClose();
     showBanner(clockedIn ? 'You are clocked in' : 'You are clocked out');
   });
+  const qr = useChunk(qrChunk);
+  const QRCode = qr.data?.default;
 
+  if (qr.error) return <FailureNotice error={qr.error} onRetry={qr.refetch} />;
   if (error) return <FailureNotice error={error} onRetry={renew} />;
   return (
     <>
       <View style={[styles.paper, { width: side, height: side }]}>
-        {token ? (
+        {token && QRCode ? (
           <View accessible role="img" aria-label="Your QR code">
             <QRCode
               value={token}

@@ -1,11 +1,13 @@
 import { restWarnings, type CellPlace } from '@tallyshift/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { TypeMark } from '@/components/schedule/type-mark';
-import { Button, ChoiceRow, Notice, Row, RowGroup, Text } from '@/components/ui';
+import { Button, ChoiceRow, Notice, Row, RowGroup, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
+import { useWideWindow } from '@/hooks/use-wide-window';
+import { defineChunk } from '@/lib/chunk';
 import { showDate } from '@/lib/display';
 import { typeAt } from '@/lib/schedule/draft';
 import { typeOf, whyFixed } from '@/lib/schedule/grid-month';
@@ -13,13 +15,18 @@ import { shiftsInRow, warningsOn } from '@/lib/schedule/grid-row';
 import type { ShownType } from '@/lib/schedule/type-looks';
 import { showTypeDetail } from '@/lib/schedule/type-words';
 import { PatternForm } from './pattern-form';
-import { SlidingSheet } from './sliding-sheet';
 import { TypeChip } from './type-chip';
+
+// Its animation and gesture libraries are a fifth of the whole app.
+const sliding = defineChunk(() => import('./sliding-sheet'));
 
 function OpenedCell({ place }: { place: CellPlace }) {
   const { grid, store, actions } = useOpenGrid();
   const changes = useStore(store, (state) => state.changes);
   const [repeating, setRepeating] = useState(false);
+  const wide = useWideWindow();
+  // The kit's sheet serves a wide window, and a narrow one until the sliding sheet has arrived.
+  const [Frame] = useState(() => (!wide && sliding.store.getState().data?.SlidingSheet) || Sheet);
   const { staffId, date } = place;
   const current = typeOf(grid, typeAt(grid.saved, changes, place));
   const fixed = whyFixed(grid, place);
@@ -88,19 +95,21 @@ function OpenedCell({ place }: { place: CellPlace }) {
   }
 
   return (
-    <SlidingSheet title={grid.personById.get(staffId)?.name ?? ''} onClose={close}>
+    <Frame open title={grid.personById.get(staffId)?.name ?? ''} onClose={close}>
       <Text variant="note" color="muted" style={styles.date}>
         {repeating
           ? `From ${showDate(date, 'day')} to the end of the month`
           : showDate(date, 'longDay')}
       </Text>
       {content()}
-    </SlidingSheet>
+    </Frame>
   );
 }
 
 export function AssignSheet() {
   const opened = useStore(useOpenGrid().store, (state) => state.opened);
+  const wide = useWideWindow();
+  useEffect(() => (wide ? undefined : sliding.loadSoon()), [wide]);
   return opened && <OpenedCell place={opened} />;
 }
 

@@ -3,40 +3,24 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Sheet, SheetHead } from '@/components/ui';
+import { Grabber, SheetHead, type SheetState } from '@/components/ui';
 import { OnCardContext } from '@/components/ui/surface';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWideWindow } from '@/hooks/use-wide-window';
 
-interface Props {
+interface Props extends SheetState {
   title: string;
-  onClose: () => void;
   children: ReactNode;
 }
 
-function Grabber() {
-  const { outline } = usePalette();
-  return (
-    <View style={styles.handle}>
-      <View style={[styles.grabber, { backgroundColor: outline }]} />
-    </View>
-  );
-}
-
-/** A sheet that a thumb can flick away. In a wide window it is the usual dialog. */
-export function SlidingSheet({ children, ...head }: Props) {
+/** A sheet that a thumb can flick away. */
+export function SlidingSheet({ open, children, ...head }: Props) {
   const { card, scrim } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
-  if (useWideWindow())
-    return (
-      <Sheet open {...head}>
-        {children}
-      </Sheet>
-    );
   // The modal covers the tab bar, keeps the focus inside, and closes on Back or Escape.
   return (
     <Modal
+      visible={open}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -79,7 +63,5 @@ export function SlidingSheet({ children, ...head }: Props) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  handle: { alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
-  grabber: { width: 36, height: 4, borderRadius: radius.round },
   content: { gap: space.md, paddingHorizontal: space.xl },
 });

@@ -1,9 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { useFonts } from 'expo-font';
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -14,14 +8,7 @@ import { useStore } from 'zustand';
 import { palettes } from '@/constants/theme';
 import { SchemeContext } from '@/hooks/use-palette';
 import { useServices } from '@/hooks/use-services';
-
-const FONTS = {
-  Inter_400Regular,
-  Inter_500Medium,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  ...MaterialIcons.font,
-};
+import { useTypefaces } from '@/hooks/use-typefaces';
 
 /** Loads the fonts behind the splash screen, and applies the chosen appearance. */
 export function LookProvider({ children }: { children: ReactNode }) {
@@ -29,8 +16,7 @@ export function LookProvider({ children }: { children: ReactNode }) {
   const system = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = choice === 'system' ? system : choice;
   const { page } = palettes[scheme];
-  const [loaded, failed] = useFonts(FONTS);
-  const ready = loaded || failed !== null;
+  const ready = useTypefaces();
 
   useEffect(() => {
     if (ready) hide();

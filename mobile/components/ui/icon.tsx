@@ -1,8 +1,8 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { Glyph, type GlyphLook } from './glyph';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = GlyphLook['name'];
 
 interface Props {
   name: IconName;
@@ -13,5 +13,5 @@ interface Props {
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
 export function Icon({ name, size = 20, color = 'muted' }: Props) {
   const palette = usePalette();
-  return <MaterialIcons aria-hidden name={name} size={size} color={palette[color]} />;
+  return <Glyph name={name} size={size} color={palette[color]} />;
 }

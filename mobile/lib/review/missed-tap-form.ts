@@ -12,7 +12,7 @@ import {
   type ReviewItem,
   type Seconds,
 } from '@tallyshift/core';
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 import { asRuleEntry } from './foresee-tap';
 import { suggestTap, type WorkHabits } from './suggest-tap';
 

@@ -17,7 +17,7 @@ import {
   type IsoDate,
   type Seconds,
 } from '@tallyshift/core';
-import { z } from 'zod';
+import * as z from '@tallyshift/core/zod';
 
 const typedTimes = z
   .object({

@@ -1,0 +1,55 @@
+import { onlineManager } from '@tanstack/react-query';
+import { ExpoRoot } from 'expo-router';
+import { useEffect, useSyncExternalStore, type ComponentType } from 'react';
+import { useStore } from 'zustand';
+import { qrChunk } from '@/components/clock/qr-chunk';
+import { Loaded, Screen } from '@/components/ui';
+import { useChunk } from '@/hooks/use-chunk';
+import { useServices } from '@/hooks/use-services';
+import { defineChunk } from '@/lib/chunk';
+import { routeFiles } from '@/lib/route-access';
+
+// The page brings the routes that people start on, and one chunk brings the others. With a chunk
+// for each route, Expo would put whatever any two of them share into the first load.
+const firstRoutes = require.context(
+  '../../app',
+  true,
+  /^\.\/(\(tabs\)\/)?(_layout|index|sign-in|my-time|time|team)\.tsx$/,
+);
+const laterRoutes = defineChunk(() => import('./every-route'));
+
+function LaterRoute({ file }: { file: string }) {
+  const chunk = useChunk(laterRoutes);
+  const route = chunk.data?.everyRoute<{ default: ComponentType }>(file);
+  if (route) return <route.default />;
+  return (
+    <Screen back={file.includes('(tabs)') ? undefined : '/'}>
+      <Loaded query={chunk}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+const routes = Object.assign(
+  (file: string) =>
+    firstRoutes.keys().includes(file)
+      ? firstRoutes(file)
+      : { default: () => <LaterRoute file={file} /> },
+  firstRoutes,
+  { keys: () => routeFiles },
+);
+
+/** Whoever is signed in gets the rest of the app ahead of need, so that it also opens offline. */
+function useChunksAtHand() {
+  const signedIn = useStore(useServices().signIn, ({ credential }) => credential !== null);
+  const online = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  useEffect(() => {
+    if (!signedIn || !online) return;
+    const waits = [qrChunk.loadSoon(), laterRoutes.loadSoon()];
+    return () => waits.forEach((callOff) => callOff());
+  }, [signedIn, online]);
+}
+
+export function AppRoutes() {
+  useChunksAtHand();
+  return <ExpoRoot context={routes} />;
+}

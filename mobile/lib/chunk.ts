@@ -1,0 +1,44 @@
+import { createStore } from 'zustand';
+import { CallFailure, OFFLINE } from './api/failure';
+
+/** By then the screen that is opening has had the network and the processor to itself. */
+const SETTLE_MS = 1000;
+
+interface Progress<Code> {
+  data: Code | undefined;
+  error: Error | null;
+  isFetching: boolean;
+}
+
+/** Code that a browser fetches apart from the first screen's. Unlike `React.lazy`, it can try again. */
+export function defineChunk<Code>(importCode: () => Promise<Code>) {
+  const store = createStore<Progress<Code>>(() => ({
+    data: undefined,
+    error: null,
+    isFetching: false,
+  }));
+
+  function load() {
+    const { data, isFetching } = store.getState();
+    if (data || isFetching) return;
+    store.setState({ isFetching: true, error: null });
+    importCode().then(
+      (code) => store.setState({ isFetching: false, data: code }),
+      (error: Error) =>
+        store.setState({
+          isFetching: false,
+          error: error.name === 'AsyncRequireError' ? new CallFailure(0, OFFLINE) : error,
+        }),
+    );
+  }
+
+  /** Returns a function that calls it off. */
+  function loadSoon() {
+    const timer = setTimeout(load, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }
+
+  return { store, load, loadSoon };
+}
+
+export type Chunk<Code> = ReturnType<typeof defineChunk<Code>>;

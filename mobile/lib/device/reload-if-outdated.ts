@@ -1,0 +1,2 @@
+/** An installed app has all of its code. */
+export async function reloadIfOutdated() {}
