@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { newId } from '@/lib/new-id';
 import { watchForCodes } from '@/lib/recorder/code-watch';
@@ -38,6 +39,8 @@ function assemble(services: Services, { company }: RecorderSetup, token: string)
   }
 
   function readCode(text: string) {
+    // A hidden tab would use the code up, and the one in view would then refuse it.
+    if (AppState.currentState === 'background') return;
     if (cameIntoView(text)) void desk.receive(text, 'qr');
   }
 

@@ -6,6 +6,8 @@ export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
+  /** Where several windows share the storage: tells when another may have changed this key. */
+  watch?: (key: string, onChange: () => void) => void;
 }
 
 export interface DeviceStorage {

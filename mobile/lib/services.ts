@@ -1,7 +1,8 @@
 import { openAddressOfferStore } from '@/stores/address-offer-store';
 import { openAppearanceStore } from '@/stores/appearance-store';
+import { NO_KEPT_DRAFT, openKeptDraftStore } from '@/stores/kept-draft-store';
 import { openRecorderStore } from '@/stores/recorder-store';
-import { openSignInStore, type Credential } from '@/stores/sign-in-store';
+import { openSignInStore, SIGN_IN_KEY, type Credential } from '@/stores/sign-in-store';
 import { ME_KEY } from './accounts-api';
 import type { Adapters } from './adapters';
 import { buildClient } from './api/client';
@@ -13,11 +14,12 @@ import { openServerClock } from './server-clock';
 /** Builds everything that screens share, with what the device had kept already read back. */
 export async function openServices(adapters: Adapters) {
   const { transport, storage, radio, alerts } = adapters;
-  const [signIn, appearance, addressOffer, recorder, clock, { queryClient, forget }] =
+  const [signIn, appearance, addressOffer, keptDraft, recorder, clock, { queryClient, forget }] =
     await Promise.all([
       openSignInStore(storage),
       openAppearanceStore(storage),
       openAddressOfferStore(storage),
+      openKeptDraftStore(storage),
       openRecorderStore(storage),
       openServerClock(adapters),
       openQueryCache(storage.plain),
@@ -25,8 +27,23 @@ export async function openServices(adapters: Adapters) {
 
   /** Signs the device in, out, or over to a recorder. Nothing read before it stays. */
   async function setCredential(credential: Credential | null) {
-    await Promise.all([forget(), forgetTapSeed(storage.secret), signIn.setState({ credential })]);
+    await Promise.all([
+      forget(),
+      forgetTapSeed(storage.secret),
+      keptDraft.setState(NO_KEPT_DRAFT),
+      signIn.setState({ credential }),
+    ]);
   }
+
+  // A browser's tabs are one device. One that kept an ended sign-in would go on showing its data, and
+  // its next 401 would sign the others out, a recorder too.
+  storage.secret.watch?.(SIGN_IN_KEY, async () => {
+    await recorder.persist.rehydrate();
+    await signIn.persist.rehydrate();
+  });
+  signIn.subscribe(({ credential }, before) => {
+    if (credential?.token !== before.credential?.token) queryClient.clear();
+  });
 
   const connection = openConnection({
     transport,
@@ -48,6 +65,7 @@ export async function openServices(adapters: Adapters) {
     setCredential,
     appearance,
     addressOffer,
+    keptDraft,
     recorder,
     storage,
     radio,

@@ -7,5 +7,7 @@ export interface Credential {
   token: string;
 }
 
+export const SIGN_IN_KEY = 'sign-in';
+
 export const openSignInStore = ({ secret }: DeviceStorage) =>
-  keptStore<{ credential: Credential | null }>(secret, 'sign-in', { credential: null });
+  keptStore<{ credential: Credential | null }>(secret, SIGN_IN_KEY, { credential: null });
