@@ -9,6 +9,7 @@ const {
 } = require('expo/config-plugins');
 
 const { applicationId } = require('../constants/nfc.json');
+const { replacing } = require('./replacing');
 
 const CARD_SERVICE = {
   $: {
@@ -34,10 +35,6 @@ const CARD_SERVICE = {
   ],
 };
 
-const CARD_EMULATION = {
-  $: { 'android:name': 'android.hardware.nfc.hce', 'android:required': 'false' },
-};
-
 const AID_LIST = `<?xml version="1.0" encoding="utf-8"?>
 <host-apdu-service xmlns:android="http://schemas.android.com/apk/res/android"
   android:description="@string/app_name"
@@ -48,18 +45,10 @@ const AID_LIST = `<?xml version="1.0" encoding="utf-8"?>
 </host-apdu-service>
 `;
 
-/** Prebuild may run over its own output, so an element replaces any of the same name. */
-function replacing(elements = [], element) {
-  const name = element.$['android:name'];
-  return [...elements.filter((other) => other.$['android:name'] !== name), element];
-}
-
 const withCardService = (config) =>
   withAndroidManifest(config, (mod) => {
-    const { manifest } = mod.modResults;
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     application.service = replacing(application.service, CARD_SERVICE);
-    manifest['uses-feature'] = replacing(manifest['uses-feature'], CARD_EMULATION);
     return mod;
   });
 

@@ -65,10 +65,30 @@ describe('Android', () => {
         'android:resource': '@xml/aid_list',
       },
     ]);
-    expect(attributes(manifest['uses-feature'])).toContainEqual({
-      'android:name': 'android.hardware.nfc.hce',
-      'android:required': 'false',
+  });
+
+  test('installs without NFC or a rear camera', async () => {
+    const { manifest } = await readXml('AndroidManifest.xml');
+    expect(attributes(manifest['uses-feature'])).toEqual(
+      ['camera', 'camera.autofocus', 'nfc.hce'].map((name) => ({
+        'android:name': `android.hardware.${name}`,
+        'android:required': 'false',
+      })),
+    );
+  });
+
+  test('stays out of backups, and hears the Back button', async () => {
+    const { manifest } = await readXml('AndroidManifest.xml');
+    expect(manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:enableOnBackInvokedCallback': 'false',
     });
+  });
+
+  test('is not mirrored for right-to-left languages', async () => {
+    const { resources } = await readXml('res/values/strings.xml');
+    const setting = resources.string.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL');
+    expect(setting._).toBe('false');
   });
 
   test('claims our application id alone, and not as a payment app', async () => {
@@ -88,13 +108,22 @@ describe('iOS', () => {
     });
   });
 
-  test('may select our application id, and asks only for NFC and the camera', async () => {
+  test('may select our application id, and asks only for what the app uses', async () => {
     const info = await readPlist('Info.plist');
     expect(info['com.apple.developer.nfc.readersession.iso7816.select-identifiers']).toEqual([
       'F0544150524543',
     ]);
     const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
-    expect(asked.sort()).toEqual(['NFCReaderUsageDescription', 'NSCameraUsageDescription']);
+    expect(asked.sort()).toEqual([
+      'NFCReaderUsageDescription',
+      'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
+    ]);
+  });
+
+  test('answers the store’s questions on encryption and tracking', async () => {
+    expect((await readPlist('Info.plist')).ITSAppUsesNonExemptEncryption).toBe(false);
+    expect((await readPlist('PrivacyInfo.xcprivacy')).NSPrivacyTracking).toBe(false);
   });
 
   test('runs in the background only to check for notifications', async () => {
