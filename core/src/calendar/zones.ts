@@ -4,8 +4,19 @@ import { DAY, MINUTE, toInstant, toSeconds, type Seconds } from './instants';
 
 export const isTimeZone = (zone: string): boolean => IANAZone.isValidZone(zone);
 
-const lookUpOffset = (at: Seconds, zone: string) =>
-  IANAZone.create(zone).offset(at * 1000) * MINUTE;
+/** A phone knows only the zones of its last system update. These older ones keep the same time. */
+const OLDER_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+function lookUpOffset(at: Seconds, zone: string) {
+  const known = IANAZone.create(zone).isValid ? zone : (OLDER_ZONES[zone] ?? zone);
+  return IANAZone.create(known).offset(at * 1000) * MINUTE;
+}
 
 // A look-up is slow, so each UTC day's offset is kept. Null marks a day on which the clocks change.
 const dayOffsets = new Map<string, Map<number, number | null>>();
