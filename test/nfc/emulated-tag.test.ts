@@ -55,6 +55,23 @@ test('a token written just before the app died is heard when it starts again', a
   expect((await listen(nfcDevice('android', { stored }))).heard).toEqual([]);
 });
 
+test('a token written while the app is starting again is not wiped', async () => {
+  const stored = { type: 'text', content: '', writable: true, enabled: true };
+  const door = nfcDevice('android', { stored });
+  const { getEnabled } = door.Hce;
+  door.Hce.getEnabled = async () => {
+    // The app has read the empty tag, and is too busy to hear of the write yet.
+    door.Hce.getEnabled = getEnabled;
+    stored.content = TOKEN;
+    return true;
+  };
+  const { heard } = await listen(door);
+
+  door.events.emit('hceState', 'writeFull');
+  await settled();
+  expect(heard).toEqual([TOKEN]);
+});
+
 test('a recorder never starts reader mode, which would turn emulation off', async () => {
   const door = nfcDevice('android');
   await door.recorder.availability();

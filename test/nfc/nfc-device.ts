@@ -34,7 +34,7 @@ export function nfcDevice(os, { linked = true, stored = {}, ...hardware } = {}) 
   const { module: Hce, tag } = hceHalf(events, stored);
   const NativeModules = linked ? { NfcManager, ...(os === 'android' && { Hce }) } : {};
   const app = { exports: {} };
-  const device = { field, tag, stored, appSettingsOpened: false };
+  const device = { field, tag, stored, Hce, events, appSettingsOpened: false };
 
   evaluate(app, () => ({
     Platform: { OS: os },

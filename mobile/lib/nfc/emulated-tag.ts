@@ -20,8 +20,9 @@ async function openSession() {
 
   // Subscribed for good, because the library's unsubscribe removes the wrong listener.
   session.on(HCESession.Events.HCE_STATE_WRITE_FULL, emptyTag);
-  // The service crashes if it is enabled before its content has been set.
-  await emptyTag();
+  // The service crashes if it is enabled before its content has been set. A tag that was empty is
+  // left alone: after a restart it is live already, and emptying it could wipe a new token.
+  if (session.application?.content.content !== '') await emptyTag();
   return session;
 }
 
