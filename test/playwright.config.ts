@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './journeys/harness/chromium';
+import { chromiumPath } from '../dev/browser/chromium';
 
 export default defineConfig({
   testDir: 'journeys',

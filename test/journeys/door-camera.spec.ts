@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { signInAgain } from '../../dev/scenario';
 import { expect, test } from './harness';
-import { chromiumPath } from './harness/chromium';
+import { chromiumPath } from '../../dev/browser/chromium';
 import { startRecorder } from './harness/door';
 
 // Chromium plays this picture as its camera, and reads it anew each time the camera starts.
