@@ -1,4 +1,5 @@
 import {
+  addDays,
   buildPlannedReport,
   found,
   groupByPerson,
@@ -6,7 +7,7 @@ import {
   shiftPlanner,
   workedSeconds,
   type Company,
-  type IsoDate,
+  type Period,
   type PlannedShift,
 } from '@tallyshift/core';
 import { sql } from 'kysely';
@@ -31,26 +32,35 @@ export async function readShifts(
   return (staffId: string): PlannedShift[] => plan(cells.get(staffId) ?? []);
 }
 
-/** Core gives the length of each shift on each date, and SQL only adds them up by person. */
-export async function readPlanned(snapshot: Db, company: Company, selection: Selection) {
+interface PlannedRow {
+  staffId: string;
+  name: string;
+  /** By shift type, the days that have it, counted from the period's first. */
+  days: Record<string, number[]>;
+}
+
+/** A large company's year has a million cells, so the length of each shift on each date is found once. */
+export async function readPlanned(snapshot: Db, company: Company, selection: Selection & Period) {
   if (!company.modules.schedule) return buildPlannedReport([]);
-  const shifts = sql`${cellsIn(selection)} and ${IS_SHIFT}`;
   const types = await readShiftTypes(snapshot, company.id);
-  const used = await sql<{ shift_type_id: string; date: IsoDate }>`
-    select distinct c.shift_type_id, c.date from schedule_cells c where ${shifts}`.execute(
-    snapshot,
+  const { rows } = await sql<PlannedRow>`
+    select s.id as "staffId", s.name, json_object_agg(shift_type_id, days) as days from (
+      select c.staff_id, c.shift_type_id, array_agg(c.date - ${selection.from}::date) as days
+      from schedule_cells c where ${cellsIn(selection)} and ${IS_SHIFT} group by 1, 2
+    ) planned join staff s on s.company_id = ${company.id} and s.id = planned.staff_id
+    group by s.name, s.id order by s.name, s.id`.execute(snapshot);
+
+  const lengths = new Map([...types.keys()].map((id): [string, number[]] => [id, []]));
+  const lengthOf = (typeId: string, day: number) =>
+    (found(lengths.get(typeId))[day] ??= workedSeconds(
+      planShift(found(types.get(typeId)), addDays(selection.from, day), company),
+    ));
+  return buildPlannedReport(
+    rows.map(({ staffId, name, days }) => {
+      let seconds = 0;
+      for (const [typeId, own] of Object.entries(days))
+        for (const day of own) seconds += lengthOf(typeId, day);
+      return { staffId, name, seconds };
+    }),
   );
-  const lengths = used.rows.map((row) => ({
-    ...row,
-    seconds: workedSeconds(planShift(found(types.get(row.shift_type_id)), row.date, company)),
-  }));
-  const { rows } = await sql<{ staffId: string; name: string; seconds: number }>`
-    select s.id as "staffId", s.name, sums.seconds from (
-      select c.staff_id, sum(seconds) as seconds from schedule_cells c
-      join json_to_recordset(${JSON.stringify(lengths)}) as length (shift_type_id uuid, date date, seconds int)
-        using (shift_type_id, date)
-      where ${shifts} group by 1
-    ) sums join staff s on s.company_id = ${company.id} and s.id = sums.staff_id
-    order by s.name, s.id`.execute(snapshot);
-  return buildPlannedReport(rows);
 }

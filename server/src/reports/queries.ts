@@ -38,7 +38,8 @@ export async function sumByPerson(
   now: Seconds,
 ): Promise<CountedSums[]> {
   const { rows } = await sql<SumsRow>`
-    select s.id as "staffId", s.name, s.terms, days_off.dates as "paidDates",
+    select s.id as "staffId", s.name, days_off.dates as "paidDates",
+      case when days_off.dates is null then '[]' else s.terms end as terms,
       coalesce(entries, 0) as "entryCount", coalesce(pay, 0) as pay,
       coalesce(worked, 0) as "workedSeconds", coalesce(overtime, 0) as "overtimeSeconds",
       coalesce(breaks, 0) as "unpaidBreakSeconds", coalesce(missing, 0) as "missingClockOuts"

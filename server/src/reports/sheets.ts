@@ -51,10 +51,14 @@ export function addSheet(
   const rowWriter = (styleOf: (column: Column) => Partial<ExcelJS.Style>) => {
     const styles = columns.map(styleOf);
     return (values: CellValue[]) => {
-      const row = sheet.addRow(
-        values.map((value) => (typeof value === 'string' ? literal(value) : value)),
-      );
-      styles.forEach((style, index) => (row.getCell(index + 1).style = style));
+      const row = sheet.addRow([]);
+      styles.forEach((style, index) => {
+        const value = values[index] ?? null;
+        if (value === null) return;
+        const cell = row.getCell(index + 1);
+        cell.value = typeof value === 'string' ? literal(value) : value;
+        cell.style = style;
+      });
       row.commit();
     };
   };

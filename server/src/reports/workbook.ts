@@ -47,7 +47,7 @@ export async function writeWorkbook(
     stream,
     useStyles: true,
     useSharedStrings: true,
-    zip: { zlib: { level: 3 } },
+    zip: { zlib: { level: 3, chunkSize: 2 ** 16 } },
   });
   workbook.creator = workbook.lastModifiedBy = 'Tallyshift';
   const { name, date, hours, overtime, pay } = sharedColumns(report.currency);

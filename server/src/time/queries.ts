@@ -14,8 +14,10 @@ export const entriesIn = ({ companyId, staffId, from, to }: Selection) =>
   allOf(
     sql`e.company_id = ${companyId}`,
     staffId && sql`e.staff_id = ${staffId}`,
-    from && sql`e.work_date >= ${from} and e.starts_at >= ${`${addDays(from, -1)}T00:00Z`}`,
-    to && sql`e.work_date <= ${to} and e.starts_at < ${`${addDays(to, 3)}T00:00Z`}`,
+    from && sql`e.starts_at >= ${`${addDays(from, -1)}T00:00Z`}`,
+    to && sql`e.starts_at < ${`${addDays(to, 3)}T00:00Z`}`,
+    // Wrapped, or the planner takes the two ranges for unrelated, and expects far too few rows.
+    sql`coalesce(${allOf(from && sql`e.work_date >= ${from}`, to && sql`e.work_date <= ${to}`)})`,
   );
 
 export const selectEntries = (db: Db, selection: Selection) =>

@@ -14,6 +14,9 @@ import { figuresRow, readEntry } from './entry-rows';
 import { withEntries } from './in-batches';
 import { entriesIn, selectEntries } from './queries';
 
+const MOST_PASSES_UNLOCKED = 4;
+const FEW_PEOPLE = 30;
+
 /** By person, the JSON of the figures that are stored otherwise than they now count. */
 async function countAfresh(transaction: Db, company: Company, from: IsoDate, staffIds: string[]) {
   const at = toSeconds(from);
@@ -55,20 +58,27 @@ async function measureHistories(db: Db, companyId: string) {
  * those people again whose times changed meanwhile, and stores the figures.
  */
 export async function recountCompany(transaction: Db, company: Company, from: IsoDate) {
-  const before = await measureHistories(transaction, company.id);
-  const early = await countAfresh(transaction, company, from, [...before.keys()]);
+  const outdated = new Map<string, string>();
+  let histories = new Map<string, number>();
+  async function catchUp() {
+    const before = histories;
+    histories = await measureHistories(transaction, company.id);
+    const changed = [...histories.keys()].filter((id) => histories.get(id) !== before.get(id));
+    for (const [staffId, figures] of await countAfresh(transaction, company, from, changed))
+      outdated.set(staffId, figures);
+    return changed.length;
+  }
 
+  for (let pass = 0; pass < MOST_PASSES_UNLOCKED; pass++) if ((await catchUp()) < FEW_PEOPLE) break;
   await lockEveryone(transaction, company.id);
-  const after = await measureHistories(transaction, company.id);
-  const overtaken = [...after.keys()].filter((id) => after.get(id) !== before.get(id));
-  const late = await countAfresh(transaction, company, from, overtaken);
+  await catchUp();
 
   await sql`
     update time_entries e set
       work_date = fresh.work_date, worked_seconds = fresh.worked_seconds,
       overtime_seconds = fresh.overtime_seconds, exact_pay = fresh.exact_pay,
       unpaid_break_seconds = fresh.unpaid_break_seconds, overlong = fresh.overlong
-    from json_array_elements(${`[${[...new Map([...early, ...late]).values()]}]`}) as person,
+    from json_array_elements(${`[${[...outdated.values()]}]`}) as person,
       json_populate_recordset(null::time_entries, person) as fresh
     where e.company_id = ${company.id} and e.id = fresh.id`.execute(transaction);
 }
