@@ -1,10 +1,38 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClient,
+  removeOldestQuery,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import type { KeyValueStorage } from './adapters';
 
 const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** Android stores a value of over 2 MB but cannot read it back, and a character can take 3 bytes. */
+const MOST_CHARACTERS = 650_000;
+
+/** A large team's replies would stall every write, and crowd out the user's own hours and shifts. */
+const MOST_IN_ONE_REPLY = 100_000;
+const oversized = new WeakSet<object>();
+
+/** The newest replies that fit. */
+function serialize({ clientState, ...stamp }: PersistedClient) {
+  let room = MOST_CHARACTERS;
+  const queries = [...clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const reply = Object(query.state.data);
+      if (oversized.has(reply)) return false;
+      const { length } = JSON.stringify(query);
+      if (length > MOST_IN_ONE_REPLY) oversized.add(reply);
+      if (length > Math.min(room, MOST_IN_ONE_REPLY)) return false;
+      room -= length;
+      return true;
+    });
+  return JSON.stringify({ ...stamp, clientState: { ...clientState, queries } });
+}
 
 /** What was read from the server, kept on the device so that it can be read offline. */
 export async function openQueryCache(storage: KeyValueStorage) {
@@ -18,6 +46,7 @@ export async function openQueryCache(storage: KeyValueStorage) {
   const persister = createAsyncStoragePersister({
     storage,
     key: 'queries',
+    serialize,
     retry: removeOldestQuery,
   });
   const [, restored] = persistQueryClient({
