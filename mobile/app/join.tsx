@@ -1,4 +1,5 @@
 import { INVITE_CODE_LENGTH } from '@tallyshift/core';
+import { Platform } from 'react-native';
 import { FormEnd, MaskedField, Screen } from '@/components/ui';
 import { useJoinForm } from '@/hooks/use-entrance-forms';
 
@@ -21,6 +22,8 @@ export default function Join() {
         mask={MASK}
         autoFocus
         autoCapitalize="characters"
+        // Latin letters in any language, and no suggestions, which double upper-cased letters on Android.
+        keyboardType={Platform.select({ ios: 'ascii-capable', android: 'visible-password' })}
         enterKeyHint="go"
         onSubmitEditing={form.submit}
         {...code}

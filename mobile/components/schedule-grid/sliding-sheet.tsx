@@ -16,7 +16,7 @@ interface Props extends SheetState {
 /** A sheet that a thumb can flick away. */
 export function SlidingSheet({ open, children, ...head }: Props) {
   const { card, scrim } = usePalette();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   // The modal covers the tab bar, keeps the focus inside, and closes on Back or Escape.
   return (
     <Modal
@@ -35,7 +35,7 @@ export function SlidingSheet({ open, children, ...head }: Props) {
           aria-label="Dismiss"
           tabIndex={-1}
           onPress={head.onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+          style={[styles.scrim, { backgroundColor: scrim }]}
         />
         <Slider
           accessible={false}
@@ -48,7 +48,7 @@ export function SlidingSheet({ open, children, ...head }: Props) {
           backgroundComponent={null}
           style={[styles.sheet, { backgroundColor: card }]}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView contentContainerStyle={{ paddingLeft: left, paddingRight: right }}>
             <SheetHead {...head} />
             <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
               <OnCardContext value>{children}</OnCardContext>
@@ -62,6 +62,7 @@ export function SlidingSheet({ open, children, ...head }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scrim: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   content: { gap: space.md, paddingHorizontal: space.xl },
 });

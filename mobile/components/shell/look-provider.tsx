@@ -3,7 +3,7 @@ import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { Platform, useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { palettes } from '@/constants/theme';
 import { SchemeContext } from '@/hooks/use-palette';
@@ -27,6 +27,12 @@ export function LookProvider({ children }: { children: ReactNode }) {
     // The browser's scroll bars and focus rings follow this.
     if (Platform.OS === 'web') document.documentElement.style.colorScheme = scheme;
   }, [page, scheme]);
+
+  // A phone's keyboard, pickers and navigation buttons follow this.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  }, [choice]);
 
   if (!ready) return null;
   return (

@@ -64,6 +64,7 @@ export function Sheet({ open, onClose, title, tall, children }: Props) {
           styles.stage,
           wide && styles.centre,
           { backgroundColor: scrim, paddingTop: insets.top + space.xxl },
+          { paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
         <Animated.View
