@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { ZipFile } from 'yazl';
 import { inSnapshot, type Db } from '../database/connect';
 
-const ROWS_PER_READ = 1000;
+const ROWS_PER_READ = 250;
 const STALLED_AFTER_MS = 60_000;
 
 /** A column with one of these words in its name stays out of the download, as does a binary one. */

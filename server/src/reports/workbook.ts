@@ -20,7 +20,7 @@ import type { EntryLine, PaidDays } from './queries';
 import { addSheet, dayNumber, sharedColumns } from './sheets';
 import { addSummary } from './summary-sheet';
 
-const ROWS_PER_TURN = 25;
+const ROWS_PER_TURN = 80;
 
 interface WorkbookContent {
   /** A person whose pay it leaves out gets empty Pay cells. */

@@ -34,6 +34,9 @@ import {
 } from './queries';
 import { unlink } from './unlink';
 
+/** Few enough that taps get their turn during a large import. */
+const PEOPLE_PER_INSERT = 200;
+
 export const teamRoutes: Routes<typeof teamEndpoints> = {
   async listStaff({ db, caller, query, now }) {
     const onlyId = managesAnything(caller.person) ? undefined : caller.person.id;
@@ -65,10 +68,13 @@ export const teamRoutes: Routes<typeof teamEndpoints> = {
     return withCompany(call, async ({ transaction, company: { id: companyId } }) => {
       const items = markOnTeam(listed, [...(await readPeople(transaction, companyId)).values()]);
       const newcomers = call.query.dryRun ? [] : items.filter((person) => !person.onTeam);
-      await addPeople(
-        transaction,
-        newcomers.map((input) => newPerson({ id: randomUUID(), companyId }, input)),
-      );
+      for (let first = 0; first < newcomers.length; first += PEOPLE_PER_INSERT) {
+        const some = newcomers.slice(first, first + PEOPLE_PER_INSERT);
+        await addPeople(
+          transaction,
+          some.map((input) => newPerson({ id: randomUUID(), companyId }, input)),
+        );
+      }
       return { items };
     });
   },
