@@ -1,5 +1,5 @@
 import { FeedControls } from '@/components/calendar-feed/feed-controls';
-import { BlankState, Button, FailureNotice, Loaded, Screen } from '@/components/ui';
+import { BlankState, FailureNotice, Loaded, Screen } from '@/components/ui';
 import { useFeedAddress, useFeedStep } from '@/hooks/use-calendar-feed';
 
 export default function CalendarFeedPage() {
@@ -17,9 +17,9 @@ export default function CalendarFeedPage() {
                 icon="event-repeat"
                 title="Your shifts in your own calendar"
                 line="You get a secret address. Your calendar reads your shifts and leave from it, and follows their changes."
+                action={{ label: 'Turn on', busy: isPending, onPress: turnOn }}
               />
               <FailureNotice error={error} onRetry={turnOn} />
-              <Button label="Turn on" busy={isPending} onPress={turnOn} />
             </>
           )
         }

@@ -1,9 +1,9 @@
 import { countDays, manages } from '@tallyshift/core';
-import { FieldPair } from '@/components/time/field-pair';
 import { PersonField } from '@/components/time/person-choice';
 import {
   Card,
   DateField,
+  FieldPair,
   FormEnd,
   Loaded,
   PickerField,

@@ -1,6 +1,13 @@
 import { AppliesFrom } from '@/components/team/applies-from';
-import { FieldPair } from '@/components/time/field-pair';
-import { FormEnd, RowGroup, Sheet, showBanner, SwitchRow, TextField } from '@/components/ui';
+import {
+  FieldPair,
+  FormEnd,
+  RowGroup,
+  Sheet,
+  showBanner,
+  SwitchRow,
+  TextField,
+} from '@/components/ui';
 import { usePayRuleForm } from '@/hooks/use-pay-rule-form';
 import { RULE_WORDS, type OptionalRule } from '@/lib/time/pay-rule-words';
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, FailureNotice, SwitchRow } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { usePersonPdf } from '@/hooks/use-schedule-pdf';
+import { useTextScale } from '@/hooks/use-text-scale';
 import type { PersonPlan } from '@/lib/schedule/person-month';
 
 interface Props {
@@ -16,12 +17,13 @@ interface Props {
 export function PdfCard({ person, plan, month }: Props) {
   const [withPay, setWithPay] = useState(false);
   const pdf = usePersonPdf(month, withPay);
+  const flexBasis = 182 * useTextScale();
   const print = () => plan && pdf.mutate(plan);
   return (
     <>
       <Card style={styles.card}>
         {person.terms && (
-          <View style={styles.pay}>
+          <View style={[styles.pay, { flexBasis }]}>
             <SwitchRow label="Include pay" value={withPay} onChange={setWithPay} />
           </View>
         )}
@@ -43,6 +45,6 @@ export function PdfCard({ person, plan, month }: Props) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 0, gap: 0 },
-  pay: { flexBasis: 182, marginRight: -space.sm },
+  pay: { flexShrink: 1, marginRight: -space.sm },
   button: { flexGrow: 1, margin: space.sm },
 });

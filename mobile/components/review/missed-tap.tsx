@@ -1,7 +1,7 @@
 import { workedSeconds, type EntryTimes } from '@tallyshift/core';
-import { FieldPair } from '@/components/time/field-pair';
 import {
   DateField,
+  FieldPair,
   FormEnd,
   Notice,
   Row,

@@ -82,8 +82,8 @@ export function ReviewCard({ item, onFix }: Props) {
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  who: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.sm },
+  who: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   first: { flexGrow: 1, flexBasis: 250 },
   action: { flexGrow: 1 },

@@ -1,7 +1,5 @@
 import { endsNextDay, MINUTE, shiftMinutes } from '@tallyshift/core';
-import { StyleSheet, View } from 'react-native';
-import { FormEnd, Notice, Screen, TextField, TimeField } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { FieldPair, FormEnd, Notice, Screen, TextField, TimeField } from '@/components/ui';
 import { useShiftTypeForm } from '@/hooks/use-type-forms';
 import { showDuration } from '@/lib/display';
 import type { ShownShift } from '@/lib/schedule/type-looks';
@@ -22,15 +20,14 @@ export function ShiftTypeEditor({ type, all }: { type?: ShownShift; all: ShownSh
       footer={<FormEnd form={form} label="Save" />}
     >
       <TextField label="Name" autoFocus={!type} {...form.field('name')} />
-      <View style={styles.pair}>
-        <TimeField label="Start" style={styles.half} {...form.field('start')} />
+      <FieldPair>
+        <TimeField label="Start" {...form.field('start')} />
         <TimeField
           label="End"
           hint={end && endsNextDay({ start, end }) ? 'The next day' : undefined}
-          style={styles.half}
           {...form.field('end')}
         />
-      </View>
+      </FieldPair>
       <TextField
         label="Unpaid break"
         unit="minutes"
@@ -51,8 +48,3 @@ export function ShiftTypeEditor({ type, all }: { type?: ShownShift; all: ShownSh
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.md },
-  half: { flex: 1 },
-});

@@ -1,9 +1,7 @@
 import type { Perms, Terms } from '@tallyshift/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { WorkDaysField } from '@/components/accounts/work-days-field';
-import { TextField } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { FieldPair, TextField } from '@/components/ui';
 import type { BoundField } from '@/hooks/use-saving-form';
 import { useMember } from '@/hooks/use-standing';
 import { PermissionSwitches } from './permission-switches';
@@ -23,23 +21,21 @@ export function PersonFields({ field, workDays, perms, children }: Props) {
     <>
       <TextField label="Name" autoCapitalize="words" autoComplete="off" {...field('name')} />
       <TextField label="Hourly rate" inputMode="decimal" unit={currency} {...field('hourlyRate')} />
-      <View style={styles.pair}>
+      <FieldPair>
         <TextField
           label="Daily norm"
           hint="Overtime starts after it."
           inputMode="decimal"
           unit="hours"
-          style={styles.half}
           {...field('dailyNormHours')}
         />
         <TextField
           label="Overtime multiplier"
           inputMode="decimal"
           unit="× rate"
-          style={styles.half}
           {...field('overtimeMultiplier')}
         />
-      </View>
+      </FieldPair>
       {children}
       <WorkDaysField
         hint={`${workDays.value ? 'Their own days' : 'The company’s days'}. Where nothing is scheduled, leave counts and pays these.`}
@@ -57,8 +53,3 @@ export function PersonFields({ field, workDays, perms, children }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.lg },
-  half: { flexGrow: 1, flexBasis: 150 },
-});

@@ -1,11 +1,10 @@
 import { LIMITS, localTime, MINUTE, type EntryTimes } from '@tallyshift/core';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, FilterChips, GlyphButton, TimeField } from '@/components/ui';
+import { Button, Card, FieldPair, FilterChips, GlyphButton, TimeField } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { EntryForm } from '@/hooks/use-entry-form';
 import { useMember } from '@/hooks/use-standing';
-import { FieldPair } from './field-pair';
 
 const PAID_OR_NOT = [
   { value: false, label: 'Unpaid' },

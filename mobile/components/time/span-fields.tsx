@@ -6,11 +6,10 @@ import {
   unpaidSeconds,
   type EntryTimes,
 } from '@tallyshift/core';
-import { DateField, TimeField, Totals } from '@/components/ui';
+import { DateField, FieldPair, TimeField, Totals } from '@/components/ui';
 import type { EntryForm } from '@/hooks/use-entry-form';
 import { useMember } from '@/hooks/use-standing';
 import { showDuration } from '@/lib/display';
-import { FieldPair } from './field-pair';
 
 function HoursSoFar({ times }: { times: EntryTimes | undefined }) {
   const { payRules, timeZone } = useMember().company;

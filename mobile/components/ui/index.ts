@@ -8,6 +8,7 @@ export { Chip, ChipScroller, FilterChips } from './chips';
 export type { Choice } from './choice';
 export { ConfirmationSheet } from './confirmation-sheet';
 export { DateField, TimeField } from './date-time-fields';
+export { FieldPair } from './field-pair';
 export { FormEnd } from './form-end';
 export { Grabber } from './grabber';
 export { Icon, type IconName } from './icon';

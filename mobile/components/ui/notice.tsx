@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes, space, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { explainFailure } from '@/lib/api/failure';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -31,6 +32,8 @@ interface Props {
 /** A tinted row that says something about the screen it is on. */
 export function Notice({ tone, title, detail, icon = ICONS[tone], onPress, action }: Props) {
   const palette = usePalette();
+  // Beside a button, large text would get a word or less to a line.
+  const stacked = useTextScale() > 1.3;
   const look = [styles.row, { backgroundColor: palette[`${tone}Tint`] }];
   const words = (
     <>
@@ -56,8 +59,8 @@ export function Notice({ tone, title, detail, icon = ICONS[tone], onPress, actio
       <Icon name="chevron-right" color={tone} />
     </Touchable>
   ) : (
-    <View style={look}>
-      {words}
+    <View style={[look, stacked && styles.stacked]}>
+      <View style={styles.message}>{words}</View>
       {action}
     </View>
   );
@@ -93,6 +96,14 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.card,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
   },
   words: { flexGrow: 1, flexShrink: 1 },
 });

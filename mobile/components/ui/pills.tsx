@@ -28,7 +28,7 @@ export function CountBadge({
   const palette = usePalette();
   return (
     <View style={[styles.count, { backgroundColor: palette[fill] }]}>
-      <Text variant="tiny" color={ink} tabular centered>
+      <Text variant="tiny" color={ink} tabular centered maxFontSizeMultiplier={1.3}>
         {count}
       </Text>
     </View>

@@ -58,12 +58,21 @@ interface RowWords {
   tone?: 'accent' | 'danger';
 }
 
-function Words({ label, detail, icon, leading, tone }: RowWords) {
+function Words({ label, value, detail, icon, leading, tone }: RowWords & { value?: string }) {
   return (
     <>
       {icon ? <Icon name={icon} color={tone} /> : leading}
       <View style={styles.words}>
-        <Text color={tone}>{label}</Text>
+        <View style={styles.line}>
+          <Text color={tone} style={styles.yielding}>
+            {label}
+          </Text>
+          {value ? (
+            <Text variant="note" color="muted" style={styles.yielding}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {detail ? (
           <Text variant="detail" color="muted">
             {detail}
@@ -81,17 +90,12 @@ interface RowOptions extends RowWords {
   busy?: boolean;
 }
 
-export function Row({ value, trailing, onPress, busy = false, ...words }: RowOptions) {
+export function Row({ trailing, onPress, busy = false, ...words }: RowOptions) {
   const { brand } = usePalette();
   const slow = useSlow(busy);
   const content = (
     <>
       <Words {...words} />
-      {value ? (
-        <Text variant="note" color="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {slow && <ActivityIndicator aria-label="Loading" color={brand} />}
     </>
@@ -164,7 +168,15 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   words: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  // A value that does not fit beside its label goes beneath it.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  yielding: { flexShrink: 1 },
   track: { width: 46, padding: 2, borderRadius: radius.round },
   on: { alignItems: 'flex-end' },
   thumb: { width: 24, height: 24, borderRadius: radius.round },

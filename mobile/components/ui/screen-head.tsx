@@ -2,7 +2,8 @@ import type { Href } from 'expo-router';
 import Head from 'expo-router/head';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { radius, sizes, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { leaveScreen } from '@/lib/leave-screen';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -31,26 +32,30 @@ export function BackLink({ parent }: { parent: Href }) {
 
 export interface HeadWords {
   title: string;
+  /** Names the browser's tab, where the title alone would not tell the page from others. */
+  pageTitle?: string;
   subtitle?: string;
   /** Buttons at the right of the title. */
   actions?: ReactNode;
 }
 
-export function ScreenHead({ title, subtitle, actions }: HeadWords) {
+export function ScreenHead({ title, pageTitle = title, subtitle, actions }: HeadWords) {
+  // Beside the buttons, a large title would break in the middle of a word.
+  const wraps = useTextScale() > 1;
   return (
-    <View style={styles.head}>
-      <PageTitle title={title} />
-      <View style={styles.words}>
-        <Text role="heading" variant="title" numberOfLines={3}>
+    <View style={[styles.head, wraps && styles.wrapping]}>
+      <PageTitle title={pageTitle} />
+      <View style={wraps ? styles.wholeWords : styles.words}>
+        <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="note" color="muted" numberOfLines={2}>
+          <Text variant="note" color="muted" numberOfLines={actions ? 1 : undefined}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {actions}
+      {actions ? <View style={styles.head}>{actions}</View> : null}
     </View>
   );
 }
@@ -64,6 +69,8 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     borderRadius: radius.pill,
   },
-  head: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
   words: { flex: 1 },
+  wholeWords: { flexGrow: 1, flexShrink: 1 },
 });

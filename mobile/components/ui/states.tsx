@@ -13,7 +13,7 @@ interface BlankOptions {
   icon: IconName;
   title: string;
   line?: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; busy?: boolean };
 }
 
 /** Stands where there is nothing to show, and says what to do next. */

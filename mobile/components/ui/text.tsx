@@ -22,6 +22,7 @@ export function Text({
   return (
     <NativeText
       style={[
+        styles.text,
         typeScale[variant],
         { color: palette[color] },
         tabular && styles.tabular,
@@ -34,6 +35,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // In a browser a long word would push out of its row, and an Arabic name would lie at the right.
+  text: { minWidth: 0, textAlign: 'left' },
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

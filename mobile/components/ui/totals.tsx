@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -10,28 +11,42 @@ interface Total {
   color?: ColorName;
 }
 
-/** Figures side by side. Those that do not fit go to a second line, so none is ever cut short. */
-export function Totals({ items }: { items: readonly Total[] }) {
+function Figure({ label, value, color, halved }: Total & { halved: boolean }) {
   const { line } = usePalette();
   return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.column, halved && styles.half]}
+    >
+      <View style={[styles.divider, { backgroundColor: line }]} />
+      <Text variant="figure" color={color} tabular centered>
+        {value}
+      </Text>
+      <Text variant="small" color="muted" centered>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Figures side by side. If they do not fit, the latter half goes to a second line. */
+export function Totals({ items }: { items: readonly Total[] }) {
+  const [stacked, setStacked] = useState(false);
+  const middle = Math.ceil(items.length / 2);
+  const figures = items.map((total) => (
+    <Figure key={total.label} {...total} halved={stacked && items.length === 4} />
+  ));
+  return (
     <Card aria-label="Totals" style={styles.card}>
-      {items.map(({ label, value, color }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={styles.column}
-        >
-          <View style={[styles.divider, { backgroundColor: line }]} />
-          <Text variant="figure" color={color} tabular>
-            {value}
-          </Text>
-          <Text variant="small" color="muted">
-            {label}
-          </Text>
-        </View>
-      ))}
+      <View style={[styles.line, { flexGrow: middle }]}>{figures.slice(0, middle)}</View>
+      <View
+        onLayout={({ nativeEvent }) => setStacked(nativeEvent.layout.x === 0)}
+        style={[styles.line, { flexGrow: items.length - middle }]}
+      >
+        {figures.slice(middle)}
+      </View>
     </Card>
   );
 }
@@ -44,7 +59,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     overflow: 'hidden',
   },
-  column: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, rowGap: space.md },
+  half: { minWidth: '49%' },
+  column: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.sm },
   // Just outside its column, where the card clips it from the first column of each line.
   divider: { position: 'absolute', left: -1, top: 6, bottom: 6, width: 1 },
 });
