@@ -11,6 +11,7 @@ export default function PersonLeaveRoute() {
   return (
     <Screen
       title={own ? 'My Leave' : 'Leave'}
+      pageTitle={person && `Leave: ${person.name}`}
       subtitle={person?.name}
       back="/leave"
       scroll={false}

@@ -11,6 +11,7 @@ export default function EntryPage() {
   return (
     <Screen
       title={whose?.staffName ?? 'Entry'}
+      pageTitle={whose && `Entry: ${whose.staffName}`}
       subtitle={whose && showDate(whose.workDate, 'longDay')}
       back="/"
     >

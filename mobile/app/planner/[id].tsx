@@ -13,6 +13,7 @@ export default function Planner() {
   return (
     <Screen
       title={own ? 'My Schedule' : (colleague.data?.name ?? 'Schedule')}
+      pageTitle={colleague.data && `Schedule: ${colleague.data.name}`}
       back={mayOpen(member, 'schedule') ? '/schedule' : '/my-schedule'}
       width="wide"
     >
