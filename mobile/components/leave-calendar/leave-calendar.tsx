@@ -16,7 +16,6 @@ import { YearTallies } from './year-tallies';
 
 const SEARCH_FROM = 16;
 const RULER = 'ruler';
-const PINNED = [0];
 
 /** Who is away when: a row per person, under day numbers that stay in view. */
 export function LeaveCalendar() {
@@ -40,7 +39,7 @@ export function LeaveCalendar() {
         {({ tallies }) => (
           <CardList<AwayRow | typeof RULER>
             data={[RULER, ...found]}
-            stickyHeaderIndices={PINNED}
+            pinFirst
             keyExtractor={(row) => (row === RULER ? row : row.person.id)}
             getItemType={(row) => typeof row}
             onRefresh={query.refetch}

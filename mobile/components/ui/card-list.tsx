@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform, StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/constants/theme';
+import { pinnedFirstRow } from './pinned-first-row';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
+  pinFirst?: boolean;
   /** Runs when the list is pulled down. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -13,7 +15,7 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshi
 const Gap = () => <View style={styles.gap} />;
 
 /** A long list that mounts only what is in view. It fills a screen that has `scroll={false}`. */
-export function CardList<Item>({ onRefresh, ...list }: Props<Item>) {
+export function CardList<Item>({ pinFirst, onRefresh, ...list }: Props<Item>) {
   const [refreshing, setRefreshing] = useState(false);
   const refresh = () => {
     setRefreshing(true);
@@ -32,6 +34,7 @@ export function CardList<Item>({ onRefresh, ...list }: Props<Item>) {
           contentContainerStyle={styles.content}
           refreshing={refreshing}
           onRefresh={onRefresh && refresh}
+          {...(pinFirst && pinnedFirstRow)}
           {...list}
         />
       </View>

@@ -1,0 +1,2 @@
+/** Props that keep a list's first row in view. */
+export const pinnedFirstRow = { stickyHeaderIndices: [0] };
