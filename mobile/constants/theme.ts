@@ -136,6 +136,8 @@ export const sizes = {
   rail: 96,
   /** From this window width the tab bar is a side rail. */
   wideWindow: 900,
+  /** So it is on a phone that is held sideways. */
+  sideways: { leastWidth: 660, mostHeight: 480 },
   /** How wide a screen's content may grow. */
   column: { narrow: 440, regular: 680, wide: 1080, full: '100%' },
 } as const;

@@ -1,6 +1,6 @@
 import type { CellPlace } from '@tallyshift/core';
 import { createStore } from 'zustand';
-import { NO_DRAFT, type GridDraft } from '@/lib/schedule/draft';
+import { inRows, NO_DRAFT, type GridDraft, type Unsaved } from '@/lib/schedule/draft';
 
 export interface GridState extends GridDraft {
   /** The type that a press paints. Null erases, and with no brush a press opens the cell's sheet. */
@@ -13,6 +13,7 @@ export interface GridState extends GridDraft {
   saving: boolean;
 }
 
-export const createGridStore = () => createStore<GridState>(() => ({ ...NO_DRAFT, saving: false }));
+export const createGridStore = (resumed: Unsaved[] = []) =>
+  createStore<GridState>(() => ({ ...NO_DRAFT, changes: inRows(resumed), saving: false }));
 
 export type GridStore = ReturnType<typeof createGridStore>;

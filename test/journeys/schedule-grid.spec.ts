@@ -136,3 +136,22 @@ test('with 500 staff only what is in view is mounted, and a press redraws one ce
   await page.getByRole('searchbox').fill('599');
   await expect(cell(page, 'Worker 599', 2)).toBeInViewport();
 });
+
+test('a phone turned sideways keeps the draft, and shows four rows and every tab', async ({
+  bakery,
+  openDevice,
+}) => {
+  for (const name of ['Ana', 'Bob', 'Cy', 'Dee', 'Eve']) await bakery.add(name);
+  await withShifts(bakery);
+  const page = await openDevice({ as: bakery.owner, at: '/schedule' });
+  await page.getByRole('radio', { name: 'Morning' }).click();
+  await cell(page, 'Ana', 3).click();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  const wholly = { ratio: 0.9 };
+  await expect(page.getByRole('tab', { name: 'More' })).toBeInViewport(wholly);
+  await expect(cell(page, 'Dee', 3)).toBeInViewport(wholly);
+  await cell(page, 'Dee', 3).click();
+  await expect(cell(page, 'Ana', 3)).toBeInViewport(wholly);
+  await expect(button(page, 'Save 2 changes')).toBeInViewport(wholly);
+});

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { afterSaving, listChanges, NO_DRAFT, withStep } from '@/lib/schedule/draft';
+import { afterSaving, inRows, listChanges, NO_DRAFT, withStep } from '@/lib/schedule/draft';
 import { settleClashes } from '@/lib/schedule/grid-api';
 import { pressKey } from '@/lib/schedule/grid-keys';
+import { packChanges, unpackChanges } from '@/lib/schedule/packed-changes';
 import { march, savedRows, smallGrid } from './small-grid';
 
 const anyRow = fc.string({ unit: fc.constantFrom(...'MNVOXL...'), minLength: 31, maxLength: 31 });
@@ -134,4 +135,16 @@ test('clashes are settled either way, and approved leave always stands', () => {
     { ...changes[1], previousTypeId: null },
     changes[3],
   ]);
+});
+
+test('a draft is the same after it was kept on the device', () => {
+  fc.assert(
+    fc.property(anyRows, anySteps, (rows, steps) => {
+      const { actions, changes } = smallGrid(rows);
+      for (const step of steps) actions.assign(step);
+      const kept = JSON.stringify(packChanges(changes()));
+      expect(inRows(unpackChanges(JSON.parse(kept)))).toEqual(inRows(changes()));
+    }),
+    { seed: 7 },
+  );
 });

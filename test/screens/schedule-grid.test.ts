@@ -137,3 +137,34 @@ test('the sheet of approved leave says why it offers nothing', async () => {
   expect(screen.getByText(/revoke the request/)).toBeOnTheScreen();
   expect(screen.queryByText('Clear')).toBeNull();
 });
+
+test('a draft outlives the app, opens on its month, and still notices another manager', async () => {
+  const { ana, open, set } = await bakeryWithShifts();
+  const phone = await open();
+  await press('Next month');
+  await press('Night', 'radio');
+  await press(/^Ana, Thu, Apr 2:/);
+  await set(ana, '2026-04-02', 'Morning');
+
+  await phone.restart('/schedule');
+  expect(await screen.findByLabelText('Ana, Thu, Apr 2: Night. Unsaved')).toBeOnTheScreen();
+  await press('Save 1 change');
+  await press('Save mine over theirs');
+  await screen.findByLabelText('Ana, Thu, Apr 2: Night');
+
+  await phone.restart('/schedule');
+  expect(await screen.findByLabelText(anaOn(3))).toBeOnTheScreen();
+  expect(screen.queryByText(/^Save \d/)).toBeNull();
+});
+
+test('a draft leaves the device with its sign-in', async () => {
+  const { bakery, ana, open } = await bakeryWithShifts();
+  const phone = await open();
+  const kept = () => phone.storage.plain.getItem('schedule-draft');
+  await paint('Night', 3);
+  expect(await kept()).toContain(ana.id);
+  await bakery.owner.api.logout();
+  await phone.restart('/schedule');
+  await screen.findByLabelText('Password');
+  expect(await kept()).not.toContain(ana.id);
+});

@@ -5,13 +5,15 @@ import { useStore } from 'zustand';
 import { Button, Chip, ChipScroller, Icon } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
+import { useSideways } from '@/hooks/use-sideways';
 import { useWideWindow } from '@/hooks/use-wide-window';
 import { TypeChip } from './type-chip';
 
 /** The types to paint with. Pressing the chosen one puts the brush down. */
 export function BrushBar() {
   const { grid, store } = useOpenGrid();
-  const wide = useWideWindow();
+  const sideways = useSideways();
+  const wraps = useWideWindow() && !sideways;
   const brush = useStore(store, (state) => state.brush);
   const gone = Boolean(brush) && !grid.offered.some(({ id }) => id === brush);
   useEffect(() => {
@@ -23,7 +25,7 @@ export function BrushBar() {
     onPress: () => store.setState({ brush: brush === value ? undefined : value }),
   });
   const chips = (
-    <View role="radiogroup" aria-label="Paint with" style={[styles.row, wide && styles.wrap]}>
+    <View role="radiogroup" aria-label="Paint with" style={[styles.row, wraps && styles.wrap]}>
       <Chip label="Erase" leading={<Icon name="backspace" size={18} />} {...choice(null)} />
       {grid.offered.map((type) => (
         <TypeChip key={type.id} type={type} {...choice(type.id)} />
@@ -36,7 +38,7 @@ export function BrushBar() {
       />
     </View>
   );
-  return wide ? chips : <ChipScroller>{chips}</ChipScroller>;
+  return wraps ? chips : <ChipScroller>{chips}</ChipScroller>;
 }
 
 const styles = StyleSheet.create({

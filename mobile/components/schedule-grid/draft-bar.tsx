@@ -5,7 +5,7 @@ import { Button, FailureNotice, GlyphButton, Notice, Text } from '@/components/u
 import { space } from '@/constants/theme';
 import { useDraftSaving } from '@/hooks/use-draft-saving';
 import { useShortcut } from '@/hooks/use-shortcut';
-import { useWideWindow } from '@/hooks/use-wide-window';
+import { useRail } from '@/hooks/use-sideways';
 import { showCount, showDate } from '@/lib/display';
 import { listChanges, withoutLastStep } from '@/lib/schedule/draft';
 import { canAssign, type GridMonth } from '@/lib/schedule/grid-month';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function DraftBar({ store, month, grid }: Props) {
-  const wide = useWideWindow();
+  const roomy = useRail();
   const saving = useDraftSaving(store);
   const changes = listChanges(useStore(store, (state) => state.changes));
   const canUndo = useStore(store, ({ earlier }) => earlier.length > 0);
@@ -61,7 +61,7 @@ export function DraftBar({ store, month, grid }: Props) {
         </Text>
       )}
       <View style={styles.bar}>
-        {(wide || !unsaved) && <GridHint store={store} grid={grid} />}
+        {(roomy || !unsaved) && <GridHint store={store} grid={grid} />}
         {unsaved && (
           <GlyphButton
             icon="delete-outline"
@@ -78,7 +78,7 @@ export function DraftBar({ store, month, grid }: Props) {
             compact
             busy={saving.busy}
             onPress={save}
-            style={wide ? styles.roomy : styles.fill}
+            style={roomy ? styles.roomy : styles.fill}
           />
         )}
       </View>

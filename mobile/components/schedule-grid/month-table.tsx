@@ -1,4 +1,3 @@
-import { usePolling } from '@/hooks/use-polling';
 import { weekAround } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -6,8 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
 import { usePalette } from '@/hooks/use-palette';
+import { usePolling } from '@/hooks/use-polling';
 import { useServices } from '@/hooks/use-services';
-import { useWideWindow } from '@/hooks/use-wide-window';
+import { useRail } from '@/hooks/use-sideways';
 import { unseenQuery } from '@/lib/schedule/grid-api';
 import { clampTo, fitColumns, ROW_HEIGHT, sliceInView } from '@/lib/schedule/grid-layout';
 import { BandLabel, DayHeads, DayTotals } from './day-bands';
@@ -19,7 +19,7 @@ import { PersonName } from './person-name';
 export function MonthTable() {
   const { people, dates, today, company } = useOpenGrid().grid;
   const { card } = usePalette();
-  const wide = useWideWindow();
+  const rail = useRail();
   const unseen = useQuery({
     ...unseenQuery(useServices().api),
     refetchInterval: usePolling(20),
@@ -40,7 +40,7 @@ export function MonthTable() {
   return (
     <View
       onLayout={(event) => event.nativeEvent.layout.width > 0 && setView(event.nativeEvent.layout)}
-      style={[styles.room, !wide && styles.edgeToEdge]}
+      style={[styles.room, !rail && styles.edgeToEdge]}
     >
       <View style={[styles.card, { backgroundColor: card }]}>
         <GridFrame

@@ -4,24 +4,35 @@ import { StyleSheet, View } from 'react-native';
 import { Button, MonthStepper } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useTeamPdf } from '@/hooks/use-schedule-pdf';
+import { useSideways } from '@/hooks/use-sideways';
 import { useTabExit } from '@/hooks/use-tab-exit';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { useWideWindow } from '@/hooks/use-wide-window';
 
 interface Props {
   month: Period;
   onChange: (month: Period) => void;
+  /** There is nothing to copy or print. */
+  blank: boolean;
   onCopyWeek?: () => void;
   children: ReactNode;
 }
 
-export function MonthTools({ month, onChange, onCopyWeek, children }: Props) {
-  const wide = useWideWindow();
+export function MonthTools({ month, onChange, blank, onCopyWeek, children }: Props) {
+  const sideways = useSideways();
+  const wide = useWideWindow() && !sideways;
+  const scale = useTextScale();
   const exit = useTabExit();
   const pdf = useTeamPdf();
-  const tool = { variant: 'secondary', compact: true, style: !wide && styles.snug } as const;
+  const tool = {
+    variant: 'secondary',
+    compact: true,
+    style: !wide && [styles.snug, !sideways && styles.stretch],
+  } as const;
+  const narrow = sideways ? { minWidth: 176 * scale } : { flexGrow: 4, flexBasis: 140 * scale };
   return (
     <View style={styles.tools}>
-      <View style={wide ? styles.fixed : styles.fill}>
+      <View style={wide ? { width: 260 * scale } : narrow}>
         <MonthStepper month={month} onChange={onChange} brief={!wide} />
       </View>
       <Button
@@ -29,7 +40,7 @@ export function MonthTools({ month, onChange, onCopyWeek, children }: Props) {
         label={wide ? 'Copy a week' : 'Copy'}
         aria-label="Copy a week"
         icon={wide ? 'content-copy' : undefined}
-        disabled={!onCopyWeek}
+        disabled={blank || !onCopyWeek}
         onPress={() => onCopyWeek?.()}
       />
       <Button
@@ -37,6 +48,7 @@ export function MonthTools({ month, onChange, onCopyWeek, children }: Props) {
         label={wide ? 'Team PDF' : 'PDF'}
         aria-label="Team PDF"
         icon={wide ? 'print' : undefined}
+        disabled={blank}
         busy={pdf.isPending}
         onPress={() => exit(() => pdf.mutate(month.from))}
       />
@@ -47,7 +59,7 @@ export function MonthTools({ month, onChange, onCopyWeek, children }: Props) {
 
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  fill: { flexGrow: 4, flexBasis: 140 },
-  fixed: { width: 260 },
-  snug: { flexGrow: 1, paddingHorizontal: 6 },
+  least: { minWidth: 176 },
+  snug: { paddingHorizontal: 6 },
+  stretch: { flexGrow: 1 },
 });

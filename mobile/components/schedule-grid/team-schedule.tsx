@@ -1,4 +1,3 @@
-import { monthAround } from '@tallyshift/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,9 +5,9 @@ import { NoShiftsYet } from '@/components/schedule-types/no-shifts-yet';
 import { NOBODY_FOUND } from '@/components/team/staff-list';
 import { Loaded, SearchBox } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useToday } from '@/hooks/use-now';
 import { OpenGridContext, useGridQuery } from '@/hooks/use-open-grid';
-import { createGridStore } from '@/stores/grid-store';
+import { useResumedGrid } from '@/hooks/use-resumed-grid';
+import { useSideways } from '@/hooks/use-sideways';
 import { AssignSheet } from './assign-sheet';
 import { BrushBar } from './brush-bar';
 import { CopyWeekSheet } from './copy-week-sheet';
@@ -18,15 +17,18 @@ import { MonthTools } from './month-tools';
 
 /** The month grid with its tools. One draft lasts through every month that is opened. */
 export function TeamSchedule() {
-  const today = useToday();
-  const [store] = useState(createGridStore);
-  const [month, setMonth] = useState(monthAround(today));
+  const sideways = useSideways();
+  const { store, firstMonth } = useResumedGrid();
+  const [month, setMonth] = useState(firstMonth);
   const [search, setSearch] = useState('');
   const [copying, setCopying] = useState(false);
   const query = useGridQuery(month, search, store);
   const grid = query.data?.grid;
   // A failed save is reported beside Save, and the read that fails after it adds nothing.
-  const drafting = useStore(store, ({ earlier }) => earlier.length > 0);
+  const drafting = useStore(
+    store,
+    ({ changes, earlier }) => earlier.length > 0 || Object.keys(changes).length > 0,
+  );
   const error = grid && drafting ? null : query.error;
   const noShifts = grid?.types.shifts.length === 0;
   // Approved leave is on the schedule even before there is a shift type.
@@ -43,8 +45,16 @@ export function TeamSchedule() {
         <MonthTools
           month={month}
           onChange={setMonth}
-          onCopyWeek={grid && !blank ? () => setCopying(true) : undefined}
+          blank={blank}
+          onCopyWeek={grid && (() => setCopying(true))}
         >
+          {sideways && query.data && !blank && (
+            <OpenGridContext value={query.data}>
+              <View style={styles.brushes}>
+                <BrushBar />
+              </View>
+            </OpenGridContext>
+          )}
           {query.largeTeam && (
             <SearchBox
               label="Search by name"
@@ -62,7 +72,7 @@ export function TeamSchedule() {
               ) : (
                 <OpenGridContext value={open}>
                   {noShifts && <NoShiftsYet brief />}
-                  <BrushBar />
+                  {!sideways && <BrushBar />}
                   {open.grid.people.length > 0 ? (
                     <MonthTable key={month.from + search} />
                   ) : (
@@ -85,7 +95,15 @@ const styles = StyleSheet.create({
   page: { flex: 1, gap: space.sm, marginTop: -space.xs, paddingBottom: space.sm },
   scroller: { flex: 1, marginHorizontal: -space.lg },
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
-  // On a phone held sideways the tools scroll away, rather than squeeze the grid.
+  // In a very low window the tools scroll away, rather than squeeze the grid.
   middle: { flexGrow: 1, minHeight: 230, gap: space.sm },
+  brushes: {
+    flex: 1,
+    minWidth: 160,
+    justifyContent: 'center',
+    marginRight: -space.lg,
+    paddingRight: space.lg,
+    overflow: 'hidden',
+  },
   search: { flexGrow: 1, flexBasis: 240 },
 });

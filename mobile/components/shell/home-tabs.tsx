@@ -1,12 +1,15 @@
-import { useTabExit } from '@/hooks/use-tab-exit';
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TabBar, type IconName } from '@/components/ui';
 import { useLeaveCounts } from '@/hooks/use-leave';
 import { useOwnPlanAtHand } from '@/hooks/use-person-plan';
 import { useReviewCount } from '@/hooks/use-review-items';
 import { useServices } from '@/hooks/use-services';
+import { useRail } from '@/hooks/use-sideways';
 import { useMember } from '@/hooks/use-standing';
-import { useWideWindow } from '@/hooks/use-wide-window';
+import { useTabExit } from '@/hooks/use-tab-exit';
 import { mayOpen } from '@/lib/route-access';
 import { guardScreen } from './guard';
 
@@ -32,16 +35,22 @@ function useHomeTabs() {
   return tabs.filter(({ name }) => mayOpen(member, name));
 }
 
+/** In a browser a tab that was left only lies behind the next, where the keyboard would still reach it. */
+function TabScene({ children }: { children: ReactNode }) {
+  const behind = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[styles.scene, behind && styles.behind]}>{children}</View>;
+}
+
 export function HomeTabs() {
   const { queryClient } = useServices();
   const tabs = useHomeTabs();
   useOwnPlanAtHand();
-  const rail = useWideWindow();
+  const rail = useRail();
   const exit = useTabExit();
   return (
     <Tabs
       backBehavior="history"
-      screenLayout={guardScreen}
+      screenLayout={(screen) => <TabScene>{guardScreen(screen)}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
       tabBar={({ state, navigation }) => (
         <TabBar
@@ -50,9 +59,9 @@ export function HomeTabs() {
             ...tab,
             active: state.routes[state.index]?.name === name,
             onPress() {
-              // Tabs stay mounted, so nothing else would bring a revisited one up to date.
-              void queryClient.invalidateQueries({}, { cancelRefetch: false });
               if (state.routes[state.index]?.name !== name) exit(() => navigation.navigate(name));
+              // Tabs stay mounted, so a revisited one is read again. By then the last has let go of its data.
+              setTimeout(() => void queryClient.invalidateQueries({}, { cancelRefetch: false }));
             },
           }))}
         />
@@ -60,3 +69,5 @@ export function HomeTabs() {
     />
   );
 }
+
+const styles = StyleSheet.create({ scene: { flex: 1 }, behind: { visibility: 'hidden' } });

@@ -6,13 +6,13 @@ import { Bell } from '@/components/notifications/bell';
 import { UnsentTaps } from '@/components/recorder/unsent-taps';
 import { Avatar, initials, Screen, Touchable, type ScreenOptions } from '@/components/ui';
 import { radius } from '@/constants/theme';
+import { useRail } from '@/hooks/use-sideways';
 import { useMember } from '@/hooks/use-standing';
-import { useWideWindow } from '@/hooks/use-wide-window';
 
 /** The frame of a tab. Its head ends with the user's initials, which open the account. */
 export function TabScreen({ actions, children, ...screen }: ScreenOptions) {
   const { staff, company } = useMember();
-  const rail = useWideWindow();
+  const rail = useRail();
   const exit = useTabExit();
   return (
     <Screen

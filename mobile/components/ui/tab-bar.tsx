@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palettes, radius, sizes, space } from '@/constants/theme';
 import { SchemeContext } from '@/hooks/use-palette';
+import { useSideways } from '@/hooks/use-sideways';
 import { BrandMark } from './brand-mark';
 import { Icon, type IconName } from './icon';
 import { CountBadge } from './pills';
@@ -44,14 +45,15 @@ function TabButton({ label, icon, active, badge, onPress, rail }: Tab & { rail: 
 /** Dark in both themes. It lies along the bottom, or stands at the left as a rail. */
 export function TabBar({ tabs, rail }: { tabs: readonly Tab[]; rail: boolean }) {
   const { top, bottom, left } = useSafeAreaInsets();
+  const sideways = useSideways();
   const frame = rail
-    ? [styles.rail, { paddingTop: top + space.xl, paddingLeft: left }]
+    ? [styles.rail, { paddingTop: top + (sideways ? 0 : space.xl), paddingLeft: left }]
     : [styles.bar, { paddingBottom: Math.max(bottom, space.sm) }];
   return (
     <SchemeContext value="dark">
       <View role="navigation" style={frame}>
-        {rail && <BrandMark size={40} />}
-        <View role="tablist" style={rail ? styles.column : styles.row}>
+        {rail && !sideways && <BrandMark size={40} />}
+        <View role="tablist" style={rail ? [styles.column, sideways && styles.spread] : styles.row}>
           {tabs.map((tab) => (
             <TabButton key={tab.label} {...tab} rail={rail} />
           ))}
@@ -66,7 +68,10 @@ const styles = StyleSheet.create({
     backgroundColor: palettes.dark.card,
     borderTopLeftRadius: radius.tabBar,
     borderTopRightRadius: radius.tabBar,
-    paddingTop: 6,
+    // Cards of the same colour scroll under it.
+    borderTopWidth: 1,
+    borderColor: palettes.dark.line,
+    paddingTop: 5,
     paddingHorizontal: space.sm,
   },
   rail: {
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row' },
   column: { width: sizes.rail, gap: space.lg, paddingHorizontal: space.sm },
+  spread: { flex: 1, justifyContent: 'space-evenly', gap: 0 },
   tab: {
     alignItems: 'center',
     gap: space.xs,

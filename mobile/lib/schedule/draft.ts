@@ -48,6 +48,9 @@ export function withCells<Value, Place extends CellPlace>(
   return changed;
 }
 
+export const inRows = (changes: Unsaved[]): Rows<Unsaved> =>
+  withCells({}, changes, (change) => change);
+
 export const listChanges = (changes: Rows<Unsaved>) =>
   Object.values(changes).flatMap((row) => Object.values(row));
 
@@ -89,7 +92,7 @@ export const withoutLastStep = ({ changes, earlier }: GridDraft): GridDraft => (
 /** A step that leaves only these changes. */
 export const withOnly = ({ changes, earlier }: GridDraft, kept: Unsaved[]): GridDraft => ({
   earlier: [...earlier, changes],
-  changes: withCells({}, kept, (change) => change),
+  changes: inRows(kept),
 });
 
 export const afterSaving = (saved: Rows<SavedCell>, changes: Assignment[]) =>
