@@ -1,4 +1,3 @@
-import { useWideWindow } from '@/hooks/use-wide-window';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { fonts, space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
 import { usePalette } from '@/hooks/use-palette';
 import { useTabExit } from '@/hooks/use-tab-exit';
+import { useWideWindow } from '@/hooks/use-wide-window';
 import { showHours } from '@/lib/display';
 import { ROW_HEIGHT } from '@/lib/schedule/grid-layout';
 import type { GridPerson } from '@/lib/schedule/grid-month';
@@ -19,9 +19,6 @@ interface Props {
   /** They have not seen the latest change to their schedule. */
   unseen: boolean;
 }
-
-/** Ana R. */
-const shortened = (name: string) => name.replace(/^(\S+)\s+(?:\S+\s+)*(\p{L})\S{3,}$/u, '$1 $2.');
 
 /** A row's name and planned hours. It opens the person's summary. */
 export const PersonName = memo(function PersonName({ person: { id, name }, top, unseen }: Props) {
@@ -39,7 +36,7 @@ export const PersonName = memo(function PersonName({ person: { id, name }, top, 
       style={[styles.name, { top, borderColor: line }]}
     >
       <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.words}>
-        {wide ? name : shortened(name)}
+        {wide ? name : (grid.shortNames.get(name) ?? name)}
       </Text>
       <View style={styles.facts}>
         <Text variant="tiny" color="muted" tabular maxFontSizeMultiplier={1.2} style={styles.words}>

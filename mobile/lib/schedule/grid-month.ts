@@ -15,6 +15,7 @@ import {
 } from '@tallyshift/core';
 import { showDate } from '../display';
 import type { Assignment, Rows, SavedCell } from './draft';
+import { shortNames } from './short-names';
 import type { ShownTypes } from './type-looks';
 
 export type GridPerson = Pick<Staff, 'id' | 'name' | 'status'>;
@@ -51,6 +52,7 @@ export function gridMonth({ everyone, ...facts }: MonthFacts) {
       ({ id, status }) => status !== 'archived' || dates.some((date) => saved[id]?.[date]),
     ),
     personById: indexById(everyone),
+    shortNames: shortNames(everyone.map(({ name }) => name)),
     /** The types that can be assigned, shifts first. */
     offered: [...types.shifts, ...types.offs].filter((type) => !type.archived),
     planShifts: shiftPlanner(indexById(types.shifts), company),
