@@ -14,8 +14,9 @@ import { idAfter } from './new-id';
 
 export type LeaveFilter = Pick<LeaveListQuery, 'status' | 'staffId'>;
 
-/** Leave that is asked for, or about to be. */
-export type LeavePlan = Pick<LeaveRequest, 'staffId' | 'offTypeId' | 'from' | 'to'>;
+/** Leave that is about to be asked for, or that is pending, with the `dates` that it counts. */
+export type LeavePlan = Pick<LeaveRequest, 'staffId' | 'offTypeId' | 'from' | 'to'> &
+  Partial<Pick<LeaveRequest, 'dates'>>;
 
 export const leaveListQuery = (api: Api, filter: LeaveFilter) =>
   infiniteQueryOptions({
@@ -52,15 +53,21 @@ export const balancesQuery = (api: Api, year: number, staffId?: string) =>
     queryFn: () => readBalances(api, year, staffId),
   });
 
-async function readOutlook(api: Api, { offTypeId, ...span }: LeavePlan) {
+async function readOutlook(api: Api, { offTypeId, dates = [], ...span }: LeavePlan) {
   const years = [...new Set([span.from, span.to].map(yearOf))];
   const [preview, ...balances] = await Promise.all([
     api.previewLeave({ query: span }),
     ...years.map((year) => readBalances(api, year, span.staffId)),
   ]);
   const allowances = years.flatMap((year, index) => {
-    const left = balances[index]?.find((balance) => balance.offTypeId === offTypeId)?.left ?? null;
-    return left === null ? [] : { year, left: leftAfter(left, preview.dates, year) };
+    const { left = null, pending = 0 } =
+      balances[index]?.find((balance) => balance.offTypeId === offTypeId) ?? {};
+    if (left === null) return [];
+    return {
+      year,
+      left: leftAfter(left, preview.dates, year),
+      alsoPending: leftAfter(pending, dates, year),
+    };
   });
   return { ...preview, allowances };
 }
@@ -68,10 +75,10 @@ async function readOutlook(api: Api, { offTypeId, ...span }: LeavePlan) {
 /** What approving would do now: the days, the shifts, who else is away, and what is left afterwards. */
 export type LeaveOutlook = Awaited<ReturnType<typeof readOutlook>>;
 
-export const outlookQuery = (api: Api, { staffId, offTypeId, from, to }: LeavePlan) =>
+export const outlookQuery = (api: Api, { staffId, offTypeId, from, to, dates }: LeavePlan) =>
   queryOptions({
-    queryKey: ['leave-outlook', staffId, offTypeId, from, to],
-    queryFn: () => readOutlook(api, { staffId, offTypeId, from, to }),
+    queryKey: ['leave-outlook', staffId, offTypeId, from, to, dates],
+    queryFn: () => readOutlook(api, { staffId, offTypeId, from, to, dates }),
     meta: { transient: true },
   });
 

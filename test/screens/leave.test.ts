@@ -1,4 +1,4 @@
-import { screen, within } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { withShifts } from '../support/usual-shifts';
 import { fakeBakery, fill, launch, press } from './harness';
 
@@ -158,4 +158,14 @@ test('the calendar has each person’s taken, planned and pending days, and the 
   await press('Previous month');
   await press(/^Dee. Vacation Feb 27 – Feb 28, taken/);
   expect(await screen.findByLabelText('Left: 14')).toBeVisible();
+});
+
+test('deciding one of two requests takes only that one off the bell', async () => {
+  const { owner, dee, ask, open } = await bobAsks();
+  await ask(owner, '2026-03-20', '2026-03-20');
+  await open(dee);
+  await screen.findByLabelText('Notifications, 2 unread');
+  fireEvent.press((await cardOf('Bob')).getByText('Approve'));
+  await press('Approve leave');
+  expect(await screen.findByLabelText('Notifications, 1 unread')).toBeVisible();
 });

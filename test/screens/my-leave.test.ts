@@ -125,3 +125,18 @@ test('a colleague’s request does not open by its address', async () => {
   expect(await screen.findByText('No access')).toBeVisible();
   expect(screen.queryByText(/Bob|Vacation/)).toBeNull();
 });
+
+test('what is left names the days that other requests are waiting for', async () => {
+  const { ask, open } = await anaWorksWeekdays();
+  await ask('2026-03-09', '2026-03-13');
+  await open();
+  expect(await screen.findByText('15 days left in 2026 after this')).toBeVisible();
+  await askFor('2026-03-16', '2026-03-17');
+  expect(
+    await screen.findByText('18 days left in 2026 after this, with 5 more pending'),
+  ).toBeVisible();
+  await press('Send request');
+  expect(
+    await screen.findByText('15 days left in 2026 after this, with 2 more pending'),
+  ).toBeVisible();
+});

@@ -31,8 +31,8 @@ export function AwayColumns({ wide, name, totals, children }: Columns) {
 }
 
 /** The year's taken and planned days, out of the allowance if there is one. */
-const usedOf = ({ taken, planned, allowance }: TypedBalance, outOf: string) =>
-  `${taken + planned}${allowance === null ? '' : outOf + showNumber(allowance)}`;
+const usedOf = ({ taken, planned, allowance }: TypedBalance) =>
+  `${taken + planned}${allowance === null ? '' : ` of ${showNumber(allowance)}`}`;
 
 export function AwayCard({
   row: { person, absences, balances },
@@ -45,7 +45,7 @@ export function AwayCard({
   const spoken = [
     person.name,
     ...leave.map((absence) => `${absence.type.name} ${showRun(absence)}, ${absence.state}`),
-    ...balances.map((balance) => `${balance.type.name} in the year: ${usedOf(balance, ' of ')}`),
+    ...balances.map((balance) => `${balance.type.name} in the year: ${usedOf(balance)}`),
   ];
   return (
     <Card
@@ -68,7 +68,7 @@ export function AwayCard({
           <View key={balance.offTypeId} style={styles.total}>
             <TypeMark type={balance.type} size={22} />
             <Text variant="small" tabular>
-              {usedOf(balance, '/')}
+              {usedOf(balance)}
             </Text>
           </View>
         ))}

@@ -9,19 +9,20 @@ import { Fact } from './fact';
 const NAMED_IN_BRIEF = 4;
 
 export function AllowanceFacts({ allowances }: Pick<LeaveOutlook, 'allowances'>) {
-  return allowances.map(({ year, left }) =>
-    left < 0 ? (
+  return allowances.map(({ year, left, alsoPending }) => {
+    const more = alsoPending > 0 ? `, with ${alsoPending} more pending` : '';
+    return left < 0 ? (
       <Notice
         key={year}
         tone="warning"
-        title={`${showCount(-left, 'day')} over the allowance for ${year}`}
+        title={`${showCount(-left, 'day')} over the allowance for ${year}${more}`}
       />
     ) : (
-      <Fact key={year} icon="data-usage" quiet>
-        {`${showCount(left, 'day')} left in ${year} after this`}
+      <Fact key={year} icon="data-usage" quiet={alsoPending <= left}>
+        {`${showCount(left, 'day')} left in ${year} after this${more}`}
       </Fact>
-    ),
-  );
+    );
+  });
 }
 
 /** What to weigh before leave is asked for or approved. Until that is known, its lines hold their place. */
