@@ -93,3 +93,16 @@ test('Fill from schedule writes only the shifts that the preview leaves on', asy
   const { items } = await bakery.owner.api.listEntries();
   expect(items.map(({ workDate }) => workDate)).toEqual(['2026-03-03', '2026-03-02']);
 });
+
+test('unworked hours are a shortfall only once the period is over', async () => {
+  const { backend, bakery } = await fakeBakery();
+  const ana = await bakery.add('Ana');
+  await (await openRota(bakery)).plan(ana, { Morning: [2, 3, 9, 10] });
+  backend.clock.set(bakery.at('2026-03-09 15:00'));
+  for (const day of ['02', '09']) await bakery.typeEntry(ana, `2026-03-${day} 06:00`, '14:00');
+  await launch(backend, { as: bakery.owner, at: '/time' });
+  await press('Report', 'tab');
+  expect(await screen.findByText('7 h to go')).toBeOnTheScreen();
+  await press('Previous week');
+  expect(await screen.findByText('−7 h')).toBeOnTheScreen();
+});

@@ -6,7 +6,12 @@ import { usePalette } from '@/hooks/use-palette';
 import { showHours } from '@/lib/display';
 import { showOverPlan } from '@/lib/reports/report-columns';
 
-export function PlanMeter({ workedHours, plannedHours, overPlanHours }: WorkedAndPlanned) {
+interface Props extends WorkedAndPlanned {
+  /** Planned hours that lie ahead are no shortfall. */
+  unfinished: boolean;
+}
+
+export function PlanMeter({ workedHours, plannedHours, overPlanHours, unfinished }: Props) {
   const { brand, raised } = usePalette();
   if (plannedHours === 0) return null;
   const share = Math.min(1, workedHours / plannedHours);
@@ -17,7 +22,9 @@ export function PlanMeter({ workedHours, plannedHours, overPlanHours }: WorkedAn
           {`${showHours(workedHours)} of ${showHours(plannedHours)} planned`}
         </Text>
         <Text variant="label" color={overPlanHours > 0 ? 'accent' : 'muted'} tabular>
-          {showOverPlan(overPlanHours)}
+          {unfinished && overPlanHours < 0
+            ? `${showHours(-overPlanHours)} to go`
+            : showOverPlan(overPlanHours)}
         </Text>
       </View>
       <View style={[styles.bar, { backgroundColor: raised }]}>
