@@ -135,3 +135,13 @@ test('the recorder stays locked against Back, links and wrong PINs', async ({ do
   await enterPin(RECORDER_PIN);
   await expect(recorder).toHaveURL('/sign-in');
 });
+
+test('a name too long for one line stands over the result, without the dash', async ({
+  bakery,
+  door,
+}) => {
+  const ana = (await bakery.owner.api.listStaff()).items.find(({ name }) => name === 'Ana');
+  await bakery.owner.api.changeStaff({ id: ana?.id ?? '', name: 'Ana Kowalska' });
+  await door.tap();
+  await expect(door.result).toContainText('Ana Kowalska Started');
+});

@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui';
 import { space, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import type { DoorNotice } from '@/lib/recorder/door-notice';
+import { stacked, type DoorNotice } from '@/lib/recorder/door-notice';
 import { DoorText, useDoorSize } from './door-text';
 
 const LOOKS: Record<DoorNotice['kind'], { tone: Tone; icon: IconName }> = {
@@ -17,6 +18,21 @@ const LOOKS: Record<DoorNotice['kind'], { tone: Tone; icon: IconName }> = {
 const sizeFor = ({ length }: string) =>
   length <= 32 ? 'headline' : length <= 60 ? 'prompt' : 'line';
 
+function Headline({ text, color }: { text: string; color: `${Tone}Tint` }) {
+  const part = sizeFor(text);
+  const fontSize = useDoorSize(part);
+  const [wraps, setWraps] = useState(false);
+  return (
+    <DoorText
+      part={part}
+      color={color}
+      onLayout={({ nativeEvent }) => setWraps(nativeEvent.layout.height > 2 * fontSize)}
+    >
+      {wraps ? stacked(text) : text}
+    </DoorText>
+  );
+}
+
 /** A tap's result, over the whole screen. */
 export function NoticeCover({ kind, headline, detail }: DoorNotice) {
   const palette = usePalette();
@@ -25,9 +41,7 @@ export function NoticeCover({ kind, headline, detail }: DoorNotice) {
   return (
     <View role="alert" style={[styles.cover, { backgroundColor: palette[tone] }]}>
       <Icon name={icon} size={useDoorSize('clock')} color={ink} />
-      <DoorText part={sizeFor(headline)} color={ink}>
-        {headline}
-      </DoorText>
+      <Headline key={headline} text={headline} color={ink} />
       {detail ? (
         <DoorText part={kind === 'ended' ? 'prompt' : 'line'} variant="strong" color={ink}>
           {detail}

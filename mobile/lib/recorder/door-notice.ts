@@ -27,6 +27,9 @@ const ADVICE: Partial<Record<Trouble, string>> = {
 const addressed = (name: string | undefined, message: string) =>
   name ? `${name} – ${message}` : message;
 
+/** The name over the result, for a headline that does not fit on one line. */
+export const stacked = (headline: string) => headline.replace(/(.*) – /, '$1\n');
+
 export const refusedNotice = (trouble: Trouble): DoorNotice => ({
   kind: 'refused',
   headline: 'Tap again',
