@@ -9,7 +9,11 @@ const BREAK = RULE_WORDS.autoBreak;
 export default function SetUpRecorder() {
   const { form, hasPin, camera, cameraOnly, chooseCamera, breakOffer } = useRecorderSetup();
   return (
-    <Screen title="Recorder mode" back="/more">
+    <Screen
+      title="Recorder mode"
+      back="/more"
+      footer={<FormEnd form={form} label="Start recorder" guarded={false} />}
+    >
       <Text color="muted">
         Leave this device at the entrance, and staff clock in and out by holding their phone to it.
         You are signed out here, so nobody can reach your account from it.
@@ -59,7 +63,6 @@ export default function SetUpRecorder() {
           />
         </RowGroup>
       )}
-      <FormEnd form={form} label="Start recorder" guarded={false} />
     </Screen>
   );
 }

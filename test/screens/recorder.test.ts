@@ -52,7 +52,7 @@ describe('setting up', () => {
   ])('with NFC %s, the camera starts out %s', async (nfc, checked) => {
     const { backend, bakery } = await fakeBakery();
     await launch(backend, { as: bakery.owner, at: '/recorder-setup', nfc });
-    expect(await screen.findByRole('switch', { checked })).toBeVisible();
+    expect(await screen.findByRole('switch', { name: /camera/, checked })).toBeVisible();
   });
 });
 
