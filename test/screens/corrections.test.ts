@@ -55,9 +55,16 @@ test('a request that is changed after its answer was lost leaves one pending, wi
   phone.network.replyDelayMs = 20_000;
   await press('Send request');
   await phone.wait(15_000);
-  phone.network.replyDelayMs = 0;
+  phone.network.replyDelayMs = 1000;
   await pick(/^End time/, '07:30');
   await press('Send request');
+  // The first request is read and withdrawn. The answer to the one that replaces it is lost too.
+  await phone.wait(1500);
+  phone.network.replyDelayMs = 20_000;
+  await phone.wait(16_000);
+  expect(await requests()).toHaveLength(2);
+  phone.network.replyDelayMs = 0;
+  await press('Retry');
 
   await screen.findByText('1 pending');
   expect((await requests()).map(({ status, wanted }) => [status, wanted.end]).sort()).toEqual([
