@@ -8,7 +8,11 @@ import { useMember } from './use-standing';
 import { useWrite } from './use-write';
 
 export const usePresence = () =>
-  useQuery({ ...presenceQuery(useServices().api), refetchInterval: usePolling(3) });
+  useQuery({
+    ...presenceQuery(useServices().api),
+    subscribed: useIsFocused(),
+    refetchInterval: usePolling(3),
+  });
 
 export function useFillPreview(selection: PersonPeriod) {
   const { modules } = useMember().company;

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { deletionsQuery, entriesQuery, entryRecordQuery } from '@/lib/time-api';
 import type { TimeSelection } from '@/lib/time/period-choice';
 import { usePolling } from './use-polling';
@@ -8,6 +9,7 @@ import { useServices } from './use-services';
 export const useEntries = (selection: TimeSelection) =>
   useInfiniteQuery({
     ...entriesQuery(useServices().api, selection),
+    subscribed: useIsFocused(),
     refetchInterval: usePolling(3),
   });
 

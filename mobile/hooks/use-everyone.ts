@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { everyoneQuery } from '@/lib/team-api';
 import { useServices } from './use-services';
 
@@ -9,4 +10,8 @@ const WATCH_MS = 5000;
  * keeps reading, for a screen that waits for someone to join.
  */
 export const useEveryone = ({ watch = false } = {}) =>
-  useQuery({ ...everyoneQuery(useServices().api), refetchInterval: watch && WATCH_MS });
+  useQuery({
+    ...everyoneQuery(useServices().api),
+    subscribed: useIsFocused(),
+    refetchInterval: watch && WATCH_MS,
+  });

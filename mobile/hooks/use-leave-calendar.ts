@@ -1,5 +1,6 @@
 import { yearOf, type Period } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { jointProgress } from '@/lib/api/joint-progress';
 import { daysAwayQuery } from '@/lib/leave-api';
 import { awayRows, talliesByType } from '@/lib/leave/calendar-rows';
@@ -12,7 +13,7 @@ import { useServices } from './use-services';
 export function useLeaveCalendar(month: Period) {
   const people = useEveryone();
   const types = useScheduleTypes();
-  const days = useQuery(daysAwayQuery(useServices().api, month));
+  const days = useQuery({ ...daysAwayQuery(useServices().api, month), subscribed: useIsFocused() });
   const balances = useBalances(yearOf(month.from));
   return {
     ...jointProgress(people, types, days, balances),

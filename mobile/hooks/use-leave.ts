@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import {
   balancesQuery,
   leaveCountsQuery,
@@ -22,6 +23,7 @@ const useLeavePolling = () => usePolling(20);
 export const useLeaveList = (filter: LeaveFilter) =>
   useInfiniteQuery({
     ...leaveListQuery(useServices().api, filter),
+    subscribed: useIsFocused(),
     refetchInterval: useLeavePolling(),
   });
 
@@ -40,7 +42,7 @@ export function useLeaveCounts() {
 }
 
 export const useBalances = (year: number, staffId?: string) =>
-  useQuery(balancesQuery(useServices().api, year, staffId));
+  useQuery({ ...balancesQuery(useServices().api, year, staffId), subscribed: useIsFocused() });
 
 export const useLeaveOutlook = (plan: LeavePlan, enabled = true) =>
-  useQuery({ ...outlookQuery(useServices().api, plan), enabled });
+  useQuery({ ...outlookQuery(useServices().api, plan), enabled, subscribed: useIsFocused() });

@@ -1,5 +1,6 @@
 import type { Period } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { createContext, use, useMemo } from 'react';
 import { showBanner } from '@/components/ui';
 import { jointProgress } from '@/lib/api/joint-progress';
@@ -23,9 +24,10 @@ export function useGridQuery(month: Period, search: string, store: GridStore) {
   const staff = useEveryone();
   const largeTeam = (staff.data?.length ?? 0) > LARGE_TEAM;
   const types = useScheduleTypes();
-  // A large team's month can outgrow what Android reads back from its storage.
-  const meta = { transient: largeTeam };
-  const saved = useQuery({ ...savedRowsQuery(useServices().api, month), meta });
+  const saved = useQuery({
+    ...savedRowsQuery(useServices().api, month),
+    subscribed: useIsFocused(),
+  });
 
   const data = useMemo((): OpenGrid | undefined => {
     if (!staff.data || !types.data || !saved.data) return undefined;

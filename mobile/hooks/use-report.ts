@@ -1,5 +1,6 @@
 import { seesPayOf } from '@tallyshift/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import {
   exportWorkbook,
   reportQuery,
@@ -18,6 +19,7 @@ export function useReportWithPlan(selection: TimeSelection) {
   const { staff: person, company } = useMember();
   return useQuery({
     ...reportWithPlanQuery(useServices().api, selection),
+    subscribed: useIsFocused(),
     refetchInterval: usePolling(10),
     // Someone who was only planned has a row of zeros, which must not stand out among hidden pay.
     select: (report): ReportWithPlan => ({

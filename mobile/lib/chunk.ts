@@ -1,9 +1,6 @@
 import { createStore } from 'zustand';
 import { CallFailure, OFFLINE } from './api/failure';
 
-/** By then the screen that is opening has had the network and the processor to itself. */
-const SETTLE_MS = 1000;
-
 interface Progress<Code> {
   data: Code | undefined;
   error: Error | null;
@@ -32,13 +29,7 @@ export function defineChunk<Code>(importCode: () => Promise<Code>) {
     );
   }
 
-  /** Returns a function that calls it off. */
-  function loadSoon() {
-    const timer = setTimeout(load, SETTLE_MS);
-    return () => clearTimeout(timer);
-  }
-
-  return { store, load, loadSoon };
+  return { store, load };
 }
 
 export type Chunk<Code> = ReturnType<typeof defineChunk<Code>>;

@@ -29,3 +29,15 @@ test('the newest replies outlive a restart, however much has been read', async (
   const restarted = (await openQueryCache(storage)).queryClient;
   expect(restarted.getQueryData(['week', 12])).toHaveLength(90_000);
 });
+
+test('a large team’s replies do not crowd out the user’s own', async () => {
+  const storage = storageInMemory();
+  const { queryClient } = await openQueryCache(storage);
+  queryClient.setQueryData(['own'], { shifts: 'x'.repeat(20_000) });
+  await vi.advanceTimersByTimeAsync(5000);
+  queryClient.setQueryData(['team'], { shifts: 'x'.repeat(640_000) });
+  await vi.advanceTimersByTimeAsync(5000);
+
+  const restarted = (await openQueryCache(storage)).queryClient;
+  expect(restarted.getQueriesData({}).map(([key]) => key)).toEqual([['own']]);
+});

@@ -1,10 +1,11 @@
 import { restWarnings, type CellPlace } from '@tallyshift/core';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { TypeMark } from '@/components/schedule/type-mark';
 import { Button, ChoiceRow, Notice, Row, RowGroup, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useChunkAtHand } from '@/hooks/use-chunk';
 import { useOpenGrid } from '@/hooks/use-open-grid';
 import { useWideWindow } from '@/hooks/use-wide-window';
 import { defineChunk } from '@/lib/chunk';
@@ -108,8 +109,7 @@ function OpenedCell({ place }: { place: CellPlace }) {
 
 export function AssignSheet() {
   const opened = useStore(useOpenGrid().store, (state) => state.opened);
-  const wide = useWideWindow();
-  useEffect(() => (wide ? undefined : sliding.loadSoon()), [wide]);
+  useChunkAtHand(sliding, !useWideWindow());
   return opened && <OpenedCell place={opened} />;
 }
 

@@ -2,6 +2,7 @@ import { dayOfMonth, isLocked, weekdayOf, type IsoDate } from '@tallyshift/core'
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Icon, Text } from '@/components/ui';
 import { radius, space, type ColorName } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
@@ -67,7 +68,14 @@ export const DayHeads = memo(function DayHeads({ dayWidth }: { dayWidth: number 
 function DayTotal({ date, width }: { date: IsoDate; width: number }) {
   const { grid, store } = useOpenGrid();
   const backgroundColor = usePalette()[columnFill(date, grid.today)];
-  const count = useStore(store, ({ changes }) => countOnShift(grid, changes, date));
+  // Only the rows that change this day, so that a press has no other day count everyone again.
+  const changes = useStore(
+    store,
+    useShallow((state) =>
+      Object.fromEntries(Object.entries(state.changes).filter(([, row]) => row[date])),
+    ),
+  );
+  const count = countOnShift(grid, changes, date);
   return (
     <View
       accessible

@@ -1,10 +1,9 @@
-import { onlineManager } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
-import { useEffect, useSyncExternalStore, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { useStore } from 'zustand';
 import { qrChunk } from '@/components/clock/qr-chunk';
 import { Loaded, Screen } from '@/components/ui';
-import { useChunk } from '@/hooks/use-chunk';
+import { useChunk, useChunkAtHand } from '@/hooks/use-chunk';
 import { useServices } from '@/hooks/use-services';
 import { defineChunk } from '@/lib/chunk';
 import { routeFiles } from '@/lib/route-access';
@@ -38,18 +37,10 @@ const routes = Object.assign(
   { keys: () => routeFiles },
 );
 
-/** Whoever is signed in gets the rest of the app ahead of need, so that it also opens offline. */
-function useChunksAtHand() {
-  const signedIn = useStore(useServices().signIn, ({ credential }) => credential !== null);
-  const online = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-  useEffect(() => {
-    if (!signedIn || !online) return;
-    const waits = [qrChunk.loadSoon(), laterRoutes.loadSoon()];
-    return () => waits.forEach((callOff) => callOff());
-  }, [signedIn, online]);
-}
-
 export function AppRoutes() {
-  useChunksAtHand();
+  // Whoever is signed in can then open everything offline, and after the server's next upgrade.
+  const signedIn = useStore(useServices().signIn, ({ credential }) => credential !== null);
+  useChunkAtHand(qrChunk, signedIn);
+  useChunkAtHand(laterRoutes, signedIn);
   return <ExpoRoot context={routes} />;
 }

@@ -15,8 +15,6 @@ export const savedRowsQuery = (api: Api, month: Period) =>
         leaveRequestId ? { typeId, leave: true } : { typeId },
       );
     },
-    // Months that were only leafed through would fill the device's cache.
-    gcTime: 5 * 60 * 1000,
   });
 
 export const unseenQuery = (api: Api) =>
