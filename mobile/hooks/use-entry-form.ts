@@ -19,13 +19,18 @@ export type EditorParams = {
   staffId?: string;
   date?: string;
   start?: string;
+  /** What to offer for a missing clock-out. */
+  end?: string;
   /** An item of Needs review that saving takes off the list. */
   settles?: string;
 };
 
 export type EntryForm = ReturnType<typeof useEntryForm>;
 
-export function useEntryForm({ staffId, date, start, settles }: EditorParams, entry?: TimeEntry) {
+export function useEntryForm(
+  { staffId, date, start, end = '', settles }: EditorParams,
+  entry?: TimeEntry,
+) {
   const { api } = useServices();
   const zone = useMember().company.timeZone;
   const today = useToday();
@@ -37,7 +42,7 @@ export function useEntryForm({ staffId, date, start, settles }: EditorParams, en
     defaults: stored
       ? {
           ...filledEntryForm(stored.staffId, stored, zone),
-          ...(stored.missingClockOut && { open: false }),
+          ...(stored.missingClockOut && { open: false, end }),
         }
       : blankEntryForm(date ?? today, staffId, start),
     async save(typed, newId, { superseded }) {

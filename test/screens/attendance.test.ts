@@ -106,3 +106,17 @@ test('unworked hours are a shortfall only once the period is over', async () => 
   await press('Previous week');
   expect(await screen.findByText('−7 h')).toBeOnTheScreen();
 });
+
+test('editing a missing clock-out offers the planned end, also on the next morning', async () => {
+  const { backend, bakery } = await fakeBakery();
+  const ana = await bakery.hire('Ana');
+  await (await openRota(bakery)).plan(ana, { Night: [2] });
+  await bakery.tap(ana, '21:00');
+  backend.clock.set(bakery.at('2026-03-03 15:00'));
+  await launch(backend, { as: bakery.owner, at: '/needs-review' });
+  await press('Edit entry');
+  await fill('Reason', 'Forgot to tap out');
+  await press('Save entry');
+  const { items } = await ana.api.listEntries({ from: '2026-03-02', to: '2026-03-02' });
+  expect(items).toMatchObject([{ end: bakery.at('2026-03-03 06:00') }]);
+});

@@ -1,4 +1,4 @@
-import { readTimes, type ReviewItem } from '@tallyshift/core';
+import { localTime, readTimes, toSeconds, type ReviewItem } from '@tallyshift/core';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { openEntry } from '@/components/time/entry-card';
@@ -18,14 +18,19 @@ interface Props {
 }
 
 /** The likeliest comes first. */
-function actionsFor({ item: { kind, staffId, entry, tap, change }, onFix }: Props) {
+function actionsFor(
+  { item: { kind, staffId, entry, tap, change, plannedEnd }, onFix }: Props,
+  zone: string,
+) {
   const opens = (fix: Fix, label: string) => ({ label, onPress: () => onFix(fix) });
   const dismiss = opens('dismiss', 'Dismiss');
   const addTap = opens('tap', 'Add a missed tap');
   if (change) return [{ label: 'Open entry', onPress: () => openEntry(change.entryId) }, dismiss];
   if (tap) return staffId ? [addTap, opens('day', 'Check the day'), dismiss] : [dismiss];
   if (!entry) return [dismiss];
-  const edit = () => router.push({ pathname: '/entry-editor', params: { id: entry.id } });
+  const end =
+    plannedEnd && plannedEnd > entry.start ? localTime(toSeconds(plannedEnd), zone) : undefined;
+  const edit = () => router.push({ pathname: '/entry-editor', params: { id: entry.id, end } });
   return [addTap, { label: 'Edit entry', onPress: edit }, dismiss];
 }
 
@@ -34,7 +39,7 @@ export function ReviewCard({ item, onFix }: Props) {
   const { kind, entry, change, correction } = item;
   const { label, tone } = KIND_WORDS[kind];
   const name = item.staffName ?? 'Unknown phone';
-  const actions = actionsFor({ item, onFix });
+  const actions = actionsFor({ item, onFix }, zone);
   return (
     <Card aria-label={`${label}: ${name}`}>
       <View style={styles.head}>
