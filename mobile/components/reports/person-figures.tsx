@@ -58,14 +58,21 @@ export function FiguresCard({ report, person, onPress }: Props) {
   );
 }
 
+/** Each column's share of the width follows its total's length, so that no amount breaks in two. */
+const sizedColumns = (report: ReportWithPlan) =>
+  columnsWithPlan(report).map((column) => ({
+    ...column,
+    style: [styles.cell, { flex: Math.max(8, column.show(report.totals)?.length ?? 0) }],
+  }));
+
 export function FiguresTableHead({ report }: { report: ReportWithPlan }) {
   return (
     <View style={[styles.line, styles.head]}>
       <View style={styles.nameCell}>
         <Caption>People</Caption>
       </View>
-      {columnsWithPlan(report).map(({ label }) => (
-        <Text key={label} aria-hidden variant="caption" color="muted" style={styles.cell}>
+      {sizedColumns(report).map(({ label, style }) => (
+        <Text key={label} aria-hidden variant="caption" color="muted" style={style}>
           {label}
         </Text>
       ))}
@@ -74,8 +81,9 @@ export function FiguresTableHead({ report }: { report: ReportWithPlan }) {
 }
 
 export function FiguresTableRow({ report, person, onPress }: Props) {
-  const cells = columnsWithPlan(report).map(({ label, show }) => ({
+  const cells = sizedColumns(report).map(({ label, show, style }) => ({
     label,
+    style,
     value: show(person) ?? 'Hidden',
   }));
   const spoken = [person.name, ...cells.map(({ label, value }) => `${label} ${value}`)];
@@ -91,8 +99,8 @@ export function FiguresTableRow({ report, person, onPress }: Props) {
           <MissingFlag count={person.missingClockOuts} />
         </View>
       </View>
-      {cells.map(({ label, value }) => (
-        <Text key={label} tabular style={styles.cell}>
+      {cells.map(({ label, value, style }) => (
+        <Text key={label} tabular style={style}>
           {value}
         </Text>
       ))}
@@ -113,6 +121,6 @@ const styles = StyleSheet.create({
   },
   head: { paddingHorizontal: space.lg },
   tableRow: { paddingVertical: space.sm },
-  nameCell: { flex: 2.5 },
-  cell: { flex: 1, textAlign: 'right' },
+  nameCell: { flex: 20 },
+  cell: { textAlign: 'right' },
 });

@@ -96,6 +96,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   target: { justifyContent: 'center', borderRadius: radius.round, outlineOffset: -2 },
   chip: {
+    // Under the focus ring.
+    zIndex: -1,
     minHeight: 40,
     flexDirection: 'row',
     alignItems: 'center',

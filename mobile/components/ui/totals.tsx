@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, rowGap: space.md },
-  half: { minWidth: '49%' },
+  half: { minWidth: '50%' },
   column: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.sm },
   // Just outside its column, where the card clips it from the first column of each line.
   divider: { position: 'absolute', left: -1, top: 6, bottom: 6, width: 1 },
