@@ -17,7 +17,7 @@ export async function fillBakery(bakery: Workplace) {
     entryId: entry.id,
     start: entry.start,
     end: bakery.at('2026-03-17 15:30'),
-    note: 'I stayed on',
+    note: 'I stayed on for https://example.com/orders/weddingcakeforsaturday',
   });
   const leave = await ana.api.fileLeave({
     staffId: ana.id,

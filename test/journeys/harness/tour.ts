@@ -77,7 +77,7 @@ export const TOUR = {
     {
       route: 'person/[id]/index',
       of: 'bob',
-      title: 'Bob',
+      title: 'Bob Wolfeschlegelsteinhausenbergerdorff',
       presses: [button(/^Invite$|code/), button('Archive employee')],
     },
     { route: 'person/[id]/edit', of: 'ana', title: 'Edit details' },
@@ -95,4 +95,3 @@ export const TOUR = {
 
 export const linkTo = ({ route, of }: Stop, ids: Record<NonNullable<Stop['of']>, string>) =>
   `/${route.replace('[id]', of ? ids[of] : '').replace(/\/?index$/, '')}`;
-

@@ -1,0 +1,102 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { watchLoading } from '../../dev/browser/loading';
+import { signUp } from '../../dev/scenario';
+import { fillBakery } from '../support/fill-bakery';
+import { expect, test } from './harness';
+import { startRecorder } from './harness/door';
+import { linkTo, TOUR, type Stop } from './harness/tour';
+
+test.describe.configure({ mode: 'parallel', timeout: 400_000 });
+
+/** Text that passes a side of the window, outside anything that scrolls sideways. */
+const textOffScreen = () =>
+  [...document.querySelectorAll('[dir=auto]')]
+    .filter((text) => {
+      for (let part = text.parentElement; part; part = part.parentElement)
+        if (/auto|scroll/.test(getComputedStyle(part).overflowX)) return false;
+      const { left, right } = text.getBoundingClientRect();
+      return left < -1 || right > innerWidth + 1;
+    })
+    .map((text) => text.textContent);
+
+async function faultsOf(page: Page) {
+  const faults = (await page.evaluate(textOffScreen)).map((text) => `Off screen: ${text}`);
+  if (await page.evaluate(() => document.body.scrollWidth > innerWidth)) faults.push('Too wide');
+
+  // The banners' clear layer covers the page, and axe measures no contrast under a cover.
+  await page
+    .locator('[role=status]')
+    .last()
+    .evaluate((layer) => (layer.style.display = 'none'));
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+    // Legacy mode spares a new page for each run, and only colours differ between the themes.
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    if (colorScheme === 'light') axe.withRules('color-contrast');
+    const { violations, passes } = await axe.analyze();
+    if (!passes.some(({ id }) => id === 'color-contrast')) faults.push('No contrast was measured');
+    for (const { id, impact, nodes } of violations) {
+      if (impact === 'serious' || impact === 'critical')
+        faults.push(...nodes.map(({ html }) => `${id} (${colorScheme}): ${html}`));
+    }
+  }
+  return faults;
+}
+
+test('the tour has every route file', () => {
+  const files = readdirSync(join(import.meta.dirname, '../../mobile/app'), { recursive: true })
+    .map(String)
+    .filter((file) => /(?<!_layout)\.tsx$/.test(file))
+    .map((file) => file.replace(/^\(tabs\)\/|\.tsx$/g, ''));
+  const toured = Object.values<Stop[]>(TOUR).flatMap((stops) => stops.map(({ route }) => route));
+  expect(new Set(toured)).toEqual(new Set(files));
+});
+
+for (const [who, stops] of Object.entries<Stop[]>(TOUR)) {
+  test(`the ${who}'s screens open by link, fit a small phone and pass axe in both themes`, async ({
+    backend,
+    bakery,
+    openDevice,
+  }) => {
+    const { ana, ids } = await fillBakery(bakery);
+    const { owner } = bakery;
+    const as = { newcomer: await signUp(backend), employee: ana, owner, recorder: owner }[who];
+    const page = await openDevice({ as, viewport: { width: 320, height: 900 } });
+    if (who === 'recorder') await startRecorder(page);
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    await page.evaluate(() =>
+      localStorage.setItem('appearance', '{"state":{"choice":"system"},"version":0}'),
+    );
+
+    const loaded = watchLoading(page);
+    const noise: string[] = [];
+    // Chromium's own advice to developers is verbose.
+    page.on('console', (message) => {
+      if (message.type() !== 'verbose') noise.push(message.text());
+    });
+    page.context().on('request', (request) => {
+      if (new URL(request.url()).origin !== backend.origin) noise.push(request.url());
+    });
+    async function inspect(view: string) {
+      await loaded();
+      expect.soft([...(await faultsOf(page)), ...noise.splice(0)], view).toEqual([]);
+    }
+
+    for (const stop of stops) {
+      await page.goto(linkTo(stop, ids));
+      await expect(page).toHaveTitle(`${stop.title} · Tallyshift`);
+      await inspect(stop.route);
+      for (const [role, name] of stop.presses ?? []) {
+        await page.getByRole(role, { name }).first().click();
+        if (role !== 'tab') await expect(page.getByRole('dialog')).toBeVisible();
+        await inspect(`${stop.route}, ${name}`);
+        await page.keyboard.press('Escape');
+        await expect(page.getByRole('dialog')).toBeHidden();
+      }
+    }
+  });
+}
