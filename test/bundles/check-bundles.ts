@@ -20,10 +20,11 @@ try {
       '--no-bytecode',
       '--output-dir',
       output,
+      ...process.argv.slice(2),
     ],
     {
       cwd: new URL('../../mobile', import.meta.url),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
