@@ -24,7 +24,12 @@ try {
     ],
     {
       cwd: new URL('../../mobile', import.meta.url),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
