@@ -15,7 +15,7 @@ export interface UserCaller {
   member: Member | null;
 }
 
-export interface RecorderCaller {
+interface RecorderCaller {
   kind: 'recorder';
   recorderId: string;
   company: Company;

@@ -98,7 +98,7 @@ const yearField = z.coerce
   .min(2000, BAD_YEAR)
   .max(2100, BAD_YEAR);
 
-export const allowanceInput = z.object({
+const allowanceInput = z.object({
   staffId: idField,
   offTypeId: idField,
   year: yearField,

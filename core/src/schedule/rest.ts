@@ -2,7 +2,7 @@ import { addDays, countDays, type IsoDate, type Period } from '../calendar/dates
 import { HOUR } from '../calendar/instants';
 import type { PlannedShift } from './planned';
 
-export const LEAST_REST_SECONDS = 11 * HOUR;
+const LEAST_REST_SECONDS = 11 * HOUR;
 export const MOST_DAYS_IN_A_ROW = 6;
 
 /** Its period covers the shifts involved. `since` is the date of the first that is too much. */

@@ -47,7 +47,7 @@ export const newStaffInput = z.object({
 });
 export type NewStaff = z.output<typeof newStaffInput>;
 
-export const staffChangeInput = z
+const staffChangeInput = z
   .object({
     name: nameField,
     ...terms,

@@ -21,7 +21,7 @@ export interface Timesheet {
  * The first workday date whose figures a change at this instant can alter. A stretch can take in
  * work up to 74 h after its date ends (24 h, a last entry of 48 h, a gap of 2 h), in any zone.
  */
-export const firstDateAffected = (at: Seconds): IsoDate => toInstant(at - 4 * DAY).slice(0, 10);
+const firstDateAffected = (at: Seconds): IsoDate => toInstant(at - 4 * DAY).slice(0, 10);
 
 /** From which workday date to read entries for a change, before the company's rules are known. */
 export const firstDateToLoad = (at: Seconds): IsoDate => addDays(firstDateAffected(at), -6);

@@ -4,7 +4,7 @@ import { localDate } from '../calendar/zones';
 import { byStart } from './entry';
 
 const STRETCH_GAP = 2 * HOUR;
-export const NIGHT_REST = 11 * HOUR;
+const NIGHT_REST = 11 * HOUR;
 
 interface Span {
   start: Seconds;
