@@ -33,7 +33,7 @@ const naming = (client: pg.PoolClient) =>
     release: (broken?: boolean) => client.release(broken),
   }) as unknown as PostgresPoolClient;
 
-export function connect(databaseUrl: string, connections: number) {
+export function connect(databaseUrl: string, connections: number, setUp?: string) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: connections,
@@ -42,6 +42,7 @@ export function connect(databaseUrl: string, connections: number) {
     // A machine that vanishes in mid-write must not keep a person locked.
     idle_in_transaction_session_timeout: 120_000,
     types,
+    onConnect: setUp ? (client) => client.query(setUp) : undefined,
   });
   // A cut connection fails its query and the pool replaces it. Unheard, it would end the process.
   pool.on('error', () => {});
