@@ -25,11 +25,11 @@ export const withPaidDays = <Sums extends { pay: ExactPay }>(
   sums: Sums,
   dates: IsoDate[],
   terms: DatedTerms[],
-) => ({
-  ...sums,
-  paidOffDays: dates.length,
-  pay: dates.reduce((pay, date) => pay + dayOffPay(termsOn(terms, date)), sums.pay),
-});
+) =>
+  Object.assign({}, sums, {
+    paidOffDays: dates.length,
+    pay: dates.reduce((pay, date) => pay + dayOffPay(termsOn(terms, date)), sums.pay),
+  });
 
 function figuresOf(people: PersonSums[]): ReportFigures {
   const total = (field: Exclude<keyof PersonSums, 'staffId' | 'name' | 'pay'>) =>
