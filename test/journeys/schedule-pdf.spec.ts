@@ -37,7 +37,7 @@ test('acceptance check 9: PDF on Bob’s month has his shifts and counts', async
   expect(pages[0]).toMatch(/Planned 55.5 h Overtime 2 h Morning 5 Night 2 Vacation 3$/);
 
   await page.getByRole('switch', { name: 'Include pay' }).click();
-  await expect(page).toHaveTitle('Bob · Tallyshift');
+  await expect(page).toHaveTitle('Schedule: Bob · Tallyshift');
   expect((await print(page, 'PDF')).pages).toEqual([expect.stringContaining('$1,610.00')]);
 });
 

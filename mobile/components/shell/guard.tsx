@@ -1,5 +1,5 @@
-import { Redirect, router, Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Redirect, router, Stack, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { AlertKeeper } from '@/components/notifications/alert-keeper';
 import { BlankState, Loaded, PageTitle, Screen } from '@/components/ui';
 import { StandingContext, useStanding, useStandingQuery } from '@/hooks/use-standing';
@@ -39,6 +39,13 @@ export const guardScreen = ({ route, children }: Guarded) => (
 export function GuardedStack() {
   const query = useStandingQuery();
   const standing = query.data;
+  const stage = standing?.stage;
+  // A link into another stage is dropped without a navigation, so its address would stay in the bar.
+  useFocusEffect(
+    useCallback(() => {
+      if (stage && stage !== 'member') router.setParams({});
+    }, [stage]),
+  );
   if (!standing) {
     return (
       <Screen>
@@ -49,9 +56,9 @@ export function GuardedStack() {
   return (
     <StandingContext value={standing}>
       <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
-        {routesByStage.map(({ name, stage }) => (
-          <Stack.Protected key={name} guard={stage === standing.stage}>
-            <Stack.Screen name={name} />
+        {routesByStage.map((route) => (
+          <Stack.Protected key={route.name} guard={route.stage === stage}>
+            <Stack.Screen name={route.name} />
           </Stack.Protected>
         ))}
       </Stack>
