@@ -31,6 +31,13 @@ const holdUp = (phone) =>
     clip: { x: 0, y: 380, width: 390, height: 420 },
   });
 
+async function filesNotYetCopied() {
+  const loaded = performance.getEntriesByType('resource').map(({ name }) => name);
+  const files = loaded.filter((name) => /\/(_expo|assets)\//.test(name));
+  const copies = await Promise.all(files.map((file) => caches.match(file, { ignoreVary: true })));
+  return files.filter((_, index) => !copies[index]);
+}
+
 async function showCode(phone) {
   await phone.getByRole('button', { name: 'Show code' }).click();
   await expect(phone.getByRole('dialog').getByLabel('Your QR code')).toBeVisible();
@@ -78,6 +85,7 @@ test('acceptance check 6, with reloads: a recorder restarted offline takes a tap
   );
   await expect(recorder.getByRole('img', { name: 'Camera' })).toBeVisible();
   await recorder.evaluate(() => navigator.serviceWorker.ready);
+  await expect.poll(() => recorder.evaluate(filesNotYetCopied)).toEqual([]);
 
   await recorder.context().setOffline(true);
   await showCode(phone);

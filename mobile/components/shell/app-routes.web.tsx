@@ -39,8 +39,8 @@ const routes = Object.assign(
 
 export function AppRoutes() {
   // Whoever is signed in can then open everything offline, and after the server's next upgrade.
-  const signedIn = useStore(useServices().signIn, ({ credential }) => credential !== null);
-  useChunkAtHand(qrChunk, signedIn);
-  useChunkAtHand(laterRoutes, signedIn);
+  const kind = useStore(useServices().signIn, ({ credential }) => credential?.kind);
+  useChunkAtHand(qrChunk, kind === 'user');
+  useChunkAtHand(laterRoutes, kind !== undefined);
   return <ExpoRoot context={routes} />;
 }
