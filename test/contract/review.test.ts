@@ -1,6 +1,7 @@
+import { toSeconds } from '@tallyshift/core';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { newDeviceKey } from '../../dev/scenario';
+import { clientOf, newDeviceKey, RECORDER_PIN, signInAgain } from '../../dev/scenario';
 import { expectRefusal, idsOf, MARCH, pagesOf, test } from './fixtures';
 
 const itemsFor = async (viewer) => (await viewer.api.listReviewItems()).items;
@@ -84,6 +85,49 @@ test('a delegate’s change to their own time is the owner’s to review', async
   expect(await itemsFor(dee)).toEqual([]);
   await expectRefusal(dee.api.dismissReviewItem({ id: items[0].id }), 404);
 });
+
+/** Dee manages time, and `handIn` sends someone's tap that claims to be from `seen`. */
+async function withDelegate(bakery) {
+  const dee = await bakery.hire('Dee', { perms: { time: true } });
+  const handIn = (sender, person, seen) => {
+    const seenAt = bakery.at(seen);
+    return sender.api.sendTap({ token: bakery.tokenOf(person, { ts: toSeconds(seenAt) }), seenAt });
+  };
+  return { dee, handIn };
+}
+
+test('taps that a delegate sends for themselves count, and are the owner’s to review', async ({
+  bakery,
+  owner,
+  ana,
+}) => {
+  const { dee, handIn } = await withDelegate(bakery);
+  expect(await handIn(dee, dee, '2026-02-20 09:00')).toMatchObject({ result: 'started' });
+  expect(await handIn(dee, dee, '2026-02-20 17:00')).toMatchObject({ result: 'ended' });
+  await handIn(dee, ana, '07:00');
+  await handIn(owner, owner, '07:00');
+  const item = { kind: 'own_change', date: '2026-02-20', change: { cause: 'tap', byName: 'Dee' } };
+  expect(await itemsFor(owner)).toMatchObject([item, item]);
+  expect(await itemsFor(dee)).toEqual([]);
+});
+
+test.for(['a new recorder', 'the owner’s recorder'])(
+  'a delegate who sets up %s has their late taps from it reviewed',
+  async (which, { backend, bakery, owner }) => {
+    const { dee, handIn } = await withDelegate(bakery);
+    const door = await bakery.addRecorder();
+    await handIn(door, dee, '03:00');
+    const id = which === 'a new recorder' ? randomUUID() : door.id;
+    const tablet = await signInAgain(backend, dee);
+    const { token } = await tablet.api.createRecorder({ id, name: 'Yard', pin: RECORDER_PIN });
+    const own = clientOf(backend.wire, token);
+    await handIn(own, dee, '05:00');
+    await handIn(own, dee, '08:00');
+    expect(await itemsFor(owner)).toMatchObject([
+      { kind: 'own_change', change: { after: { end: bakery.at('05:00') } } },
+    ]);
+  },
+);
 
 test('dismissing an item changes no figure and is safe to repeat', async ({
   bakery,

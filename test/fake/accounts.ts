@@ -25,7 +25,8 @@ import { namedEntry, recountTime } from './timesheets';
 export function callerWith(memory: Memory, token: string): Caller | null {
   for (const { company, recorders } of all(memory.companies)) {
     const recorder = all(recorders).find((each) => each.token === token);
-    if (recorder) return { kind: 'recorder', recorderId: recorder.id, company };
+    if (recorder)
+      return { kind: 'recorder', recorderId: recorder.id, createdBy: recorder.createdBy, company };
   }
   const user = memory.signIns.get(token);
   if (!user) return null;

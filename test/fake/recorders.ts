@@ -20,10 +20,9 @@ export const recorderHandlers: Handlers<typeof recorderEndpoints> = {
     const recorder = books.recorders.get(id) ?? {
       id,
       name,
-      createdBy: caller.person.id,
       createdAt: now,
     };
-    books.recorders.set(id, { ...recorder, token, lastHeardAt: now });
+    books.recorders.set(id, { ...recorder, token, createdBy: caller.person.id, lastHeardAt: now });
     dropSignIn(memory, caller, now);
     return { id, token };
   },

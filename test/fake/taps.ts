@@ -43,7 +43,7 @@ function log(books: Books, { record, update }: TapEffect, recorderId: string | n
 }
 
 const answer = (books: Books, tap: TapRecord) =>
-  answerTap(tap, tap.staffId ? nameIn(books, tap.staffId) : undefined);
+  answerTap(tap, tap.staffId && nameIn(books, tap.staffId));
 
 export const tapHandlers: Handlers<typeof tapEndpoints> = {
   enrolKey({ books, caller: { person, signInId }, body: { publicKey }, now }) {
@@ -57,17 +57,16 @@ export const tapHandlers: Handlers<typeof tapEndpoints> = {
   },
 
   sendTap({ books, caller, body, now }) {
-    const arrival = readArrival(body, now, randomUUID);
+    const arrival = readArrival(body, caller, now, randomUUID);
     const earlier = books.taps.get(arrival.id);
     if (earlier) {
       earlier.needsReview ||= arrival.queued && earlier.result === 'refused';
       return answer(books, earlier);
     }
     const { token, seenAt } = arrival;
-    const companyId = books.company.id;
-    const person = token?.companyId === companyId ? books.people.get(token.staffId) : undefined;
+    const person =
+      token?.companyId === books.company.id ? books.people.get(token.staffId) : undefined;
     const known = {
-      companyId,
       verify: verifyText,
       nonceUsed: all(books.taps).some((tap) => tap.nonce === token?.nonce),
       signer: person && { archivedAt: person.archivedAt, keys: keysOf(books, person.id) },

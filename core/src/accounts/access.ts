@@ -18,6 +18,8 @@ export interface UserCaller {
 interface RecorderCaller {
   kind: 'recorder';
   recorderId: string;
+  /** The staff id of whoever set it up. */
+  createdBy: string;
   company: Company;
 }
 

@@ -1,3 +1,4 @@
+import type { Admitted } from '../accounts/access';
 import { DAY, toSeconds, type Seconds } from '../calendar/instants';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
@@ -11,8 +12,9 @@ import { readToken, TOKEN_LIFETIME, type TapToken } from './token';
 
 const LONGEST_WAIT = 30 * DAY;
 
-/** A tap as a recorder hands it in. */
+/** A tap as it is handed in. */
 export interface Arrival extends Tap {
+  sender: Admitted['door'];
   token: TapToken | null;
   queued: boolean;
   /** Whether the server believes `seenAt`. */
@@ -33,12 +35,18 @@ export interface TapEffect {
   update: SheetUpdate;
 }
 
-export function readArrival(input: TapInput, now: Seconds, newId: () => string): Arrival {
+export function readArrival(
+  input: TapInput,
+  sender: Arrival['sender'],
+  now: Seconds,
+  newId: () => string,
+): Arrival {
   const claimed = input.seenAt ? toSeconds(input.seenAt) : now;
   const onCalendar =
     claimed >= toSeconds(LIMITS.firstDate) && claimed <= toSeconds(LIMITS.lastDate);
   return {
     id: input.tapId ?? newId(),
+    sender,
     token: readToken(input.token),
     via: input.via,
     queued: input.queued,
@@ -64,22 +72,25 @@ function enter(
   };
 }
 
+/** Whether the tap's time rests on nothing but the word of the person whose tap it is. */
+const isOwnWord = (sender: Arrival['sender'], staffId: string, tap: Tap) =>
+  sender.kind === 'user'
+    ? sender.person.id === staffId
+    : sender.createdBy === staffId && isLate(tap);
+
 /** Judges a recorder's tap and places it. There is no scene if the token names nobody in the company. */
 export function receiveTap(
-  { token, queued, timely, ...tap }: Arrival,
-  known: Omit<Sighting, 'seenAt'> & { scene: TapScene | undefined },
+  { sender, token, queued, timely, ...tap }: Arrival,
+  known: Omit<Sighting, 'companyId' | 'seenAt'> & { scene: TapScene | undefined },
   newId: () => string,
 ): TapEffect {
   const { scene } = known;
-  const refusal = timely ? judgeToken(token, { ...known, seenAt: tap.seenAt }) : 'bad_time';
+  const sighting = { ...known, companyId: sender.company.id, seenAt: tap.seenAt };
+  const refusal = timely ? judgeToken(token, sighting) : 'bad_time';
   if (!refusal && token && scene) {
-    return enter(
-      scene,
-      tap,
-      token.nonce,
-      { at: tap.arrivedAt, cause: 'tap', byId: null, reason: null },
-      newId,
-    );
+    const byId = isOwnWord(sender, token.staffId, tap) ? token.staffId : null;
+    const author: Author = { at: tap.arrivedAt, cause: 'tap', byId, reason: null };
+    return enter(scene, tap, token.nonce, author, newId);
   }
   const record = {
     ...tap,

@@ -37,12 +37,12 @@ const MESSAGES = {
 
 export const answerTap = (
   { result, reason, entryId, entrySeconds }: TapOutcome,
-  name?: string,
+  name?: string | null,
 ): TapAnswer => ({
   result,
   reason: reason ?? undefined,
   message: reason === 'needs_review' ? 'Saved for review' : MESSAGES[result],
-  name: result === 'refused' ? undefined : name,
+  name: result === 'refused' ? undefined : (name ?? undefined),
   entryId: entryId ?? undefined,
   entrySeconds: entrySeconds ?? undefined,
 });

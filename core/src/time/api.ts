@@ -61,7 +61,9 @@ export const entryChangeReply = z.object({
   at: shown.instant,
   action: z.enum(['created', 'edited', 'deleted']),
   cause: z.enum(['typed', 'tap', 'missed_tap']),
-  byId: shown.id.nullable().describe('Who typed it. Null for the person’s own tap.'),
+  byId: shown.id
+    .nullable()
+    .describe('Who made the change. Null for a tap, unless the person handed it in themselves.'),
   byName: z.string().nullable(),
   reason: z.string().nullable(),
   before: timesReply.nullable(),

@@ -62,6 +62,8 @@ export function explainItem(
       return `${theTap} was saved at the door and refused later: ${why && (staffId || why !== UNPROVEN) ? why : 'it names nobody on the team'}.`;
     }
     case 'own_change':
+      if (change?.cause === 'tap')
+        return 'This delegate’s own tap came from their sign-in, or late from a recorder that they set up.';
       return `This delegate ${change?.action === 'created' ? 'added' : change?.action} an entry of their own.`;
     case 'own_paid_days':
       return `This delegate changed their own paid days off: ${dates.map((date) => showDate(date, 'short')).join(', ')}.`;

@@ -9,7 +9,13 @@ import { hashToken } from './secrets';
 
 type CallerRow =
   | { id: string; user: User; staff: Tables['staff'] | null; company: Tables['companies'] | null }
-  | { id: string; user: null; company: Tables['companies']; last_heard_at: string };
+  | {
+      id: string;
+      user: null;
+      company: Tables['companies'];
+      created_by: string;
+      last_heard_at: string;
+    };
 
 /** Read afresh on every request, so that a changed permission holds at once. */
 export async function findCaller(
@@ -21,11 +27,13 @@ export async function findCaller(
   if (!token) return null;
   const tokenHash = hashToken(token);
   const { rows } = await prepared(sql<CallerRow>`
-    select r.id, r.last_heard_at, to_json(c) as company, null::json as "user", null::json as staff
+    select r.id, r.created_by, r.last_heard_at, to_json(c) as company,
+      null::json as "user", null::json as staff
     from recorders r join companies c on c.id = r.company_id
     where r.token_hash = ${tokenHash}
     union all
-    select i.id, null, to_json(c), json_build_object('id', u.id, 'email', u.email, 'name', u.name), to_json(s)
+    select i.id, null, null, to_json(c),
+      json_build_object('id', u.id, 'email', u.email, 'name', u.name), to_json(s)
     from sign_ins i join users u on u.id = i.user_id
     left join staff s on s.user_id = u.id
     left join companies c on c.id = s.company_id
@@ -37,7 +45,7 @@ export async function findCaller(
   if (row.user === null) {
     const company = readCompany(row.company);
     if (now - toSeconds(row.last_heard_at) >= MINUTE) await markHeard(db, company.id, row.id, now);
-    return { kind: 'recorder', recorderId: row.id, company };
+    return { kind: 'recorder', recorderId: row.id, createdBy: row.created_by, company };
   }
   const { user, staff, company } = row;
   const member = staff &&

@@ -29,7 +29,11 @@ export const recorderRoutes: Routes<typeof recorderEndpoints> = {
     const id = body.id ?? randomUUID();
     const token = newToken();
     // Only a token's hash is kept, so the same recorder sent again gets a new token.
-    const credential = { token_hash: hashToken(token), last_heard_at: toInstant(now) };
+    const credential = {
+      token_hash: hashToken(token),
+      created_by: caller.person.id,
+      last_heard_at: toInstant(now),
+    };
     await db.transaction().execute(async (transaction) => {
       await transaction
         .insertInto('recorders')
@@ -37,7 +41,6 @@ export const recorderRoutes: Routes<typeof recorderEndpoints> = {
           company_id: companyId,
           id,
           name: body.name,
-          created_by: caller.person.id,
           created_at: toInstant(now),
           ...credential,
         })

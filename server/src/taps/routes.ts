@@ -6,7 +6,6 @@ import {
   receiveTap,
   Refusal,
   toSeconds,
-  type Admitted,
   type Arrival,
   type tapEndpoints,
 } from '@tallyshift/core';
@@ -16,9 +15,9 @@ import { lockIfPresent, withPerson } from '../team/queries';
 import { enrolKey, verifySignature } from './keys';
 import { findAnswered, loadAround, sendToReview, storeTap } from './tap-log';
 
-async function takeTap(transaction: Db, sender: Admitted['door'], arrival: Arrival) {
+async function takeTap(transaction: Db, arrival: Arrival) {
+  const { sender, token } = arrival;
   const companyId = sender.company.id;
-  const { token } = arrival;
   const person =
     token?.companyId === companyId
       ? await lockIfPresent(transaction, companyId, token.staffId)
@@ -35,9 +34,9 @@ async function takeTap(transaction: Db, sender: Admitted['door'], arrival: Arriv
   // The refusal never reached the recorder, which has since told the person "Saved".
   if (answered?.result === 'refused' && arrival.queued)
     await sendToReview(transaction, companyId, arrival.id);
-  if (answered) return answerTap(answered, answered.name ?? undefined);
+  if (answered) return answerTap(answered, answered.name);
 
-  const effect = receiveTap(arrival, { ...known, companyId, verify: verifySignature }, randomUUID);
+  const effect = receiveTap(arrival, { ...known, verify: verifySignature }, randomUUID);
   await storeTap(transaction, sender, effect);
   return answerTap(effect.record, person?.name);
 }
@@ -52,9 +51,9 @@ export const tapRoutes: Routes<typeof tapEndpoints> = {
     }),
 
   sendTap({ db, caller, body, now }) {
-    const arrival = readArrival(body, now, randomUUID);
+    const arrival = readArrival(body, caller, now, randomUUID);
     return retryOnDuplicate(() =>
-      db.transaction().execute((transaction) => takeTap(transaction, caller, arrival)),
+      db.transaction().execute((transaction) => takeTap(transaction, arrival)),
     );
   },
 
@@ -67,7 +66,7 @@ export const tapRoutes: Routes<typeof tapEndpoints> = {
         { id, seenAt: toSeconds(body.at) },
         null,
       );
-      if (answered) return answerTap(answered, answered.name ?? undefined);
+      if (answered) return answerTap(answered, answered.name);
       const effect = addMissedTap(
         scene,
         { ...body, id },
