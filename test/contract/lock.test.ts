@@ -49,6 +49,7 @@ test('nothing dated in a locked period is written until the lock moves back', as
         termsFrom: '2026-03-01',
       }),
     () => owner.api.changeCompany({ id: bakery.company.id, timeZone: 'UTC' }),
+    () => owner.api.changeCompany({ id: bakery.company.id, currency: 'EUR' }),
   ];
   for (const write of writes)
     await expect(write()).rejects.toMatchObject({ status: 409, code: 'locked' });
@@ -118,6 +119,7 @@ test('after the lock, no call changes that period’s hours or pay', async ({
           termsFrom: date,
         }),
       () => api.changeCompany({ id, timeZone: 'Asia/Tokyo' }),
+      () => api.changeCompany({ id, currency: 'JPY' }),
       () =>
         api.saveCells({
           cells: [rota.cell(ana, 1, [rota.vacation, rota.night, null][hours % 3], { date })],

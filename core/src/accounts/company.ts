@@ -46,6 +46,9 @@ function changePayRules({ payRules }: Company, change: CompanyChange, today: Iso
   return changeDated(changed, { weekStart }, termsFrom, addDays(payWeekOf(payRules, today).to, 1));
 }
 
+/** These hold for every date, so a change would reach into a locked period. */
+const UNDATED_SETTINGS = ['timeZone', 'currency'] as const;
+
 export function changeCompany(company: Company, change: CompanyChange, now: Seconds): Company {
   const { termsFrom, ...settings } = change;
   const today = localDate(now, change.timeZone ?? company.timeZone);
@@ -67,8 +70,8 @@ export function changeCompany(company: Company, change: CompanyChange, now: Seco
     });
   // One call may move the lock back and change what that frees, or change first and then lock.
   if (termsFrom && isLocked(company, termsFrom)) checkUnlocked(changed, termsFrom, 'termsFrom');
-  if (company.lockedThrough && changed.lockedThrough && changed.timeZone !== company.timeZone)
-    throw lockRefusal(changed, 'timeZone');
+  const undated = UNDATED_SETTINGS.find((field) => changed[field] !== company[field]);
+  if (undated && company.lockedThrough && changed.lockedThrough) throw lockRefusal(changed, undated);
   return changed;
 }
 
