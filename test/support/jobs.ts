@@ -18,8 +18,10 @@ async function settleAfter(databaseUrl: string, statement: string) {
 }
 
 /** Gives a periodic job its turn now. */
-export const runPeriodicJob = (databaseUrl: string, name: 'queueUnreadCopies' | 'sweepExpired') =>
-  settleAfter(databaseUrl, `select graphile_worker.add_job('${name}')`);
+export const runPeriodicJob = (
+  databaseUrl: string,
+  name: 'queueUnreadCopies' | 'freeStrandedJobs' | 'sweepExpired',
+) => settleAfter(databaseUrl, `select graphile_worker.add_job('${name}')`);
 
 /** Skips the wait of every job that has failed. */
 export const retryJobs = (databaseUrl: string) =>

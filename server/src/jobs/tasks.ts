@@ -8,6 +8,7 @@ import type { Letter } from '../mail/letters';
 import type { Mailer } from '../mail/mailer';
 import type { MailJobs } from '../mail/queue';
 import { queueUnreadCopies, writeUnreadLetter } from '../mail/unread-copies';
+import { freeStrandedJobs } from './stranded';
 import { sweepExpired } from './sweep';
 
 export interface TaskNeeds {
@@ -20,6 +21,7 @@ export interface TaskNeeds {
 /** Each runs once however many processes there are. A failed one waits for its next turn. */
 export const CRONTAB = `
 * * * * * queueUnreadCopies ?max=1
+* * * * * freeStrandedJobs ?max=1
 17 * * * * sweepExpired ?max=1`;
 
 export function listTasks({ db, clock, mailer, publicUrl }: TaskNeeds) {
@@ -39,6 +41,7 @@ export function listTasks({ db, clock, mailer, publicUrl }: TaskNeeds) {
   return {
     ...mailTasks,
     queueUnreadCopies: () => queueUnreadCopies(db, clock()),
+    freeStrandedJobs: () => freeStrandedJobs(db),
     sweepExpired: () => sweepExpired(db, clock()),
   };
 }
