@@ -71,7 +71,8 @@ export function changeCompany(company: Company, change: CompanyChange, now: Seco
   // One call may move the lock back and change what that frees, or change first and then lock.
   if (termsFrom && isLocked(company, termsFrom)) checkUnlocked(changed, termsFrom, 'termsFrom');
   const undated = UNDATED_SETTINGS.find((field) => changed[field] !== company[field]);
-  if (undated && company.lockedThrough && changed.lockedThrough) throw lockRefusal(changed, undated);
+  if (undated && company.lockedThrough && changed.lockedThrough)
+    throw lockRefusal(changed, undated);
   return changed;
 }
 
