@@ -30,6 +30,7 @@ export * from './mail/invites';
 export * from './mail/quotas';
 export * from './notifications/api';
 export * from './notifications/notices';
+export { joinParts } from './notifications/text-parts';
 export * from './own-account/api';
 export * from './ownership/api';
 export * from './ownership/owner';

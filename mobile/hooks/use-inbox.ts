@@ -26,25 +26,12 @@ export function useMarkAllRead() {
   );
 }
 
-function useMarkRead() {
-  const { api } = useServices();
-  return useInboxWrite((id: string) =>
-    api.markNotification({ params: { id }, body: { read: true } }),
-  ).mutate;
-}
-
-/** Marks the rows about something as read, once the user has dealt with it. */
-export function useMarkHandled() {
-  const markRead = useMarkRead();
-  const rows = useInbox().data?.pages.flatMap(({ items }) => items) ?? [];
-  return (refId: string) => {
-    for (const row of rows) if (row.refId === refId && !row.read) markRead(row.id);
-  };
-}
-
 /** Opens what a row is about. Offline it opens too, and the row stays unread. */
 export function useOpenSubject() {
-  const markRead = useMarkRead();
+  const { api } = useServices();
+  const { mutate: markRead } = useInboxWrite((id: string) =>
+    api.markNotification({ params: { id }, body: { read: true } }),
+  );
   return (row: Notification) => {
     if (!row.read) markRead(row.id);
     router.push(subjectOf(row));

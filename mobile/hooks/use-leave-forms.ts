@@ -4,7 +4,6 @@ import { showBanner } from '@/components/ui';
 import { sendLeaveRequest } from '@/lib/leave-api';
 import { leaveScreen } from '@/lib/leave-screen';
 import { LEAVE_STEPS, type LeaveIntent } from '@/lib/leave/leave-steps';
-import { useMarkHandled } from './use-inbox';
 import { useLeaveTab } from './use-leave';
 import { useToday } from './use-now';
 import { useSavingForm } from './use-saving-form';
@@ -52,14 +51,12 @@ export function useLeaveRequestForm(types: OffType[], staffId = '') {
 
 export function useLeaveStepForm({ step, request }: LeaveIntent, onDone: () => void) {
   const { api } = useServices();
-  const markHandled = useMarkHandled();
   const { status, done } = LEAVE_STEPS[step];
   return useSavingForm({
     schema: leaveDecisionInput,
     defaults: { status, decisionNote: '' },
     save: (body) => api.decideLeave({ params: { id: request.id }, body }),
     onSaved() {
-      markHandled(request.id);
       onDone();
       showBanner(done);
     },

@@ -40,6 +40,24 @@ test('rejection tells the person and leaves the schedule alone', async ({ leave,
   expect(await inboxOf(ana)).toEqual([['leaveDecision', id]]);
 });
 
+test('a request that is decided, withdrawn or archived away is read for every approver', async ({
+  leave,
+  owner,
+  ana,
+  dee,
+}) => {
+  const unread = () =>
+    Promise.all([owner, dee].map(async ({ api }) => (await api.listNotifications()).unread));
+  const [first, second] = [await leave.ask(ana, 9, 9), await leave.ask(ana, 10, 10)];
+  await leave.ask(ana, 11, 11);
+  await leave.approve(first);
+  expect(await unread()).toEqual([2, 2]);
+  await ana.api.cancelLeave({ id: second.id });
+  expect(await unread()).toEqual([1, 1]);
+  await owner.api.archiveStaff({ id: ana.id });
+  expect(await unread()).toEqual([0, 0]);
+});
+
 test('approval counts the days again', async ({ leave, ana }) => {
   await leave.plan(ana, 'Day off', [9]);
   const request = await leave.ask(ana, 9, 11);

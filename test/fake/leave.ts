@@ -23,7 +23,7 @@ import { randomUUID } from 'node:crypto';
 import type { Handlers } from './handlers';
 import { byName, scoped, type Filter } from './lists';
 import { all, keep, todayIn, type Books } from './memory';
-import { notify } from './notifications';
+import { notify, settleRequestNotices } from './notifications';
 import { cellsOf, storeCells } from './schedule';
 
 const requestsOf = (books: Books, { staffId, from, to }: Filter) =>
@@ -70,6 +70,7 @@ function decide(books: Books, caller: Member, id: string, decision: LeaveDecisio
     absenteeOf(books, caller, stored),
   );
   storeCells(books, cells, caller.person, now);
+  settleRequestNotices(books, request.id);
   notify(books, decisionNotices(request), now);
   return keep(books.leave, request);
 }

@@ -25,6 +25,11 @@ export function notify(books: Books, notices: Notice[], now: Seconds) {
   }
 }
 
+export function settleRequestNotices(books: Books, requestId: string) {
+  for (const row of books.notifications)
+    row.read ||= row.kind === 'leaveNew' && row.refId === requestId;
+}
+
 const ownRows = (books: Books, { person }: Member) =>
   books.notifications.filter((row) => row.staffId === person.id);
 

@@ -34,7 +34,7 @@ test('acceptance check 8: a changed Tuesday shift gives Ana one notification', a
   await expect(phone.getByRole('radio', { name: 'Tuesday, March 3: Night' })).toBeChecked();
   await expect.poll(() => bakery.owner.api.listUnseen()).toEqual({ staffIds: [] });
   expect(await phone.evaluate(() => window.raised)).toEqual([
-    'Your schedule changed: Tue 3 Mar: Night',
+    'Your schedule changed: Tue, Mar 3: Night',
   ]);
 });
 

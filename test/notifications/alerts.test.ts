@@ -51,7 +51,18 @@ test('rows from before a sign-in raise no alert, and later ones do, oldest first
   await change(5);
   await readInApp();
   await readInApp();
-  expect(shown()).toEqual(['Wed 4 Mar: Morning', 'Thu 5 Mar: Morning']);
+  expect(shown()).toEqual(['Wed, Mar 4: Morning', 'Thu, Mar 5: Morning']);
+});
+
+test('an alert has its times in the device’s locale', async () => {
+  const { bakery, change, readInApp, shown } = await anasPhone();
+  const { api } = bakery.owner;
+  await change(3);
+  await readInApp();
+  const { id } = (await api.listShiftTypes()).items.find(({ name }) => name === 'Morning');
+  await api.changeShiftType({ id, start: '07:00', end: '15:30' });
+  await readInApp();
+  expect(shown()).toEqual([expect.stringMatching(/^Morning is now 7:00\sAM–3:30\sPM, with/)]);
 });
 
 test('the open app and background checks that overlap raise a row once', async () => {
@@ -61,7 +72,7 @@ test('the open app and background checks that overlap raise a row once', async (
   await Promise.all([checkInBackground(device), checkInBackground(device)]);
   await change(4);
   await Promise.all([readInApp(), readInApp(), checkInBackground(device)]);
-  expect(shown()).toEqual(['Tue 3 Mar: Morning', 'Wed 4 Mar: Morning']);
+  expect(shown()).toEqual(['Tue, Mar 3: Morning', 'Wed, Mar 4: Morning']);
   expect(tray.iconCount).toBe(2);
 });
 
@@ -72,7 +83,7 @@ test('a row that was read on another device raises no alert', async () => {
   await ana.api.markAllRead({ through: (await ana.api.listNotifications()).latest });
   await change(4);
   await checkInBackground(device);
-  expect(shown()).toEqual(['Wed 4 Mar: Morning']);
+  expect(shown()).toEqual(['Wed, Mar 4: Morning']);
 });
 
 test('the next person on the device gets no alerts for their old rows', async () => {
@@ -83,7 +94,7 @@ test('the next person on the device gets no alerts for their old rows', async ()
   await readInApp(ben);
   await change(4, ben);
   await readInApp(ben);
-  expect(shown()).toEqual(['Wed 4 Mar: Morning']);
+  expect(shown()).toEqual(['Wed, Mar 4: Morning']);
 });
 
 test('a reply that arrives after signing out raises nothing', async () => {
@@ -154,7 +165,7 @@ test('the watch backs off while offline, catches up, and ends on its signal', as
 
   device.transport.mockImplementation(backend.wire);
   await vi.advanceTimersByTimeAsync(30_000);
-  expect(heard).toMatchObject([{ text: 'Tue 3 Mar: Morning' }]);
+  expect(heard).toMatchObject([{ text: 'Tue, Mar 3: Morning' }]);
 
   watch.abort();
   expect(device.transport.mock.lastCall[0].signal.aborted).toBe(true);

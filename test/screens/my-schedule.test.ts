@@ -48,7 +48,7 @@ test('a change counts as seen only once its person looks at their schedule', asy
   await press('My Schedule', 'tab');
   await screen.findByRole('button', { name: 'Notifications' });
   expect(await bakery.owner.api.listUnseen()).toEqual({ staffIds: [] });
-  expect(screen.getByText(/^Tue 3 Mar: Night/)).toBeVisible();
+  expect(screen.getByText(/^Tue, Mar 3: Night/)).toBeVisible();
 
   await press('My Time', 'tab');
   await bakery.owner.api.clearCell({ id: `${ana.id}_2026-03-03` });

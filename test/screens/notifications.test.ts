@@ -34,7 +34,7 @@ test('an inbox row says what changed, and opens that day', async () => {
   const { ana, change } = await openAs();
   await change('2026-04-07');
   await press('Notifications, 1 unread');
-  await press(/^Unread. Your schedule changed. Tue 7 Apr: Night/);
+  await press(/^Unread. Your schedule changed. Tue, Apr 7: Night/);
   expect(await screen.findByRole('radio', { name: 'Tuesday, April 7: Night' })).toBeChecked();
   expect((await ana.api.listNotifications()).unread).toBe(0);
 });

@@ -13,6 +13,9 @@ const notificationReply = z.object({
   refId: z.string().describe('The first cell that changed, or the request.'),
   title: z.string(),
   text: z.string(),
+  parts: z
+    .array(z.object({ type: z.enum(['words', 'date', 'time']), value: z.string() }))
+    .describe('The text in pieces, with its dates as YYYY-MM-DD and its times as HH:mm.'),
   sentAt: shown.instant,
   read: z.boolean(),
 });

@@ -1,5 +1,4 @@
 import { manages } from '../accounts/access';
-import type { IsoDate } from '../calendar/dates';
 import { groupByPerson } from '../collections';
 import type { CorrectionRequest } from '../correction-requests/api';
 import type { LeaveRequest } from '../leave/api';
@@ -9,9 +8,10 @@ import { cellId, typeIdOf, type Cell } from '../schedule/cell';
 import type { ScheduleTypes } from '../schedule/types';
 import { statusOf, type Person } from '../team/person';
 import type { Notification } from './api';
+import { datePart, inEnglish, timePart, wordsPart, type TextPart } from './text-parts';
 
 /** A notification before it is stored. */
-export type Notice = Pick<Notification, 'staffId' | 'kind' | 'refId' | 'title' | 'text'>;
+export type Notice = Pick<Notification, 'staffId' | 'kind' | 'refId' | 'title' | 'text' | 'parts'>;
 
 /** A channel beside the stored rows. The rows are stored whether it works or not. */
 export interface Notifier {
@@ -21,8 +21,7 @@ export interface Notifier {
 
 const DAYS_NAMED = 3;
 
-/** `Tue 3 Mar` */
-const dayName = (date: IsoDate) => new Date(date).toUTCString().slice(0, 11).replace(/, 0?/, ' ');
+const saying = (parts: TextPart[]) => ({ parts, text: inEnglish(parts) });
 
 const dayCount = (count: number, more = '') => `${count} ${more}${count === 1 ? 'day' : 'days'}`;
 
@@ -30,7 +29,7 @@ const dayCount = (count: number, more = '') => `${count} ${more}${count === 1 ? 
 function noticesFor(
   cells: Cell[],
   people: Map<string, Person>,
-  describe: (own: Cell[]) => string,
+  describe: (own: Cell[]) => TextPart[],
 ): Notice[] {
   return [...groupByPerson(cells)]
     .filter(([staffId]) => statusOf(found(people.get(staffId))) === 'linked')
@@ -41,33 +40,40 @@ function noticesFor(
         kind: 'schedule',
         refId: cellId(found(own[0])),
         title: 'Your schedule changed',
-        text: describe(own),
+        ...saying(describe(own)),
       };
     });
 }
 
 export const saveNotices = (changed: Cell[], people: Map<string, Person>, types: ScheduleTypes) =>
   noticesFor(changed, people, (own) => {
-    const named = own.slice(0, DAYS_NAMED).map((cell) => {
+    const named = own.slice(0, DAYS_NAMED).flatMap((cell, index) => {
       const type = types[cell.offTypeId ? 'off' : 'shift'].get(typeIdOf(cell) ?? '');
-      return `${dayName(cell.date)}: ${type?.name ?? 'nothing planned'}`;
+      // Not a comma, which many locales write inside a date.
+      const end = index < own.length - 1 ? '; ' : '';
+      return [datePart(cell.date), wordsPart(`: ${type?.name ?? 'nothing planned'}${end}`)];
     });
-    const rest = own.length - named.length;
-    return named.join(', ') + (rest > 0 ? `, and ${dayCount(rest, 'more ')}` : '');
+    const rest = own.length - DAYS_NAMED;
+    return rest > 0 ? [...named, wordsPart(`and ${dayCount(rest, 'more ')}`)] : named;
   });
 
 export const newTimesNotices = (upcoming: Cell[], people: Map<string, Person>, type: ShiftType) => {
   const pause = type.unpaidBreakMin > 0 ? `a break of ${type.unpaidBreakMin} min` : 'no break';
-  return noticesFor(
-    upcoming,
-    people,
-    () => `${type.name} is now ${type.start}–${type.end}, with ${pause}`,
-  );
+  return noticesFor(upcoming, people, () => [
+    wordsPart(`${type.name} is now `),
+    timePart(type.start),
+    wordsPart('–'),
+    timePart(type.end),
+    wordsPart(`, with ${pause}`),
+  ]);
 };
 
 // Without its type, since an alert shows on a lock screen and outlives the reader's permission.
-const describeLeave = ({ from, to, days }: LeaveRequest) =>
-  `${dayName(from)}${from === to ? '' : ` – ${dayName(to)}`} (${dayCount(days)})`;
+const describeLeave = ({ from, to, days }: LeaveRequest) => [
+  datePart(from),
+  ...(from === to ? [] : [wordsPart(' – '), datePart(to)]),
+  wordsPart(` (${dayCount(days)})`),
+];
 
 export const requestNotices = (request: LeaveRequest, people: Person[]): Notice[] =>
   people
@@ -77,7 +83,7 @@ export const requestNotices = (request: LeaveRequest, people: Person[]): Notice[
       kind: 'leaveNew',
       refId: request.id,
       title: `${request.staffName} requests leave`,
-      text: describeLeave(request),
+      ...saying(describeLeave(request)),
     }));
 
 /** Someone who withdraws their own request needs no telling. */
@@ -90,7 +96,7 @@ export const decisionNotices = (request: LeaveRequest): Notice[] =>
           kind: 'leaveDecision',
           refId: request.id,
           title: `Your leave was ${request.status}`,
-          text: describeLeave(request),
+          ...saying(describeLeave(request)),
         },
       ];
 
@@ -108,6 +114,6 @@ export const correctionNotices = ({
           kind: 'correctionDecision',
           refId: id,
           title: `Your correction was ${status}`,
-          text: `Your time on ${dayName(workDate)}`,
+          ...saying([wordsPart('Your time on '), datePart(workDate)]),
         },
       ];

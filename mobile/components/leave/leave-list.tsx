@@ -16,13 +16,8 @@ interface Props {
   children?: ReactNode;
 }
 
-interface News {
-  kind: 'leaveNew' | 'leaveDecision';
-  query: ReturnType<typeof useLeaveList>;
-}
-
-function MarkSeen({ kind, query }: News) {
-  useMarkSeen(kind, query);
+function DecisionsSeen({ query }: { query: ReturnType<typeof useLeaveList> }) {
+  useMarkSeen('leaveDecision', query);
   return null;
 }
 
@@ -32,11 +27,9 @@ export function LeaveList({ filter, blankLine, children }: Props) {
   const types = useScheduleTypes().data?.byId;
   const [intent, setIntent] = useState<LeaveIntent>();
   const own = useMember().staff.id === filter.staffId;
-  const allDecided = !filter.staffId && query.data?.pages[0]?.counts.pending === 0;
   return (
     <>
-      {own && <MarkSeen kind="leaveDecision" query={query} />}
-      {allDecided && <MarkSeen kind="leaveNew" query={query} />}
+      {own && <DecisionsSeen query={query} />}
       <PagedList
         query={query}
         toRows={(requests) => requests}

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../adapters';
 import type { Api } from '../api/client';
+import { readInbox } from '../inbox-api';
 
 /** How far this device has read an inbox. The open app and the background check both move it. */
 interface Bookmark {
@@ -26,7 +27,7 @@ export const readBookmark = async (storage: KeyValueStorage): Promise<Bookmark |
 export const dropBookmark = (storage: KeyValueStorage) => inTurn(() => storage.removeItem(KEY));
 
 interface Reading {
-  api: Pick<Api, 'listNotifications'>;
+  api: Api;
   storage: KeyValueStorage;
   staffId: string;
   /** Seconds for which the server may wait for a row. */
@@ -41,7 +42,7 @@ interface Reading {
 export async function readArrivals({ api, storage, staffId, wait = 0, signal }: Reading) {
   const start = await inTurn(() => readBookmark(storage));
   const after = start?.staffId === staffId ? start.after : undefined;
-  const { items, latest, unread } = await api.listNotifications({
+  const { items, latest, unread } = await readInbox(api, {
     query: after ? { after, wait } : { limit: 1 },
     timeoutMs: (wait + GRACE_SECONDS) * 1000,
     signal,

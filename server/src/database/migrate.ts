@@ -4,6 +4,7 @@ import { accountsTeamTime } from './migrations/001-accounts-team-time';
 import { scheduleLeave } from './migrations/002-schedule-leave';
 import { payRulesLockCorrections } from './migrations/003-pay-rules-lock-corrections';
 import { mailOwnAccount } from './migrations/004-mail-own-account';
+import { notificationParts } from './migrations/005-notification-parts';
 
 const script = (text: string): Migration => ({
   up: async (db) => void (await sql.raw(text).execute(db)),
@@ -15,6 +16,7 @@ const migrations = {
   '002-schedule-leave': script(scheduleLeave),
   '003-pay-rules-lock-corrections': script(payRulesLockCorrections),
   '004-mail-own-account': script(mailOwnAccount),
+  '005-notification-parts': script(notificationParts),
 };
 
 /** Runs under a database lock, so that processes may start together. */

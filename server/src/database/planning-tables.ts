@@ -63,6 +63,7 @@ export interface PlanningTables {
     ref_id: string;
     title: string;
     text: string;
+    parts: Notice['parts'];
     sent_at: Timestamp;
     read: Generated<boolean>;
   };

@@ -11,6 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/connect';
 import { allOf, type Selection } from '../database/selection';
 import { asInstant } from '../database/timestamps';
+import { settleRequestNotices } from '../notifications/queries';
 import { cellsIn, readCells } from '../schedule/cells';
 import { nameOf } from '../team/queries';
 
@@ -95,12 +96,15 @@ export async function saveRequest(db: Db, companyId: string, request: LeaveReque
 }
 
 export async function cancelPending(db: Db, companyId: string, staffId: string) {
-  await db
+  const cancelled = await db
     .updateTable('leave_requests as r')
     .set({ status: 'cancelled' })
     .where(requestsIn({ companyId, staffId }))
     .where('status', '=', 'pending')
+    .returning('id')
     .execute();
+  const ids = cancelled.map(({ id }) => id);
+  await settleRequestNotices(db, companyId, ids);
 }
 
 const readPending = (db: Db, selection: Selection) =>

@@ -20,6 +20,7 @@ import {
 import { withCompany, type MemberCall } from '../accounts/company-work';
 import { inSnapshot, type Db } from '../database/connect';
 import type { Routes } from '../http/routes';
+import { settleRequestNotices } from '../notifications/queries';
 import { readCells, storeCells } from '../schedule/cells';
 import { readOffTypes, readTypes } from '../schedule/types';
 import { findInCompany, readApprovers, readPeople } from '../team/queries';
@@ -67,6 +68,7 @@ const decide = (call: MemberCall, id: string, decision: LeaveDecision) =>
       await readAbsentee(transaction, company, actor, stored),
     );
     await storeCells(work, cells);
+    await settleRequestNotices(transaction, company.id, [request.id]);
     work.notify(decisionNotices(request));
     return saveRequest(transaction, company.id, request);
   });

@@ -23,6 +23,7 @@ export const readNotification = (row: NotificationRow): Notification => ({
   refId: row.ref_id,
   title: row.title,
   text: row.text,
+  parts: row.parts,
   sentAt: asInstant(row.sent_at),
   read: row.read,
 });
@@ -37,12 +38,22 @@ export async function storeNotices(
   if (notices.length === 0) return;
   await sql`
     with stored as (
-      insert into notifications (company_id, sent_at, staff_id, kind, ref_id, title, text)
+      insert into notifications (company_id, sent_at, staff_id, kind, ref_id, title, text, parts)
       select ${companyId}, ${toInstant(now)}, * from json_to_recordset(${JSON.stringify(notices)})
-        as notice ("staffId" uuid, kind text, "refId" text, title text, text text)
+        as notice ("staffId" uuid, kind text, "refId" text, title text, text text, parts jsonb)
       returning staff_id
     )
     select pg_notify(${CHANNEL}, staff_id::text) from stored`.execute(transaction);
+}
+
+/** A request that no longer waits for a decision is no news to any approver. */
+export async function settleRequestNotices(db: Db, companyId: string, requestIds: string[]) {
+  await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('company_id', '=', companyId)
+    .where(sql<boolean>`not read and kind = 'leaveNew' and ref_id = any(${requestIds})`)
+    .execute();
 }
 
 /** One statement, so that `latest` is never ahead of the items. */

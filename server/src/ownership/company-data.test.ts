@@ -32,8 +32,8 @@ function starterFor(backend, { company }) {
 const addBulk = (backend, { company, owner }) =>
   query(
     backend,
-    `insert into notifications (company_id, staff_id, kind, ref_id, title, text, sent_at)
-    select '${company.id}', '${owner.id}', 'schedule', n, md5(n::text), sha512(n::text::bytea), now()
+    `insert into notifications (company_id, staff_id, kind, ref_id, title, text, parts, sent_at)
+    select '${company.id}', '${owner.id}', 'schedule', n, md5(n::text), sha512(n::text::bytea), '[]', now()
     from generate_series(1, 20500) n`,
   );
 
