@@ -25,8 +25,11 @@ export async function openServices(adapters: Adapters) {
       openQueryCache(storage.plain),
     ]);
 
+  let afterSignedOut: (() => void) | undefined;
+
   /** Signs the device in, out, or over to a recorder. Nothing read before it stays. */
   async function setCredential(credential: Credential | null) {
+    afterSignedOut = undefined;
     await Promise.all([
       forget(),
       forgetTapSeed(storage.secret),
@@ -50,7 +53,8 @@ export async function openServices(adapters: Adapters) {
     clock,
     currentToken: () => signIn.getState().credential?.token,
     onRefusal({ code, status }) {
-      if (code === 'signed_out') void setCredential(null);
+      const next = afterSignedOut;
+      if (code === 'signed_out') void setCredential(null).then(next);
       // The user's permissions may have changed, and the tabs and the guard follow them.
       if (status === 403)
         void queryClient.invalidateQueries({ queryKey: ME_KEY }, { cancelRefetch: false });
@@ -63,6 +67,8 @@ export async function openServices(adapters: Adapters) {
     queryClient,
     signIn,
     setCredential,
+    /** Says what to do if the server turns out to have ended the current sign-in. */
+    ifSignedOut: (next: () => void) => void (afterSignedOut = next),
     appearance,
     addressOffer,
     keptDraft,

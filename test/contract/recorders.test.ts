@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { RECORDER_PIN, signInAgain } from '../../dev/scenario';
+import { clientOf, RECORDER_PIN, signInAgain } from '../../dev/scenario';
 import { expectRefusal, pagesOf, test } from './fixtures';
 
 test('a device trades its sign-in for a recorder’s token', async ({ backend, owner }) => {
@@ -10,6 +11,28 @@ test('a device trades its sign-in for a recorder’s token', async ({ backend, o
   const { company } = await owner.api.getMe();
   expect(company.hasRecorderPin).toBe(true);
   expect(company).not.toHaveProperty('recorderPinHash');
+});
+
+test('a traded sign-in can ask for the same answer again, and for nothing else', async ({
+  backend,
+  owner,
+}) => {
+  const { api } = await signInAgain(backend, owner);
+  const door = { id: randomUUID(), name: 'Door', pin: '0042' };
+  const [first, ...twins] = await Promise.all(
+    [door, door, door].map((body) => api.createRecorder(body)),
+  );
+  expect([...twins, await api.createRecorder(door)]).toEqual([first, first, first]);
+  await clientOf(backend.wire, first.token).api.getRoster();
+  expect((await owner.api.listRecorders()).items).toHaveLength(1);
+
+  await expectRefusal(api.createRecorder({ ...door, pin: '9999' }), 403, 'pin');
+  for (const id of [randomUUID(), undefined])
+    await expectRefusal(api.createRecorder({ ...door, id }), 401);
+  for (const call of [api.getMe, api.getRoster, api.logout]) await expectRefusal(call(), 401);
+
+  await owner.api.revokeRecorder(door);
+  await expectRefusal(api.createRecorder(door), 401);
 });
 
 test('a PIN is four digits', async ({ owner }) => {

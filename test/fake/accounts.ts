@@ -24,9 +24,10 @@ import { namedEntry, recountTime } from './timesheets';
 
 export function callerWith(memory: Memory, token: string): Caller | null {
   for (const { company, recorders } of all(memory.companies)) {
-    const recorder = all(recorders).find((each) => each.token === token);
-    if (recorder)
-      return { kind: 'recorder', recorderId: recorder.id, createdBy: recorder.createdBy, company };
+    for (const { id: recorderId, createdBy, ...held } of all(recorders)) {
+      if (held.token === token) return { kind: 'recorder', recorderId, createdBy, company };
+      if (held.token && held.tradedToken === token) return { kind: 'traded', recorderId, company };
+    }
   }
   const user = memory.signIns.get(token);
   if (!user) return null;

@@ -27,6 +27,7 @@ interface StoredRecorder {
   name: string;
   /** Null once it is revoked. */
   token: string | null;
+  tradedToken: string;
   createdBy: string;
   createdAt: Seconds;
   lastHeardAt: Seconds;

@@ -14,7 +14,9 @@ function setPin(books: Books, pin: string) {
 
 export const recorderHandlers: Handlers<typeof recorderEndpoints> = {
   createRecorder({ memory, books, caller, body: { id = randomUUID(), name, pin }, now }) {
+    if (caller.kind === 'traded' && caller.recorderId !== id) throw new Refusal('signed_out');
     if (books.pin && books.pin !== pin) throw new Refusal('wrong_pin', { field: 'pin' });
+    if (caller.kind === 'traded') return { id, token: found(books.recorders.get(id)?.token) };
     setPin(books, pin);
     const token = randomUUID();
     const recorder = books.recorders.get(id) ?? {
@@ -22,7 +24,13 @@ export const recorderHandlers: Handlers<typeof recorderEndpoints> = {
       name,
       createdAt: now,
     };
-    books.recorders.set(id, { ...recorder, token, createdBy: caller.person.id, lastHeardAt: now });
+    books.recorders.set(id, {
+      ...recorder,
+      token,
+      tradedToken: caller.signInId,
+      createdBy: caller.person.id,
+      lastHeardAt: now,
+    });
     dropSignIn(memory, caller, now);
     return { id, token };
   },

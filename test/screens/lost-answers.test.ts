@@ -1,5 +1,6 @@
-import { screen } from 'expo-router/testing-library';
-import { signUp } from '../../dev/scenario';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import { RECORDER_PIN, signInAgain, signUp } from '../../dev/scenario';
 import { fakeBakery, fill, launch, pick, press } from './harness';
 
 /** The server stores what the button sends, and its answer never arrives. */
@@ -130,3 +131,18 @@ test.each(['17:00', '15:30'])(
     ]);
   },
 );
+
+test.each([
+  ['its button is pressed again', () => press('Start recorder')],
+  ['another call finds the sign-in ended', () => act(() => router.push('/recorder-list'))],
+])('a recorder whose token was lost on its way starts once %s', async (_, goOn) => {
+  const { backend, bakery } = await fakeBakery();
+  const as = await signInAgain(backend, bakery.owner);
+  const tablet = await launch(backend, { as, at: '/recorder-setup' });
+  await fill('PIN', RECORDER_PIN);
+  await pressUnanswered(tablet, 'Start recorder');
+  await goOn();
+
+  await screen.findByText('Tap your phone');
+  expect((await bakery.owner.api.listRecorders()).items).toHaveLength(1);
+});

@@ -23,7 +23,14 @@ interface RecorderCaller {
   company: Company;
 }
 
-export type Caller = UserCaller | RecorderCaller;
+/** A sign-in that was traded for a recorder's token. It can only ask for that token again. */
+interface TradedSignIn {
+  kind: 'traded';
+  recorderId: string;
+  company: Company;
+}
+
+export type Caller = UserCaller | RecorderCaller | TradedSignIn;
 
 export type MemberCaller = UserCaller & Member;
 
@@ -31,7 +38,7 @@ export type MemberCaller = UserCaller & Member;
 export interface Admitted {
   public: null;
   /** Any valid token, a recorder's too. */
-  token: Caller;
+  token: UserCaller | RecorderCaller;
   /** A user, in a company or not. */
   user: UserCaller;
   member: MemberCaller;
@@ -42,6 +49,8 @@ export interface Admitted {
   owner: MemberCaller;
   /** A recorder, or someone who manages time. */
   door: RecorderCaller | MemberCaller;
+  /** Someone who manages time, also after trading their sign-in for a recorder's token. */
+  trade: MemberCaller | TradedSignIn;
 }
 
 export type Access = keyof Admitted;
@@ -81,7 +90,8 @@ export const guardPay = <Row extends { staffId: string; pay?: number }>(
 
 function checkRole(access: Access, caller: Caller | null): Admitted[Access] {
   if (access === 'public') return null;
-  if (!caller) throw new Refusal('signed_out');
+  if (caller?.kind === 'traded' && access === 'trade') return caller;
+  if (!caller || caller.kind === 'traded') throw new Refusal('signed_out');
   if (access === 'token') return caller;
   if (caller.kind === 'recorder') {
     if (access === 'door') return caller;
@@ -96,6 +106,7 @@ function checkRole(access: Access, caller: Caller | null): Admitted[Access] {
     member: true,
     time: manages(person, 'time'),
     door: manages(person, 'time'),
+    trade: manages(person, 'time'),
     schedule: manages(person, 'schedule'),
     planner: manages(person, 'schedule', 'leave'),
     owner: person.isOwner,

@@ -35,7 +35,7 @@ export const recorderEndpoints = inModules(['time'], {
     method: 'POST',
     path: '/recorders',
     summary: 'Trade this sign-in for a recorder’s token; the first recorder sets the PIN',
-    access: 'time',
+    access: 'trade',
     body: newRecorderInput,
     status: 201,
     reply: z.object({ id: shown.id, token: z.string() }),

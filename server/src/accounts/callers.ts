@@ -2,7 +2,7 @@ import { MINUTE, toSeconds, type Caller, type Seconds, type User } from '@tallys
 import { sql } from 'kysely';
 import { prepared, type Db } from '../database/connect';
 import type { Tables } from '../database/tables';
-import { markHeard } from '../recorders/queries';
+import { findTraded, markHeard } from '../recorders/queries';
 import { readPerson } from '../team/queries';
 import { readCompany } from './companies';
 import { hashToken } from './secrets';
@@ -18,12 +18,7 @@ type CallerRow =
     };
 
 /** Read afresh on every request, so that a changed permission holds at once. */
-export async function findCaller(
-  db: Db,
-  authorization: string | undefined,
-  now: Seconds,
-): Promise<Caller | null> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+export async function findCaller(db: Db, token: string, now: Seconds): Promise<Caller | null> {
   if (!token) return null;
   const tokenHash = hashToken(token);
   const { rows } = await prepared(sql<CallerRow>`
@@ -41,7 +36,7 @@ export async function findCaller(
     limit 1`).execute(db);
 
   const [row] = rows;
-  if (!row) return null;
+  if (!row) return findTraded(db, tokenHash);
   if (row.user === null) {
     const company = readCompany(row.company);
     if (now - toSeconds(row.last_heard_at) >= MINUTE) await markHeard(db, company.id, row.id, now);

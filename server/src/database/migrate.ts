@@ -5,6 +5,7 @@ import { scheduleLeave } from './migrations/002-schedule-leave';
 import { payRulesLockCorrections } from './migrations/003-pay-rules-lock-corrections';
 import { mailOwnAccount } from './migrations/004-mail-own-account';
 import { notificationParts } from './migrations/005-notification-parts';
+import { tradedSignIns } from './migrations/006-traded-sign-ins';
 
 const script = (text: string): Migration => ({
   up: async (db) => void (await sql.raw(text).execute(db)),
@@ -17,6 +18,7 @@ const migrations = {
   '003-pay-rules-lock-corrections': script(payRulesLockCorrections),
   '004-mail-own-account': script(mailOwnAccount),
   '005-notification-parts': script(notificationParts),
+  '006-traded-sign-ins': script(tradedSignIns),
 };
 
 /** Runs under a database lock, so that processes may start together. */

@@ -68,6 +68,7 @@ export interface Tables extends PlanningTables, MailTables {
     id: string;
     name: string;
     token_hash: Buffer | null;
+    traded_token_hash: Buffer | null;
     created_by: string;
     created_at: Timestamp;
     last_heard_at: Timestamp;

@@ -1,5 +1,6 @@
-import { Refusal, toInstant, type Roster, type Seconds } from '@tallyshift/core';
+import { Refusal, toInstant, type Caller, type Roster, type Seconds } from '@tallyshift/core';
 import { sql } from 'kysely';
+import { getCompany } from '../accounts/companies';
 import type { Db } from '../database/connect';
 import { asInstant } from '../database/timestamps';
 import { nameOf } from '../team/queries';
@@ -18,6 +19,17 @@ export async function revokeRecorder(db: Db, companyId: string, id: string) {
     .set({ token_hash: null })
     .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+}
+
+export async function findTraded(db: Db, tokenHash: Buffer): Promise<Caller | null> {
+  const row = await db
+    .selectFrom('recorders')
+    .select(['id', 'company_id'])
+    .where('traded_token_hash', '=', tokenHash)
+    .where('token_hash', 'is not', null)
+    .executeTakeFirst();
+  if (!row) return null;
+  return { kind: 'traded', recorderId: row.id, company: await getCompany(db, row.company_id) };
 }
 
 /** One page and a row to spare. */
