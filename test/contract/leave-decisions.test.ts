@@ -218,6 +218,33 @@ test('archiving cancels pending requests and keeps the leave that was taken', as
   expect((await owner.api.getReport(MARCH)).totals).toMatchObject({ paidOffDays: 2, pay: 320 });
 });
 
+test('archiving ends approved leave with today, and after restoring its days are free', async ({
+  leave,
+  owner,
+  ana,
+}) => {
+  const over = await leave.approve(await leave.ask(ana, '2026-02-23', '2026-02-24'));
+  await leave.approve(await leave.ask(ana, 1, 4));
+  const ahead = await leave.approve(await leave.ask(ana, 9, 11));
+  await owner.api.archiveStaff({ id: ana.id });
+  await owner.api.archiveStaff({ id: ana.id });
+  await owner.api.restoreStaff({ id: ana.id });
+
+  expect((await ana.api.listLeave()).items).toMatchObject([
+    { status: 'cancelled', decidedBy: owner.id, decisionNote: 'The staff record was archived.' },
+    {
+      status: 'approved',
+      to: '2026-03-02',
+      days: 2,
+      decisionNote: 'Cut short from 4 days when the staff record was archived.',
+    },
+    over,
+  ]);
+  const { items } = await ana.api.listNotifications();
+  expect(items.filter(({ title }) => /cancelled/.test(title))).toMatchObject([{ refId: ahead.id }]);
+  expect(await leave.ask(ana, 3, 11)).toMatchObject({ days: 9 });
+});
+
 test.for([
   { type: 'Vacation', paidOffDays: 5, pay: 800 },
   { type: 'Unpaid leave', paidOffDays: 0, pay: 0 },

@@ -4,6 +4,7 @@ import {
   daysAway,
   decideRequest,
   decisionNotices,
+  endRequests,
   fileRequest,
   found,
   leaveScope,
@@ -14,9 +15,11 @@ import {
   yearPeriod,
   type LeaveDecision,
   type leaveEndpoints,
+  type LeaveRequest,
   type LeaveStatus,
   type Member,
   type Period,
+  type Person,
   type Seconds,
 } from '@tallyshift/core';
 import { randomUUID } from 'node:crypto';
@@ -61,6 +64,12 @@ function requestFor(books: Books, viewer: Member, id: string) {
   return request;
 }
 
+function storeDecision(books: Books, request: LeaveRequest, now: Seconds) {
+  settleRequestNotices(books, request.id);
+  notify(books, decisionNotices(request), now);
+  return keep(books.leave, request);
+}
+
 function decide(books: Books, caller: Member, id: string, decision: LeaveDecision, now: Seconds) {
   const stored = found(books.leave.get(id));
   const { request, cells } = decideRequest(
@@ -70,9 +79,18 @@ function decide(books: Books, caller: Member, id: string, decision: LeaveDecisio
     absenteeOf(books, caller, stored),
   );
   storeCells(books, cells, caller.person, now);
-  settleRequestNotices(books, request.id);
-  notify(books, decisionNotices(request), now);
-  return keep(books.leave, request);
+  return storeDecision(books, request, now);
+}
+
+export function endLeaveOf(books: Books, staffId: string, archiver: Person, now: Seconds) {
+  for (const request of endRequests(
+    requestsOf(books, { staffId }),
+    archiver,
+    todayIn(books, now),
+  )) {
+    if (request.status === 'cancelled') storeDecision(books, request, now);
+    else keep(books.leave, request);
+  }
 }
 
 export const leaveHandlers: Handlers<typeof leaveEndpoints> = {

@@ -24,9 +24,9 @@ import {
 } from '@tallyshift/core';
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Handlers } from './handlers';
+import { endLeaveOf } from './leave';
 import { byName } from './lists';
 import { all, keep, todayIn, type Books } from './memory';
-import { settleRequestNotices } from './notifications';
 import { cellsOf, storeCells } from './schedule';
 import { keysOf, retireKeys } from './taps';
 import { recountTime } from './timesheets';
@@ -89,11 +89,7 @@ export const teamHandlers: Handlers<typeof teamEndpoints> = {
     update(books, staffId, (person) => archivePerson(person, now));
     const upcoming = cellsOf(books, { staffId, from: addDays(todayIn(books, now), 1) });
     storeCells(books, upcoming.map(emptyCell), caller.person, now);
-    for (const request of all(books.leave)) {
-      if (request.staffId !== staffId || request.status !== 'pending') continue;
-      request.status = 'cancelled';
-      settleRequestNotices(books, request.id);
-    }
+    endLeaveOf(books, staffId, caller.person, now);
   },
 
   restoreStaff: ({ books, caller, params, now }) =>

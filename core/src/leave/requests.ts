@@ -64,13 +64,26 @@ export const mayDecide = (
   { staffId }: Pick<LeaveRequest, 'staffId'>,
 ) => person.isOwner || (manages(person, 'leave') && person.id !== staffId);
 
-/** The request after a decision, and the cells to store with it. */
-export function decideRequest(
+const withDecision = (
   request: LeaveRequest,
   { status, decisionNote }: LeaveDecision,
   decider: Person,
+): LeaveRequest => ({
+  ...request,
+  status,
+  decidedBy: decider.id,
+  decidedByName: decider.name,
+  decisionNote: decisionNote || null,
+});
+
+/** The request after a decision, and the cells to store with it. */
+export function decideRequest(
+  request: LeaveRequest,
+  decision: LeaveDecision,
+  decider: Person,
   absentee: Absentee,
 ): { request: LeaveRequest; cells: Cell[] } {
+  const { status } = decision;
   const ownCancel = status === 'cancelled' && decider.id === request.staffId;
   if (ownCancel && request.status === 'pending')
     return { request: { ...request, status }, cells: [] };
@@ -85,13 +98,7 @@ export function decideRequest(
   }
   if (revoking || status !== 'cancelled') checkUnlocked(absentee.company, request.from);
 
-  const decided = {
-    ...request,
-    status,
-    decidedBy: decider.id,
-    decidedByName: decider.name,
-    decisionNote: decisionNote || null,
-  };
+  const decided = withDecision(request, decision, decider);
   if (status !== 'approved') {
     const written = absentee.cells.filter((cell) => cell.leaveRequestId === request.id);
     return {
@@ -108,3 +115,25 @@ export function decideRequest(
   }));
   return { request: approved, cells };
 }
+
+const ON_ARCHIVING: LeaveDecision = {
+  status: 'cancelled',
+  decisionNote: 'The staff record was archived.',
+};
+
+/** Those of a person's requests that archiving them changes, since it clears their days after today. */
+export const endRequests = (requests: LeaveRequest[], archiver: Person, today: IsoDate) =>
+  requests.flatMap((request): LeaveRequest[] => {
+    const cancelled = withDecision(request, ON_ARCHIVING, archiver);
+    if (request.status === 'pending') return [cancelled];
+    const taken = request.dates.filter((date) => date <= today);
+    if (request.status !== 'approved' || taken.length === request.days) return [];
+    if (taken.length === 0) return [cancelled];
+
+    const notes = [
+      request.decisionNote,
+      `Cut short from ${request.days} days when the staff record was archived.`,
+    ];
+    const decisionNote = notes.filter(Boolean).join('\n');
+    return [{ ...request, to: today, dates: taken, days: taken.length, decisionNote }];
+  });

@@ -11,7 +11,6 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/connect';
 import { allOf, type Selection } from '../database/selection';
 import { asInstant } from '../database/timestamps';
-import { settleRequestNotices } from '../notifications/queries';
 import { cellsIn, readCells } from '../schedule/cells';
 import { nameOf } from '../team/queries';
 
@@ -72,6 +71,7 @@ export async function countByStatus(db: Db, selection: Selection) {
 
 export async function saveRequest(db: Db, companyId: string, request: LeaveRequest) {
   const decided = {
+    last_date: request.to,
     dates: request.dates,
     status: request.status,
     decided_by: request.decidedBy,
@@ -85,7 +85,6 @@ export async function saveRequest(db: Db, companyId: string, request: LeaveReque
       staff_id: request.staffId,
       off_type_id: request.offTypeId,
       first_date: request.from,
-      last_date: request.to,
       note: request.note,
       created_at: request.createdAt,
       ...decided,
@@ -93,18 +92,6 @@ export async function saveRequest(db: Db, companyId: string, request: LeaveReque
     .onConflict((conflict) => conflict.constraint('leave_requests_pkey').doUpdateSet(decided))
     .execute();
   return request;
-}
-
-export async function cancelPending(db: Db, companyId: string, staffId: string) {
-  const cancelled = await db
-    .updateTable('leave_requests as r')
-    .set({ status: 'cancelled' })
-    .where(requestsIn({ companyId, staffId }))
-    .where('status', '=', 'pending')
-    .returning('id')
-    .execute();
-  const ids = cancelled.map(({ id }) => id);
-  await settleRequestNotices(db, companyId, ids);
 }
 
 const readPending = (db: Db, selection: Selection) =>

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   cutPage,
-  decideRequest,
-  decisionNotices,
   fileRequest,
   found,
   leaveScope,
@@ -10,22 +8,19 @@ import {
   manages,
   previewOf,
   requestNotices,
-  type Company,
-  type LeaveDecision,
   type leaveEndpoints,
   type LeaveRequest,
-  type Period,
   type Person,
 } from '@tallyshift/core';
-import { withCompany, type MemberCall } from '../accounts/company-work';
-import { inSnapshot, type Db } from '../database/connect';
+import { withCompany } from '../accounts/company-work';
+import { inSnapshot } from '../database/connect';
 import type { Routes } from '../http/routes';
-import { settleRequestNotices } from '../notifications/queries';
-import { readCells, storeCells } from '../schedule/cells';
 import { readOffTypes, readTypes } from '../schedule/types';
-import { findInCompany, readApprovers, readPeople } from '../team/queries';
+import { readApprovers, readPeople } from '../team/queries';
 import { selectFor } from '../team/select-for';
+import { readAbsentee } from './absentee';
 import { listBalances, setAllowance } from './allowances';
+import { decide } from './decisions';
 import {
   countByStatus,
   findRequest,
@@ -35,43 +30,10 @@ import {
   saveRequest,
 } from './queries';
 
-/** The person that a span is about, who is the viewer unless it names someone. */
-async function readAbsentee(
-  db: Db,
-  company: Company,
-  viewer: Person,
-  span: Period & { staffId?: string },
-) {
-  const person = found(await findInCompany(db, company.id, span.staffId ?? viewer.id));
-  const selection = {
-    companyId: company.id,
-    staffId: leaveScope(viewer, person.id),
-    from: span.from,
-    to: span.to,
-  };
-  return { company, person, selection, cells: await readCells(db, selection) };
-}
-
 function shownTo(viewer: Person, request: LeaveRequest) {
   leaveScope(viewer, request.staffId);
   return request;
 }
-
-const decide = (call: MemberCall, id: string, decision: LeaveDecision) =>
-  withCompany(call, async (work) => {
-    const { transaction, company, actor } = work;
-    const stored = found(await findRequest(transaction, company.id, id));
-    const { request, cells } = decideRequest(
-      stored,
-      decision,
-      actor,
-      await readAbsentee(transaction, company, actor, stored),
-    );
-    await storeCells(work, cells);
-    await settleRequestNotices(transaction, company.id, [request.id]);
-    work.notify(decisionNotices(request));
-    return saveRequest(transaction, company.id, request);
-  });
 
 export const leaveRoutes: Routes<typeof leaveEndpoints> = {
   async listLeave({ db, caller, query }) {

@@ -47,12 +47,12 @@ export async function storeNotices(
 }
 
 /** A request that no longer waits for a decision is no news to any approver. */
-export async function settleRequestNotices(db: Db, companyId: string, requestIds: string[]) {
+export async function settleRequestNotices(db: Db, companyId: string, requestId: string) {
   await db
     .updateTable('notifications')
     .set({ read: true })
     .where('company_id', '=', companyId)
-    .where(sql<boolean>`not read and kind = 'leaveNew' and ref_id = any(${requestIds})`)
+    .where(sql<boolean>`not read and kind = 'leaveNew' and ref_id = ${requestId}`)
     .execute();
 }
 

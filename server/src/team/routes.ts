@@ -19,7 +19,7 @@ import {
 import { withCompany } from '../accounts/company-work';
 import { retryOnDuplicate } from '../database/connect';
 import type { Routes } from '../http/routes';
-import { cancelPending } from '../leave/queries';
+import { endLeaveOf } from '../leave/decisions';
 import { clearCellsAfterToday } from '../schedule/cells';
 import { recountPerson } from '../time/timesheets';
 import {
@@ -94,7 +94,7 @@ export const teamRoutes: Routes<typeof teamEndpoints> = {
       const person = await lockPerson(transaction, company.id, call.params.id);
       await savePerson(transaction, archivePerson(person, now));
       await clearCellsAfterToday(work, person.id);
-      await cancelPending(transaction, company.id, person.id);
+      await endLeaveOf(work, person.id);
     }),
 
   restoreStaff: ({ db, caller, params, now }) =>
