@@ -1,8 +1,8 @@
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
-import { ZipFile } from 'yazl';
 import { inSnapshot, type Db } from '../database/connect';
+import { zipOf } from '../zip';
 
 const ROWS_PER_READ = 250;
 const STALLED_AFTER_MS = 60_000;
@@ -45,22 +45,16 @@ async function* readAsJson(snapshot: Db, companyId: string, { name, columns }: C
 }
 
 async function writeZip(snapshot: Db, companyId: string, download: PassThrough) {
-  const abandoned = new AbortController();
+  await sql`set local time zone 'UTC'`.execute(snapshot);
+  const zip = zipOf(
+    (await listCompanyTables(snapshot)).map((table) => ({
+      path: `${table.name}.json`,
+      text: readAsJson(snapshot, companyId, table),
+    })),
+  );
   const stalled = setTimeout(() => download.destroy(), STALLED_AFTER_MS);
-  download.once('close', () => abandoned.abort());
-  const zip = new ZipFile();
-  zip.outputStream.on('data', () => stalled.refresh()).pipe(download);
-  try {
-    await sql`set local time zone 'UTC'`.execute(snapshot);
-    for (const table of await listCompanyTables(snapshot)) {
-      const file = new PassThrough();
-      zip.addReadStream(file, `${table.name}.json`, { compressionLevel: 3 });
-      await pipeline(readAsJson(snapshot, companyId, table), file, { signal: abandoned.signal });
-    }
-    zip.end();
-  } finally {
-    clearTimeout(stalled);
-  }
+  zip.on('data', () => stalled.refresh());
+  await pipeline(zip, download).finally(() => clearTimeout(stalled));
 }
 
 /**

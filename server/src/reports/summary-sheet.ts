@@ -4,22 +4,18 @@ import {
   type Report,
   type WorkedAndPlanned,
 } from '@tallyshift/core';
-import type ExcelJS from 'exceljs';
-import { addSheet, sharedColumns, type Column } from './sheets';
+import type { Column, Sheet } from '../spreadsheet/sheet';
+import { sharedColumns } from './columns';
 
 const PLAN_COLUMNS: Column[] = [
   ['Planned (h)', 'amount', 13],
   ['Over plan (h)', 'amount', 14],
 ];
 
-export function addSummary(
-  workbook: ExcelJS.stream.xlsx.WorkbookWriter,
-  report: Report,
-  planned: PlannedReport,
-) {
+export function summarySheet(report: Report, planned: PlannedReport): Sheet {
   const { name, hours, overtime, pay } = sharedColumns(report.currency);
   const hasPlan = planned.people.length > 0;
-  const sheet = addSheet(workbook, 'Summary', [
+  const columns: Column[] = [
     name,
     hours,
     overtime,
@@ -28,7 +24,7 @@ export function addSummary(
     ['Paid days off', 'count', 14],
     ['Missing clock-outs', 'count', 19],
     ...(hasPlan ? PLAN_COLUMNS : []),
-  ]);
+  ];
   const cellsOf = (figures: WorkedAndPlanned) => [
     figures.workedHours,
     figures.overtimeHours,
@@ -39,7 +35,10 @@ export function addSummary(
     ...(hasPlan ? [figures.plannedHours, figures.overPlanHours] : []),
   ];
   const { people, totals } = besidePlan(report, planned);
-  for (const person of people) sheet.addRow([person.name, ...cellsOf(person)]);
-  sheet.addTotal(['Total', ...cellsOf(totals)]);
-  sheet.finish();
+  return {
+    name: 'Summary',
+    columns,
+    rows: [people.map((person) => [person.name, ...cellsOf(person)])],
+    total: ['Total', ...cellsOf(totals)],
+  };
 }

@@ -1,5 +1,3 @@
-import type { Writable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   dayOffPay,
   found,
@@ -11,16 +9,15 @@ import {
   toHours,
   toSeconds,
   wallClock,
+  type ExactPay,
   type PlannedReport,
   type Report,
   type Seconds,
 } from '@tallyshift/core';
-import ExcelJS from 'exceljs';
+import { dayNumber, type Sheet } from '../spreadsheet/sheet';
+import { sharedColumns } from './columns';
 import type { EntryLine, PaidDays } from './queries';
-import { addSheet, dayNumber, sharedColumns } from './sheets';
-import { addSummary } from './summary-sheet';
-
-const ROWS_PER_TURN = 80;
+import { summarySheet } from './summary-sheet';
 
 interface WorkbookContent {
   /** A person whose pay it leaves out gets empty Pay cells. */
@@ -33,48 +30,22 @@ interface WorkbookContent {
   now: Seconds;
 }
 
+/** By person. Their entries and then their paid days off go through it, in the order of the rows. */
+type Payers = Map<string, (pay: ExactPay) => number | null>;
+
 function noteOn(entry: EntryLine, now: Seconds): string | null {
   if (isMissingClockOut(entry, now)) return 'Missing clock-out';
   if (entry.end === null) return 'Still clocked in';
   return entry.editReason && `Edited: ${entry.editReason}`;
 }
 
-export async function writeWorkbook(
-  stream: Writable,
-  { report, planned, timesheets, paidDays, zone, now }: WorkbookContent,
-) {
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
-    stream,
-    useStyles: true,
-    useSharedStrings: true,
-    zip: { zlib: { level: 3, chunkSize: 2 ** 16 } },
-  });
-  workbook.creator = workbook.lastModifiedBy = 'Tallyshift';
+function entrySheet({ report, timesheets, zone, now }: WorkbookContent, payers: Payers): Sheet {
   const { name, date, hours, overtime, pay } = sharedColumns(report.currency);
   const companyTime = (at: Seconds) => dayNumber(wallClock(at, zone));
-
-  const entrySheet = addSheet(workbook, 'Entries', [
-    name,
-    date,
-    ['Start', 'dateTime', 18],
-    ['End', 'dateTime', 18],
-    ['Breaks (unpaid minutes)', 'count', 24],
-    hours,
-    overtime,
-    pay,
-    ['Note', 'text', 36],
-  ]);
-  const payers = new Map(
-    report.people.map((person) => [
-      person.staffId,
-      person.pay === undefined ? () => null : rowPayer(),
-    ]),
-  );
-  let written = 0;
-  for await (const person of timesheets) {
-    const payOf = found(payers.get(person.staffId));
-    for (const entry of person.entries) {
-      entrySheet.addRow([
+  async function* rows() {
+    for await (const person of timesheets) {
+      const payOf = found(payers.get(person.staffId));
+      yield person.entries.map((entry) => [
         person.name,
         dayNumber(toSeconds(entry.workDate)),
         companyTime(entry.start),
@@ -85,35 +56,60 @@ export async function writeWorkbook(
         payOf(entry.pay),
         noteOn(entry, now),
       ]);
-      // Lets the zipping keep up, or the rows would pile up in memory.
-      if (++written % ROWS_PER_TURN === 0) await nextTurn();
     }
   }
-  entrySheet.finish();
+  return {
+    name: 'Entries',
+    columns: [
+      name,
+      date,
+      ['Start', 'dateTime', 18],
+      ['End', 'dateTime', 18],
+      ['Breaks (unpaid minutes)', 'count', 24],
+      hours,
+      overtime,
+      pay,
+      ['Note', 'text', 36],
+    ],
+    rows: rows(),
+  };
+}
 
-  const daySheet = addSheet(workbook, 'Paid days off', [
-    name,
-    date,
-    ['Type', 'text', 20],
-    hours,
-    pay,
-  ]);
-  for (const person of paidDays) {
-    const payOf = found(payers.get(person.staffId));
-    for (const [day, typeName] of person.days) {
-      const terms = termsOn(person.terms, day);
-      daySheet.addRow([
-        person.name,
-        dayNumber(toSeconds(day)),
-        typeName,
-        toHours(normSeconds(terms)),
-        payOf(dayOffPay(terms)),
-      ]);
+function paidDaySheet({ report, paidDays }: WorkbookContent, payers: Payers): Sheet {
+  const { name, date, hours, pay } = sharedColumns(report.currency);
+  function* rows() {
+    for (const person of paidDays) {
+      const payOf = found(payers.get(person.staffId));
+      yield person.days.map(([day, typeName]) => {
+        const terms = termsOn(person.terms, day);
+        return [
+          person.name,
+          dayNumber(toSeconds(day)),
+          typeName,
+          toHours(normSeconds(terms)),
+          payOf(dayOffPay(terms)),
+        ];
+      });
     }
-    await nextTurn();
   }
-  daySheet.finish();
+  return {
+    name: 'Paid days off',
+    columns: [name, date, ['Type', 'text', 20], hours, pay],
+    rows: rows(),
+  };
+}
 
-  addSummary(workbook, report, planned);
-  await workbook.commit();
+export function workbookSheets(content: WorkbookContent): Sheet[] {
+  const { report, planned } = content;
+  const payers: Payers = new Map(
+    report.people.map((person) => [
+      person.staffId,
+      person.pay === undefined ? () => null : rowPayer(),
+    ]),
+  );
+  return [
+    entrySheet(content, payers),
+    paidDaySheet(content, payers),
+    summarySheet(report, planned),
+  ];
 }

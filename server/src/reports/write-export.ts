@@ -1,5 +1,4 @@
-import { PassThrough, Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 import type { MessagePort } from 'node:worker_threads';
 import {
   buildReport,
@@ -12,9 +11,10 @@ import {
 import { readPlanned } from '../attendance/queries';
 import { connect, inSnapshot, type Db } from '../database/connect';
 import type { Selection } from '../database/selection';
+import { xlsxOf } from '../spreadsheet/xlsx';
 import { withEntries } from '../time/in-batches';
 import { readEntryLines, readPaidDays, sumByPerson } from './queries';
-import { writeWorkbook } from './workbook';
+import { workbookSheets } from './workbook';
 
 interface ExportOrder {
   databaseUrl: string;
@@ -37,9 +37,7 @@ async function write(
     signal.throwIfAborted();
     return readEntryLines(snapshot, selection, staffIds);
   });
-  // Never destroyed, not even when abandoned: the library would wait for its end for ever.
-  const file = new PassThrough().on('data', (bytes) => port.postMessage(bytes));
-  await writeWorkbook(file, {
+  const sheets = workbookSheets({
     report: showReport(buildReport(selection, company.currency, people), viewer),
     planned: await readPlanned(snapshot, company, selection),
     paidDays: await readPaidDays(snapshot, selection),
@@ -48,7 +46,7 @@ async function write(
     zone: company.timeZone,
     now,
   });
-  await finished(file);
+  for await (const bytes of xlsxOf(sheets)) port.postMessage(bytes);
   port.postMessage(null);
 }
 
