@@ -3,10 +3,10 @@ import {
   groupBy,
   groupByPerson,
   isMissingClockOut,
+  payForDaysOff,
   showReport,
   timeScope,
   toHours,
-  withPaidDays,
   WORKBOOK_TYPE,
   workbookName,
   type CountedEntry,
@@ -30,16 +30,17 @@ export const reportHandlers: Handlers<typeof reportEndpoints> = {
     const people = all(books.people).filter(({ id }) => entries.has(id) || paid.has(id));
     const sums = people.sort(byName).map(({ id: staffId, name, terms }) => {
       const own = entries.get(staffId) ?? [];
-      const worked = {
+      const paidDates = paid.get(staffId)?.map((cell) => cell.date) ?? [];
+      return {
         staffId,
         name,
         workedSeconds: total(own, 'workedSeconds'),
         overtimeSeconds: total(own, 'overtimeSeconds'),
         unpaidBreakSeconds: total(own, 'unpaidBreakSeconds'),
         missingClockOuts: own.filter((entry) => isMissingClockOut(entry, now)).length,
-        pay: own.reduce((sum, entry) => sum + entry.pay, 0n),
+        paidOffDays: paidDates.length,
+        pay: own.reduce((sum, entry) => sum + entry.pay, payForDaysOff(paidDates, terms)),
       };
-      return withPaidDays(worked, paid.get(staffId)?.map((cell) => cell.date) ?? [], terms);
     });
     const report = showReport(buildReport(query, books.company.currency, sums), caller);
     if (query.format !== 'xlsx') return report;

@@ -1,4 +1,4 @@
-import { DAY, toInstant, toSeconds } from './instants';
+import { DAY, toInstant, toSeconds, type Seconds } from './instants';
 
 /** A calendar date, `YYYY-MM-DD`. These sort as text. */
 export type IsoDate = string;
@@ -9,8 +9,18 @@ export interface Period {
   to: IsoDate;
 }
 
+// Spelling a date is slow, and a year's entries ask for the same few hundred again and again.
+const spelledDays = new Map<number, IsoDate>();
+
+export function utcDate(at: Seconds): IsoDate {
+  const day = Math.floor(at / DAY);
+  let date = spelledDays.get(day);
+  if (!date) spelledDays.set(day, (date = toInstant(at).slice(0, 10)));
+  return date;
+}
+
 export const addDays = (date: IsoDate, days: number): IsoDate =>
-  toInstant(toSeconds(date) + days * DAY).slice(0, 10);
+  utcDate(toSeconds(date) + days * DAY);
 
 export const countDays = ({ from, to }: Period): number =>
   (toSeconds(to) - toSeconds(from)) / DAY + 1;

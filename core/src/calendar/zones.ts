@@ -1,5 +1,5 @@
 import { IANAZone } from 'luxon';
-import type { IsoDate } from './dates';
+import { utcDate, type IsoDate } from './dates';
 import { DAY, MINUTE, toInstant, toSeconds, type Seconds } from './instants';
 
 export const isTimeZone = (zone: string): boolean => IANAZone.isValidZone(zone);
@@ -35,8 +35,7 @@ function offsetAt(at: Seconds, zone: string): number {
 /** What the zone's clocks show, as the instant at which UTC clocks show the same. */
 export const wallClock = (at: Seconds, zone: string): Seconds => at + offsetAt(at, zone);
 
-export const localDate = (at: Seconds, zone: string): IsoDate =>
-  toInstant(wallClock(at, zone)).slice(0, 10);
+export const localDate = (at: Seconds, zone: string): IsoDate => utcDate(wallClock(at, zone));
 
 /** `HH:mm` */
 export const localTime = (at: Seconds, zone: string): string =>

@@ -20,37 +20,42 @@ export interface PersonSums {
   pay: ExactPay;
 }
 
-/** Adds paid days off to the sums of a person's entries. Each pays its date's norm at its date's rate. */
-export const withPaidDays = <Sums extends { pay: ExactPay }>(
-  sums: Sums,
-  dates: IsoDate[],
-  terms: DatedTerms[],
-) =>
-  Object.assign({}, sums, {
-    paidOffDays: dates.length,
-    pay: dates.reduce((pay, date) => pay + dayOffPay(termsOn(terms, date)), sums.pay),
-  });
+/** Each paid day off pays its date's norm at its date's rate. */
+export const payForDaysOff = (dates: IsoDate[], terms: DatedTerms[]): ExactPay =>
+  dates.reduce((pay, date) => pay + dayOffPay(termsOn(terms, date)), 0n);
 
-function figuresOf(people: PersonSums[]): ReportFigures {
-  const total = (field: Exclude<keyof PersonSums, 'staffId' | 'name' | 'pay'>) =>
-    people.reduce((sum, person) => sum + person[field], 0);
-  return {
-    workedHours: toHours(total('workedSeconds')),
-    overtimeHours: toHours(total('overtimeSeconds')),
-    unpaidBreakHours: toHours(total('unpaidBreakSeconds')),
-    paidOffDays: total('paidOffDays'),
-    missingClockOuts: total('missingClockOuts'),
-    pay: centsToAmount(people.reduce((cents, person) => cents + toCents(person.pay), 0n)),
-  };
+type Counts = Omit<PersonSums, 'staffId' | 'name' | 'pay'>;
+
+const figuresOf = (counts: Counts, cents: bigint): ReportFigures => ({
+  workedHours: toHours(counts.workedSeconds),
+  overtimeHours: toHours(counts.overtimeSeconds),
+  unpaidBreakHours: toHours(counts.unpaidBreakSeconds),
+  paidOffDays: counts.paidOffDays,
+  missingClockOuts: counts.missingClockOuts,
+  pay: centsToAmount(cents),
+});
+
+function totalsOf(people: PersonSums[]) {
+  const total = (field: keyof Counts) => people.reduce((sum, person) => sum + person[field], 0);
+  return figuresOf(
+    {
+      workedSeconds: total('workedSeconds'),
+      overtimeSeconds: total('overtimeSeconds'),
+      unpaidBreakSeconds: total('unpaidBreakSeconds'),
+      paidOffDays: total('paidOffDays'),
+      missingClockOuts: total('missingClockOuts'),
+    },
+    people.reduce((cents, person) => cents + toCents(person.pay), 0n),
+  );
 }
 
 export function buildReport({ from, to }: Period, currency: string, sums: PersonSums[]): Report {
   const people = sums.map((person) => ({
     staffId: person.staffId,
     name: person.name,
-    ...figuresOf([person]),
+    ...figuresOf(person, toCents(person.pay)),
   }));
-  return { from, to, currency, people, totals: figuresOf(sums) };
+  return { from, to, currency, people, totals: totalsOf(sums) };
 }
 
 /** A workbook has one sheet for all the entries, and one for all the paid days off. */

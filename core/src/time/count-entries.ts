@@ -44,15 +44,15 @@ function countWorkday(
       dailyOvertime + beyond(weeklyLimit - week.regularSeconds, worked - dailyOvertime);
     workedSoFar += worked;
     week.regularSeconds += worked - overtime;
-    return {
-      ...entry,
+    // Not a spread, which is ten times slower where it adds fields.
+    return Object.assign({}, entry, {
       workDate: date,
       workedSeconds: worked,
       overtimeSeconds: overtime,
       unpaidBreakSeconds: unpaid,
       pay: payFor(worked - overtime, overtime, terms),
       overlong: false,
-    };
+    });
   }
 
   const counted = stretches.flatMap(({ work, gapSeconds }) =>

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
-import { addDays, type IsoDate } from '../calendar/dates';
-import { DAY, toInstant, type Seconds } from '../calendar/instants';
+import { addDays, utcDate, type IsoDate } from '../calendar/dates';
+import { DAY, type Seconds } from '../calendar/instants';
 import { indexById } from '../collections';
 import type { DatedTerms } from '../team/terms';
 import type { EntryChange } from './api';
@@ -21,7 +21,7 @@ export interface Timesheet {
  * The first workday date whose figures a change at this instant can alter. A stretch can take in
  * work up to 74 h after its date ends (24 h, a last entry of 48 h, a gap of 2 h), in any zone.
  */
-const firstDateAffected = (at: Seconds): IsoDate => toInstant(at - 4 * DAY).slice(0, 10);
+const firstDateAffected = (at: Seconds): IsoDate => utcDate(at - 4 * DAY);
 
 /** From which workday date to read entries for a change, before the company's rules are known. */
 export const firstDateToLoad = (at: Seconds): IsoDate => addDays(firstDateAffected(at), -6);

@@ -1,8 +1,8 @@
 import {
+  payForDaysOff,
   RUNNING_LIMIT,
   toHours,
   toInstant,
-  withPaidDays,
   type CountedEntry,
   type DatedTerms,
   type IsoDate,
@@ -25,10 +25,10 @@ export type CountedSums = PersonSums & { entryCount: number };
 const paidCells = (selection: Selection) => sql`schedule_cells c where ${cellsIn(selection)}
   and c.off_type_id = any(array(select id from off_types where company_id = ${selection.companyId} and paid))`;
 
-type SumsRow = Omit<CountedSums, 'pay' | 'paidOffDays'> & {
+type SumsRow = Omit<CountedSums, 'pay'> & {
   pay: string;
   paidDates: IsoDate[] | null;
-  terms: DatedTerms[];
+  terms: DatedTerms[] | null;
 };
 
 /** Of each person with an entry or a paid day off, by name. */
@@ -39,7 +39,7 @@ export async function sumByPerson(
 ): Promise<CountedSums[]> {
   const { rows } = await sql<SumsRow>`
     select s.id as "staffId", s.name, days_off.dates as "paidDates",
-      case when days_off.dates is null then '[]' else s.terms end as terms,
+      case when days_off.dates is not null then s.terms end as terms, coalesce(days, 0) as "paidOffDays",
       coalesce(entries, 0) as "entryCount", coalesce(pay, 0) as pay,
       coalesce(worked, 0) as "workedSeconds", coalesce(overtime, 0) as "overtimeSeconds",
       coalesce(breaks, 0) as "unpaidBreakSeconds", coalesce(missing, 0) as "missingClockOuts"
@@ -49,13 +49,15 @@ export async function sumByPerson(
         count(*) filter (where ${missingClockOut(now)}) as missing
       from time_entries e where ${entriesIn(selection)} group by 1
     ) work
-    full join (select c.staff_id, json_agg(c.date) as dates from ${paidCells(selection)} group by 1) days_off
-      using (staff_id)
+    full join (
+      select c.staff_id, count(*) as days, json_agg(c.date) as dates from ${paidCells(selection)} group by 1
+    ) days_off using (staff_id)
     join staff s on s.company_id = ${selection.companyId} and s.id = staff_id
     order by s.name, s.id`.execute(db);
-  return rows.map((row) =>
-    withPaidDays({ ...row, pay: BigInt(row.pay) }, row.paidDates ?? [], row.terms),
-  );
+  return rows.map((row) => ({
+    ...row,
+    pay: BigInt(row.pay) + payForDaysOff(row.paidDates ?? [], row.terms ?? []),
+  }));
 }
 
 /** What a workbook shows of an entry. */
