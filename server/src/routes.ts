@@ -1,3 +1,4 @@
+import { companyRoutes } from './accounts/company-routes';
 import { accountRoutes } from './accounts/routes';
 import { attendanceRoutes } from './attendance/routes';
 import { calendarFeedRoutes } from './calendar-feed/routes';
@@ -18,6 +19,7 @@ import { timeRoutes } from './time/routes';
 
 export const routes = {
   ...accountRoutes,
+  ...companyRoutes,
   ...mailRoutes,
   ...ownAccountRoutes,
   ...ownershipRoutes,

@@ -1,12 +1,7 @@
 import {
-  changeCompany,
   checkFreeToJoin,
-  checkNoneRunning,
   found,
-  isRunning,
   linkPerson,
-  newCompany,
-  newOwner,
   Refusal,
   showMe,
   type accountEndpoints,
@@ -17,10 +12,9 @@ import {
 } from '@tallyshift/core';
 import { randomUUID } from 'node:crypto';
 import type { Handlers } from './handlers';
-import { all, emptyBooks, everybody, type Books, type Memory } from './memory';
+import { all, everybody, type Memory } from './memory';
 import { retireKeys } from './taps';
 import { unlink } from './team';
-import { namedEntry, recountTime } from './timesheets';
 
 export function callerWith(memory: Memory, token: string): Caller | null {
   for (const { company, recorders } of all(memory.companies)) {
@@ -58,9 +52,6 @@ export function leaveCompany(memory: Memory, { member }: UserCaller, now: Second
   if (member) unlink(booksOf(memory, member.person), member.person.id, now);
 }
 
-export const companyIn = ({ company }: Books, id: string) =>
-  found(company.id === id ? company : null);
-
 export const accountHandlers: Handlers<typeof accountEndpoints> = {
   register({ memory, body: { email, password, name = null } }) {
     if (memory.accounts.has(email)) throw new Refusal('email_in_use', { field: 'email' });
@@ -88,33 +79,6 @@ export const accountHandlers: Handlers<typeof accountEndpoints> = {
   },
 
   getMe: ({ caller, now }) => showMe(caller.user, caller.member, now),
-
-  createCompany({ memory, caller, body: { id = randomUUID(), ...settings }, now }) {
-    const stored = memory.companies.get(id)?.company;
-    if (stored?.ownerId === caller.user.id) return stored;
-    checkFreeToJoin(caller);
-    if (stored) throw new Refusal('not_found');
-    leaveCompany(memory, caller, now);
-    const books = emptyBooks(newCompany(id, settings, caller.user.id, now));
-    const owner = newOwner({ id: randomUUID(), companyId: id }, caller.user);
-    books.people.set(owner.id, owner);
-    memory.companies.set(id, books);
-    return books.company;
-  },
-
-  getCompany: ({ books, params }) => companyIn(books, params.id),
-
-  changeCompany({ books, params, body, now }) {
-    const company = changeCompany(companyIn(books, params.id), body, now);
-    const running = all(books.entries).filter((entry) => isRunning(entry, now));
-    checkNoneRunning(
-      company,
-      running.map((entry) => namedEntry(books, entry, now)),
-    );
-    books.company = company;
-    for (const staffId of books.people.keys()) recountTime(books, staffId);
-    return books.company;
-  },
 
   redeemInvite({ memory, caller, body, now }) {
     checkFreeToJoin(caller);

@@ -15,6 +15,7 @@ import type { MailingBackend } from '../support/mailbox';
 import { accountHandlers, callerWith } from './accounts';
 import { attendanceHandlers } from './attendance';
 import { calendarFeedHandlers } from './calendar-feed';
+import { companyHandlers } from './companies';
 import { correctionHandlers } from './correction-requests';
 import { FileReply, type Handlers } from './handlers';
 import { leaveHandlers } from './leave';
@@ -34,6 +35,7 @@ import { timeHandlers } from './time';
 
 const handlers: Handlers<Endpoints> = {
   ...accountHandlers,
+  ...companyHandlers,
   ...mailHandlers,
   ...ownAccountHandlers,
   ...ownershipHandlers,

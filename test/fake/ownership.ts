@@ -3,16 +3,16 @@ import {
   companyDataName,
   found,
   handOver,
+  ownCompany,
   type ownershipEndpoints,
 } from '@tallyshift/core';
-import { companyIn } from './accounts';
 import { FileReply, type Handlers } from './handlers';
 import { keep, todayIn } from './memory';
 import { checkOwnPassword } from './own-account';
 
 export const ownershipHandlers: Handlers<typeof ownershipEndpoints> = {
   handOverCompany({ memory, books, caller, params, body }) {
-    const company = companyIn(books, params.id);
+    const company = ownCompany(books.company, params.id);
     checkOwnPassword(memory, caller, body);
     const person = (id: string) => found(books.people.get(id));
     const { ownerId, people } = handOver(person(caller.person.id), person(body.staffId));
@@ -21,7 +21,7 @@ export const ownershipHandlers: Handlers<typeof ownershipEndpoints> = {
   },
 
   downloadCompanyData({ memory, books, caller, params, body, now }) {
-    const company = companyIn(books, params.id);
+    const company = ownCompany(books.company, params.id);
     checkOwnPassword(memory, caller, body);
     // The app passes the file on unread, so the company's JSON stands in for the zip.
     const bytes = Uint8Array.from(Buffer.from(JSON.stringify(company)));
@@ -29,7 +29,7 @@ export const ownershipHandlers: Handlers<typeof ownershipEndpoints> = {
   },
 
   eraseCompany({ memory, books, caller, params, body }) {
-    const { id } = companyIn(books, params.id);
+    const { id } = ownCompany(books.company, params.id);
     checkOwnPassword(memory, caller, body);
     memory.companies.delete(id);
   },

@@ -1,7 +1,8 @@
 import { Refusal } from '../refusal';
 import type { Perms } from '../team/api';
 import type { Person } from '../team/person';
-import type { Company, User } from './api';
+import type { User } from './api';
+import type { Company } from './company-api';
 
 export interface Member {
   company: Company;

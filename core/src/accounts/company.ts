@@ -7,7 +7,11 @@ import { LIMITS } from '../limits';
 import { found, Refusal } from '../refusal';
 import { checkUnlocked, isLocked, lockRefusal } from '../time/lock';
 import { payWeekOf } from '../time/pay-rules';
-import type { Company, CompanyChange, NewCompany } from './api';
+import type { Company, CompanyChange, NewCompany } from './company-api';
+
+/** A call can name no company but the caller's. */
+export const ownCompany = (company: Company, id: string) =>
+  found(company.id === id ? company : null);
 
 /** A company shows the rules that were set last, even before they take effect. */
 export function withPayRules(payRules: Company['payRules']) {

@@ -1,4 +1,5 @@
 import { accountEndpoints } from '../accounts/api';
+import { companyEndpoints } from '../accounts/company-api';
 import { attendanceEndpoints } from '../attendance/api';
 import { calendarFeedEndpoints } from '../calendar-feed/api';
 import { correctionEndpoints } from '../correction-requests/api';
@@ -10,13 +11,15 @@ import { ownershipEndpoints } from '../ownership/api';
 import { recorderEndpoints } from '../recorders/api';
 import { reportEndpoints } from '../reports/api';
 import { reviewEndpoints } from '../review/api';
-import { cellEndpoints, offTypeEndpoints, shiftTypeEndpoints } from '../schedule/api';
+import { cellEndpoints } from '../schedule/cell-api';
+import { offTypeEndpoints, shiftTypeEndpoints } from '../schedule/type-api';
 import { tapEndpoints } from '../taps/api';
 import { teamEndpoints } from '../team/api';
 import { timeEndpoints } from '../time/api';
 
 export const endpoints = {
   ...accountEndpoints,
+  ...companyEndpoints,
   ...mailEndpoints,
   ...ownAccountEndpoints,
   ...ownershipEndpoints,

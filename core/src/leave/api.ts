@@ -11,7 +11,8 @@ import {
 } from '../api/fields';
 import { limitField, pageOf } from '../api/paging';
 import { LIMITS } from '../limits';
-import { cellsQuery, yearlyDaysField } from '../schedule/api';
+import { cellsQuery } from '../schedule/cell-api';
+import { yearlyDaysField } from '../schedule/type-api';
 
 const leaveStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
 export type LeaveStatus = z.output<typeof leaveStatus>;

@@ -1,7 +1,7 @@
 import { covers, type IsoDate, type Period } from '../calendar/dates';
 import { groupBy, groupByPerson } from '../collections';
 import { found } from '../refusal';
-import type { OffType } from '../schedule/api';
+import type { OffType } from '../schedule/type-api';
 import type { Cell } from '../schedule/cell';
 import type { ScheduleTypes } from '../schedule/types';
 import type { Person } from '../team/person';

@@ -2,7 +2,7 @@ import { manages, type Member } from '../accounts/access';
 import { datesIn, weekdayOf, type IsoDate, type Period } from '../calendar/dates';
 import { toInstant, type Seconds } from '../calendar/instants';
 import { Refusal } from '../refusal';
-import type { OffType } from '../schedule/api';
+import type { OffType } from '../schedule/type-api';
 import { emptyCell, type Cell } from '../schedule/cell';
 import type { Person } from '../team/person';
 import { checkUnlocked } from '../time/lock';

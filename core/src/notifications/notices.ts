@@ -3,7 +3,7 @@ import { groupByPerson } from '../collections';
 import type { CorrectionRequest } from '../correction-requests/api';
 import type { LeaveRequest } from '../leave/api';
 import { found } from '../refusal';
-import type { ShiftType } from '../schedule/api';
+import type { ShiftType } from '../schedule/type-api';
 import { cellId, typeIdOf, type Cell } from '../schedule/cell';
 import type { ScheduleTypes } from '../schedule/types';
 import { statusOf, type Person } from '../team/person';

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../calendar/dates';
 import { toInstant, type Seconds } from '../calendar/instants';
-import type { ScheduleCell } from './api';
+import type { ScheduleCell } from './cell-api';
 
 export interface CellPlace {
   staffId: string;

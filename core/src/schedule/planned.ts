@@ -5,7 +5,7 @@ import { instantAt } from '../calendar/zones';
 import { found } from '../refusal';
 import type { EntryTimes } from '../time/entry';
 import { autoBreakSeconds, type CountingRules } from '../time/pay-rules';
-import type { ShiftType } from './api';
+import type { ShiftType } from './type-api';
 import type { Cell } from './cell';
 import { endsNextDay } from './types';
 

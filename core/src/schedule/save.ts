@@ -2,7 +2,7 @@ import type { IsoDate } from '../calendar/dates';
 import { found, Refusal } from '../refusal';
 import type { Person } from '../team/person';
 import { checkUnlocked, type Lock } from '../time/lock';
-import type { CellChange } from './api';
+import type { CellChange } from './cell-api';
 import { cellId, emptyCell, typeIdOf, type Cell } from './cell';
 import type { ScheduleTypes } from './types';
 

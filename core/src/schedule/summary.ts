@@ -7,7 +7,7 @@ import type { Person } from '../team/person';
 import { countEntries } from '../time/count-entries';
 import { typedEntry } from '../time/entry';
 import { firstDateCounted, type CountingRules } from '../time/pay-rules';
-import type { PersonSummary } from './api';
+import type { PersonSummary } from './cell-api';
 import { typeIdOf, type Cell } from './cell';
 import { shiftPlanner } from './planned';
 import type { ScheduleTypes } from './types';

@@ -11,7 +11,7 @@ import type {
   ShiftTimes,
   ShiftType,
   ShiftTypeChange,
-} from './api';
+} from './type-api';
 
 /** A company's types by id. */
 export interface ScheduleTypes {

@@ -9,6 +9,7 @@ import {
   Refusal,
   showMe,
   type Endpoints,
+  type Seconds,
   type UserCaller,
 } from '@tallyshift/core';
 import type { Db } from '../database/connect';
@@ -17,15 +18,11 @@ import { saveOffType } from '../schedule/types';
 import { findInvited, findLinked, lockPerson, savePerson } from '../team/queries';
 import { unlink } from '../team/unlink';
 import { companyRow, getCompany } from './companies';
+import { lockAccount } from './users';
 
 /** The caller as they stand once their other attempts to join a company have finished. */
-async function lockUser(transaction: Db, caller: UserCaller): Promise<UserCaller> {
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', caller.user.id)
-    .forNoKeyUpdate()
-    .execute();
+async function lockJoiner(transaction: Db, caller: UserCaller): Promise<UserCaller> {
+  await lockAccount(transaction, { id: caller.user.id });
   const person = await findLinked(transaction, caller.user.id);
   return {
     ...caller,
@@ -33,7 +30,7 @@ async function lockUser(transaction: Db, caller: UserCaller): Promise<UserCaller
   };
 }
 
-async function leaveFormerCompany(transaction: Db, caller: UserCaller, now: number) {
+async function leaveFormerCompany(transaction: Db, caller: UserCaller, now: Seconds) {
   checkFreeToJoin(caller);
   if (caller.member)
     await unlink(transaction, caller.member.company.id, caller.member.person.id, now);
@@ -47,7 +44,7 @@ export const createCompany = ({
   now,
 }: Call<Endpoints['createCompany']>) =>
   db.transaction().execute(async (transaction) => {
-    const founder = await lockUser(transaction, caller);
+    const founder = await lockJoiner(transaction, caller);
     const { member, user } = founder;
     if (member?.person.isOwner && member.company.id === body.id) return member.company;
     await leaveFormerCompany(transaction, founder, now);
@@ -81,7 +78,7 @@ export async function redeemInvite({
     findInvited(db, body.code),
   );
   return db.transaction().execute(async (transaction) => {
-    await leaveFormerCompany(transaction, await lockUser(transaction, caller), now);
+    await leaveFormerCompany(transaction, await lockJoiner(transaction, caller), now);
     const invited = holder && (await lockPerson(transaction, holder.companyId, holder.id));
     const person = linkPerson(
       invited?.invite?.code === body.code ? invited : undefined,

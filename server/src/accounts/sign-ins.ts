@@ -16,3 +16,16 @@ export async function endSignIn(transaction: Db, signInId: string, now: Seconds)
   await retireKeys(transaction, { sign_in_id: signInId }, now);
   await transaction.deleteFrom('sign_ins').where('id', '=', signInId).execute();
 }
+
+/** A user's sign-ins, less the one that is to stay. */
+export type SignIns = { userId: string; except?: string };
+
+export async function endSignIns(transaction: Db, { userId, except }: SignIns, now: Seconds) {
+  const signIns = await transaction
+    .selectFrom('sign_ins')
+    .select('id')
+    .where('user_id', '=', userId)
+    .orderBy('id')
+    .execute();
+  for (const { id } of signIns) if (id !== except) await endSignIn(transaction, id, now);
+}

@@ -32,7 +32,7 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
         request.setDecorator('caller', admit(endpoint, caller));
       },
       async handler(request, reply) {
-        const { params, query, body, ip: address } = request;
+        const { params, query, body, ip } = request;
         const caller = request.getDecorator<Admitted[Access]>('caller');
         const answer = await handle({
           ...services,
@@ -42,7 +42,7 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
           body,
           caller,
           bearer: bearerOf(request),
-          address,
+          ip,
           now: clock(),
         });
         reply.code(endpoint.status).header('Cache-Control', 'no-store');

@@ -4,7 +4,7 @@ import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 const WINDOW_MINUTES = 15;
-const SIGN_INS_PER_ADDRESS = 600;
+const SIGN_INS_PER_IP = 600;
 const WRONG_GUESSES = 10;
 
 function tooMany(limit: string, { msBeforeNext }: RateLimiterRes) {
@@ -26,7 +26,7 @@ export function createRateLimits(pool: Pool) {
       keyPrefix,
       points,
     });
-  const signIns = counter('sign-in', SIGN_INS_PER_ADDRESS);
+  const signIns = counter('sign-in', SIGN_INS_PER_IP);
   const guesses = counter('guess', WRONG_GUESSES);
 
   const count = (limiter: RateLimiterPostgres, key: string, limit: string) =>
@@ -35,8 +35,7 @@ export function createRateLimits(pool: Pool) {
     });
 
   return {
-    countSignIn: (address: string) =>
-      count(signIns, hash('sha256', address), `${SIGN_INS_PER_ADDRESS} sign-ins`),
+    countSignIn: (ip: string) => count(signIns, hash('sha256', ip), `${SIGN_INS_PER_IP} sign-ins`),
 
     /** Tries a secret, and counts the try as wrong if it gives nothing. */
     async guess<Result>(

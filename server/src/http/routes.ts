@@ -28,7 +28,7 @@ export type Call<E extends Endpoint> = Services &
     caller: Admitted[E['access']];
     /** The token that the caller sent. */
     bearer: string;
-    address: string;
+    ip: string;
     now: Seconds;
   };
 

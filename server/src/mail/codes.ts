@@ -11,8 +11,8 @@ import {
 } from '@tallyshift/core';
 import { sql } from 'kysely';
 import { hashSecret, matchesSecret } from '../accounts/secrets';
+import { lockAccount, updateAccount, type AccountRow } from '../accounts/users';
 import type { Db } from '../database/connect';
-import { lockAccount, type AccountRow } from '../own-account/queries';
 import { codeLetter } from './letters';
 import { queueMail, spendQuota, type MailJobs } from './queue';
 
@@ -78,11 +78,7 @@ export async function spendCode<Result>(
       .returning('id')
       .execute();
     if (!spent.some(({ id }) => id === match.id)) throw codeRefusal(key.purpose);
-    await transaction
-      .updateTable('users')
-      .set({ email_confirmed: true })
-      .where('id', '=', account.id)
-      .execute();
+    await updateAccount(transaction, account.id, { email_confirmed: true });
     return work(transaction, account);
   });
 }

@@ -4,6 +4,9 @@ import {
   type ownAccountEndpoints,
   type UserCaller,
 } from '@tallyshift/core';
+import { storePassword } from '../accounts/passwords';
+import { endSignIns } from '../accounts/sign-ins';
+import { updateAccount, voidCodes } from '../accounts/users';
 import { isDuplicate } from '../database/connect';
 import type { Routes } from '../http/routes';
 import { addressChangedLetter, passwordChangedLetter } from '../mail/letters';
@@ -11,7 +14,7 @@ import { queueMail } from '../mail/queue';
 import { findLinked, lockIfPresent } from '../team/queries';
 import { unlink } from '../team/unlink';
 import { withOwnPassword } from './own-password';
-import { endSignIns, readOwnAccount, storePassword, voidCodes } from './queries';
+import { readOwnAccount } from './queries';
 
 const othersOf = ({ user, signInId }: UserCaller) => ({ userId: user.id, except: signInId });
 
@@ -20,13 +23,8 @@ export const ownAccountRoutes: Routes<typeof ownAccountEndpoints> = {
     return { ...(await readOwnAccount(db, caller)), serverSendsMail: sendsMail };
   },
 
-  async setMailCopies({ db, caller, body }) {
-    await db
-      .updateTable('users')
-      .set({ mail_copies: body.mailCopies })
-      .where('id', '=', caller.user.id)
-      .execute();
-  },
+  setMailCopies: ({ db, caller, body }) =>
+    updateAccount(db, caller.user.id, { mail_copies: body.mailCopies }),
 
   replacePassword: (call) =>
     withOwnPassword(call, async (transaction, account) => {
@@ -37,18 +35,15 @@ export const ownAccountRoutes: Routes<typeof ownAccountEndpoints> = {
 
   async replaceAddress(call) {
     // Like registering, it tells whether an address has an account.
-    await call.rateLimits.countSignIn(call.address);
+    await call.rateLimits.countSignIn(call.ip);
     await withOwnPassword(call, async (transaction, account) => {
       const { email } = call.body;
       if (email === account.email) return;
-      await transaction
-        .updateTable('users')
-        .set({ email, email_confirmed: false })
-        .where('id', '=', account.id)
-        .execute()
-        .catch((error: unknown) => {
+      await updateAccount(transaction, account.id, { email, email_confirmed: false }).catch(
+        (error: unknown) => {
           throw isDuplicate(error) ? new Refusal('address_taken', { field: 'email' }) : error;
-        });
+        },
+      );
       await voidCodes(transaction, account.id);
       if (account.email_confirmed)
         await queueMail(transaction, 'sendLetter', addressChangedLetter(account.email, email));

@@ -3,6 +3,7 @@ import {
   companyDataName,
   handOver,
   localDate,
+  ownCompany,
   Refusal,
   type ownershipEndpoints,
 } from '@tallyshift/core';
@@ -16,7 +17,7 @@ import { startCompanyData } from './company-data';
 type OwnerCall = GraveCall & MemberCall & { params: { id: string } };
 
 async function checkOwner(call: OwnerCall) {
-  if (call.params.id !== call.caller.company.id) throw new Refusal('not_found');
+  ownCompany(call.caller.company, call.params.id);
   await checkOwnPassword(call);
 }
 

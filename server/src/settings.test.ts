@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readSettings } from '../settings';
+import { readSettings } from './settings';
 
 const VALID = {
   DATABASE_URL: 'postgres://db.example.com/tallyshift',
