@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import { endpoints, LIMITS, Refusal, type Notifier } from '@tallyshift/core';
 import AsyncLock from 'async-lock';
 import Fastify, { LogController } from 'fastify';
@@ -12,6 +11,7 @@ import { answerError } from './http/errors';
 import { publishOpenApi } from './http/openapi';
 import { createRateLimits } from './http/rate-limits';
 import { logRequests } from './http/request-log';
+import { addSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { startWorker } from './jobs/worker';
 import type { Mailer } from './mail/mailer';
@@ -72,12 +72,7 @@ export async function buildServer(options: ServerOptions) {
     // While shutting down, a connection that was kept open would hold the process up.
     if (!app.server.listening) reply.header('Connection', 'close');
   });
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      // The QR decoder is WebAssembly, and upgrading requests would break plain HTTP on a LAN.
-      directives: { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], upgradeInsecureRequests: null },
-    },
-  });
+  addSecurityHeaders(app);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await publishOpenApi(app);
 

@@ -65,13 +65,13 @@ function historyLine(
   after?: Entry,
 ): HistoryLine {
   return {
-    ...author,
     entryId: entry.id,
     staffId: entry.staffId,
     workDate: entry.workDate,
     action: before ? (after ? 'edited' : 'deleted') : 'created',
     before: before ? timesOf(before) : null,
     after: after ? timesOf(after) : null,
+    ...author,
   };
 }
 

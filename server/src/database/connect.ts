@@ -20,7 +20,6 @@ export const prepared = <Row>(statement: RawBuilder<Row>) =>
 const statementNames = new Map<string, string>();
 
 function statementName(text: string) {
-  if (!text.startsWith(PREPARED)) return undefined;
   if (!statementNames.has(text)) statementNames.set(text, `tallyshift_${statementNames.size}`);
   return statementNames.get(text);
 }
@@ -29,7 +28,7 @@ function statementName(text: string) {
 const naming = (client: pg.PoolClient) =>
   ({
     query: (text: string, values: unknown[]) =>
-      client.query({ name: statementName(text), text, values }),
+      client.query(text.startsWith(PREPARED) ? { name: statementName(text), text } : text, values),
     release: (broken?: boolean) => client.release(broken),
   }) as unknown as PostgresPoolClient;
 

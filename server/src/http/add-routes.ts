@@ -20,6 +20,7 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
   for (const [name, endpoint] of Object.entries(table)) {
     const handle = routes[name] as (call: unknown) => Promise<unknown>;
     const db = endpoint.access === 'door' ? services.doorDb : services.db;
+    const own = { ...services, db };
     app.route({
       method: endpoint.method,
       url: endpoint.path,
@@ -35,8 +36,6 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
         const { params, query, body, ip } = request;
         const caller = request.getDecorator<Admitted[Access]>('caller');
         const answer = await handle({
-          ...services,
-          db,
           params,
           query,
           body,
@@ -44,6 +43,7 @@ export function addRoutes<Table extends Record<string, Endpoint>>(
           bearer: bearerOf(request),
           ip,
           now: clock(),
+          ...own,
         });
         reply.code(endpoint.status).header('Cache-Control', 'no-store');
         if (!(answer instanceof Download)) return reply.send(answer);
