@@ -18,7 +18,8 @@ try {
     logger: true,
   });
   await app.listen({ port: settings.PORT, host: settings.HOST });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  // A signal to the whole process group comes twice, since npm passes its own on.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void app.close());
 } catch (error) {
   console.error(
     `Tallyshift could not start.\n${error instanceof AggregateError ? error.errors.join('\n') : error}`,

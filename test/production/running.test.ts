@@ -38,6 +38,7 @@ test('shutdown finishes the requests in flight, and the log holds no secret', as
     await blocked();
     const stopped = server.stop();
     await eventually(() => fetch(`${server.origin}/health`).catch(() => 'closed')).toBe('closed');
+    process.kill(server.pid, 'SIGTERM');
     return { saving, stopped };
   });
   expect(await Promise.all([saving, waiting, stopped])).toMatchObject([
