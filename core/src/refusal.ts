@@ -57,7 +57,7 @@ const REFUSALS = {
   unavailable: [503, 'The server cannot reach its database. Try again shortly.'],
 } as const;
 
-export type RefusalCode = keyof typeof REFUSALS;
+type RefusalCode = keyof typeof REFUSALS;
 
 interface RefusalDetails {
   message?: string;

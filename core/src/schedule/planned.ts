@@ -36,7 +36,7 @@ export function planShift(
   return { name: type.name, date, start, end, breaks };
 }
 
-export type ShiftPlanner = (cells: Cell[]) => PlannedShift[];
+type ShiftPlanner = (cells: Cell[]) => PlannedShift[];
 
 /** Gives the shifts among some cells. It remembers each, since zone look-ups are slow and people share shifts. */
 export function shiftPlanner(types: Map<string, ShiftType>, rules: CountingRules): ShiftPlanner {

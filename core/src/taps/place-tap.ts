@@ -33,7 +33,7 @@ export interface TapScene {
 
 export const firstTapAffected = (seenAt: Seconds): Seconds => seenAt - RUNNING_LIMIT;
 
-export interface Placement {
+interface Placement {
   outcome: TapOutcome;
   /** The tap closed a corrected entry, so it never pairs again. */
   spent: boolean;
