@@ -86,6 +86,12 @@ test('a body of the wrong shape is 400', async ({ owner }) => {
   }
 });
 
+test('an entry that was read can be posted for someone else', async ({ bakery, owner, ana }) => {
+  const entry = await bakery.typeEntry(owner, '09:00', '17:00');
+  const copy = await owner.api.createEntry({ ...entry, id: undefined, staffId: ana.id });
+  expect(copy).toMatchObject({ staffId: ana.id, start: entry.start, end: entry.end });
+});
+
 test('a body over 1 MB is 413, and the limit is named', async ({ owner }) => {
   const reply = await owner.send('POST', '/staff', { name: 'a'.repeat(1_100_000), hourlyRate: 20 });
   expect(reply).toMatchObject({ status: 413, body: { message: expect.stringContaining('1 MB') } });

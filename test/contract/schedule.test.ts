@@ -29,6 +29,21 @@ test('a cell is saved, read by its id and cleared', async ({ owner, ana, rota })
   await expectRefusal(ana.api.getCell({ id }), 404);
 });
 
+test('only a cell’s exact id names it', async ({ owner, ana, rota }) => {
+  await rota.plan(ana, rota.day, 3);
+  await expectRefusal(owner.api.clearCell({ id: `${ana.id}12026-03-03` }), 400, 'id');
+});
+
+test('a shift is not paid as a day off whose type was given the same id', async ({
+  owner,
+  ana,
+  rota,
+}) => {
+  await owner.api.createOffType({ id: rota.day.id, name: 'Twin', paid: true });
+  await rota.plan(ana, rota.day, 3);
+  expect((await ana.api.getScheduleSummary(MARCH)).people).toMatchObject([{ pay: 160 }]);
+});
+
 test('a save is all or nothing', async ({ owner, ana, rota: { cell, day } }) => {
   const withGoodCell = (bad) => owner.api.saveCells({ cells: [cell(ana, 3, day), bad] });
   await expectRefusal(withGoodCell(cell(ana, 4, { id: ana.id })), 404);

@@ -73,7 +73,7 @@ test.each([
     ],
   ],
   [timeField, ['24:00', '9:5', '9']],
-  [nameField, [' ', 'a\0b', '\ud83e', 'a'.repeat(101)]],
+  [nameField, [' ', '\u200b \u200e', 'a\0b', '\ud83e', 'a'.repeat(101)]],
 ])('field %# refuses what is out of bounds', (field, values) => {
   expect(values.filter((value) => field.safeParse(value).success)).toEqual([]);
 });

@@ -10,10 +10,13 @@ export const idParams = z.object({ id: idField });
 // PostgreSQL can store neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+const VISIBLE = /[^\s\p{Cc}\p{Cf}]/u;
+
 const textField = (missing: string, minLength: 0 | 1, maxLength: number) =>
   z
     .string(missing)
     .trim()
+    .overwrite((text) => (VISIBLE.test(text) ? text : ''))
     .min(minLength, missing)
     .refine((text) => [...text].length <= maxLength, `Use at most ${maxLength} characters.`)
     .refine((text) => !UNSTORABLE.test(text), 'Remove the unreadable character.')

@@ -41,6 +41,7 @@ export type ScheduleCell = z.output<typeof cellReply>;
 const cellParams = z.object({
   id: z
     .string()
+    .regex(/^.{36}_/, 'A cell’s id is a staff id, an underscore and a date.')
     .transform((id) => ({ staffId: id.slice(0, 36), date: id.slice(37) }))
     .pipe(z.object({ staffId: idField, date: dateField })),
 });

@@ -135,7 +135,9 @@ export const teamEndpoints = {
     summary:
       'Add the people in a CSV file or workbook, all or none; errors are in `fields`, as `row.7`',
     access: 'owner',
-    query: z.object({ dryRun: z.union([z.boolean(), z.stringbool()]).default(false) }),
+    query: z.object({
+      dryRun: z.union([z.boolean(), z.stringbool()], 'Pass true or false.').default(false),
+    }),
     body: z.custom<Uint8Array>(ArrayBuffer.isView, 'Send the file as the request’s body.'),
     takesFile: ['text/csv', WORKBOOK_TYPE],
     bodyBytes: LIMITS.largeBodyBytes,

@@ -18,7 +18,7 @@ const newEntryInput = z.object({
   start: times.start,
   end: times.end.default(null),
   breaks: times.breaks.default([]),
-  editReason: reasonField.optional().describe('Kept in the entry’s history.'),
+  editReason: reasonField.nullish().describe('Kept in the entry’s history.'),
 });
 export type NewEntry = z.output<typeof newEntryInput>;
 

@@ -57,11 +57,11 @@ function checkFits(entry: Entry, others: Entry[], zone: string, now: Seconds) {
   }
 }
 
-function correct(sheet: Timesheet, entries: Entry[], corrector: Corrector, reason?: string) {
+function correct(sheet: Timesheet, entries: Entry[], corrector: Corrector, reason: string | null) {
   const update = replaceEntries(sheet, entries, {
     ...corrector,
     cause: 'typed',
-    reason: reason ?? null,
+    reason,
   });
   if (breaksLock(sheet, update)) throw lockRefusal(sheet.company, 'start');
   return update;
@@ -76,7 +76,7 @@ export function typeEntries(
   sheet: Timesheet,
   typed: Entry[],
   corrector: Corrector,
-  reason?: string,
+  reason: string | null,
 ): SheetUpdate {
   const entries: Entry[] = [...sheet.entries];
   for (const given of typed) {
@@ -97,7 +97,7 @@ export const typeEntry = (
     sheet,
     [typedEntry(id, sheet.staffId, readTimes(input))],
     corrector,
-    input.editReason,
+    input.editReason ?? null,
   );
 
 export function editEntry(
