@@ -1,28 +1,44 @@
 import preset from 'jest-expo/jest-preset.js';
 
-const SCRIPTS = '\\.[jt]sx?$';
-const [babelJest, babelOptions] = preset.transform[SCRIPTS];
+// With an empty cache, the preset's Babel takes over a minute for each platform, and SWC seconds.
+const compiler = (platform, parser) => [
+  '@swc/jest',
+  {
+    jsc: {
+      parser,
+      transform: {
+        react: { runtime: 'automatic' },
+        useDefineForClassFields: false,
+        optimizer: { globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } }, simplify: false },
+      },
+    },
+  },
+];
 
-export default {
-  preset: 'jest-expo',
-  rootDir: '..',
-  roots: ['<rootDir>/test/screens'],
+const project = (platform, folder) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: `${import.meta.dirname}/..`,
+  roots: [`<rootDir>/${folder}`],
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
-  // Jest cannot run `import()` as it stands.
   transform: {
-    [SCRIPTS]: [
-      babelJest,
-      { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
-    ],
+    '\\.tsx?$': compiler(platform, { syntax: 'typescript' }),
+    '\\.[jt]sx?$': compiler(platform, { syntax: 'flow', jsx: true, all: true, enums: true, components: true }),
   },
   // Beyond Expo's list, these ship only as ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(@noble|country-to-currency|@shopify/flash-list|'),
   ),
   setupFilesAfterEnv: ['<rootDir>/test/screens/harness/native-modules.ts'],
+  // Looking up a global is slow in Jest's sandbox, and React does it for every element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Number', 'Object', 'String'],
   fakeTimers: { enableGlobally: true },
-  // A file's first test also compiles the whole app.
+});
+
+export default {
+  projects: [project('ios', 'test/screens'), project('android', 'test/screens/phone')],
+  // A file's first test also loads the whole app.
   testTimeout: 120_000,
 };

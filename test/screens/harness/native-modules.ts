@@ -30,3 +30,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+// Only that sheet animates with Reanimated, whose own mock loads all 300 of its files.
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));

@@ -5,6 +5,8 @@ import { SERVER } from './native-network';
 
 jest.unmock('@react-native-community/datetimepicker');
 jest.unmock('expo-audio');
+// The app has no push topics, and SWC leaves this file a `const module`, which Jest cannot load.
+jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
 
 // Node has these, and Hermes does not.
 delete globalThis.crypto;
