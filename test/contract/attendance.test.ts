@@ -67,6 +67,24 @@ test('planned hours agree with the schedule’s summary', async ({ bakery, owner
   expect((await owner.api.getScheduleSummary(MARCH)).people).toMatchObject(expected);
 });
 
+test('a shift’s hours are due once its person has left, or never came', async ({
+  backend,
+  bakery,
+  owner,
+  ana,
+  rota,
+}) => {
+  const [bob, cy] = [await bakery.hire('Bob'), await bakery.add('Cy')];
+  for (const person of [ana, bob, cy]) await rota.plan(person, rota.day, 1, 2, 3);
+  const due = async () => (await owner.api.getPlanned(MARCH)).people.map((row) => row.dueHours);
+  await bakery.tap(ana, '09:00');
+  await bakery.tap(bob);
+  await bakery.tap(ana, '16:50');
+  expect(await due()).toEqual([16, 8, 8]);
+  backend.clock.set(bakery.at('17:10'));
+  expect(await due()).toEqual([16, 8, 16]);
+});
+
 test('a missing clock-out comes with its shift’s planned end', async ({
   backend,
   bakery,
@@ -75,11 +93,11 @@ test('a missing clock-out comes with its shift’s planned end', async ({
   rota,
 }) => {
   await rota.plan(ana, rota.night, 2);
-  await bakery.tap(ana, '2026-03-03 00:10');
+  const { entryId } = await bakery.tap(ana, '2026-03-03 00:10');
   backend.clock.advance(17 * 3600);
-  expect((await owner.api.listReviewItems()).items).toMatchObject([
-    { plannedEnd: bakery.at('2026-03-03 06:00') },
-  ]);
+  const planned = { plannedEnd: bakery.at('2026-03-03 06:00') };
+  expect((await owner.api.listReviewItems()).items).toMatchObject([planned]);
+  expect(await ana.api.getEntry({ id: entryId })).toMatchObject(planned);
 });
 
 test('filling types the finished shifts that have no entry, once, after a preview', async ({

@@ -4,11 +4,16 @@ import {
   fillShifts,
   found,
   isLeave,
+  isShiftOver,
   presenceOf,
+  shiftEndingAfter,
   shiftPlanner,
   timeScope,
+  toInstant,
   workedSeconds,
   type attendanceEndpoints,
+  type Entry,
+  type PlannedShift,
 } from '@tallyshift/core';
 import { randomUUID } from 'node:crypto';
 import type { Handlers } from './handlers';
@@ -23,6 +28,14 @@ export const shiftsOf = (books: Books, filter: Filter) =>
     books.types.shift,
     books.company,
   )(books.company.modules.schedule ? cellsOf(books, filter) : []);
+
+export function plannedEndOf(books: Books, { staffId, start, end }: Entry) {
+  const shift = end ? undefined : shiftEndingAfter(start, shiftsOf(books, { staffId }));
+  return shift && toInstant(shift.end);
+}
+
+const lengthOf = (shifts: PlannedShift[]) =>
+  shifts.reduce((sum, shift) => sum + workedSeconds(shift), 0);
 
 export const attendanceHandlers: Handlers<typeof attendanceEndpoints> = {
   getToday({ books, now }) {
@@ -41,14 +54,16 @@ export const attendanceHandlers: Handlers<typeof attendanceEndpoints> = {
     return { date, people };
   },
 
-  getPlanned({ books, caller, query }) {
+  getPlanned({ books, caller, query, now }) {
     const only = scoped(books, caller, query, timeScope).staffId;
     const people = all(books.people).filter(({ id }) => !only || id === only);
     return buildPlannedReport(
       people.sort(byName).flatMap(({ id: staffId, name }) => {
-        const lengths = shiftsOf(books, { ...query, staffId }).map(workedSeconds);
-        return lengths.length > 0
-          ? { staffId, name, seconds: lengths.reduce((a, b) => a + b) }
+        const shifts = shiftsOf(books, { ...query, staffId });
+        const { entries } = sheetOf(books, staffId);
+        const over = shifts.filter((shift) => isShiftOver(shift, entries, now));
+        return shifts.length > 0
+          ? { staffId, name, seconds: lengthOf(shifts), dueSeconds: lengthOf(over) }
           : [];
       }),
     );

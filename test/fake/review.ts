@@ -2,25 +2,18 @@ import {
   found,
   isMissingClockOut,
   localDate,
-  shiftEndingAfter,
   toInstant,
   toSeconds,
-  type Entry,
   type Person,
   type reviewEndpoints,
   type ReviewItem,
   type Seconds,
 } from '@tallyshift/core';
-import { shiftsOf } from './attendance';
+import { plannedEndOf } from './attendance';
 import type { Handlers } from './handlers';
 import { pageLatestFirst, selector } from './lists';
 import { all, type Books } from './memory';
 import { namedChange, namedEntry, nameIn } from './timesheets';
-
-function plannedEnd(books: Books, { staffId, start }: Entry) {
-  const shift = shiftEndingAfter(start, shiftsOf(books, { staffId }));
-  return shift && toInstant(shift.end);
-}
 
 function reviewable(books: Books, viewer: Person, now: Seconds): ReviewItem[] {
   const about = (
@@ -40,7 +33,7 @@ function reviewable(books: Books, viewer: Person, now: Seconds): ReviewItem[] {
       ...about(entry, entry.end ?? entry.start, entry.workDate),
       kind: entry.overlong ? 'long_workday' : 'missing_clock_out',
       entry: namedEntry(books, entry, now),
-      plannedEnd: entry.end === null ? plannedEnd(books, entry) : undefined,
+      plannedEnd: plannedEndOf(books, entry),
     }));
   const taps = all(books.taps)
     .filter((tap) => tap.needsReview)

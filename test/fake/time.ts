@@ -11,6 +11,7 @@ import {
   type timeEndpoints,
 } from '@tallyshift/core';
 import { randomUUID } from 'node:crypto';
+import { plannedEndOf } from './attendance';
 import type { Handlers } from './handlers';
 import { pageLatestFirst, selector } from './lists';
 import { all, type Books } from './memory';
@@ -32,7 +33,7 @@ export const timeHandlers: Handlers<typeof timeEndpoints> = {
   getEntry({ books, caller, params, now }) {
     const entry = entryIn(books, params.id);
     timeScope(caller.person, entry.staffId);
-    return namedEntry(books, entry, now);
+    return { ...namedEntry(books, entry, now), plannedEnd: plannedEndOf(books, entry) };
   },
 
   createEntry({ books, caller, body, now }) {

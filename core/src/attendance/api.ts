@@ -33,9 +33,14 @@ const filledShift = timesReply.extend({
 });
 export type FilledShift = z.output<typeof filledShift>;
 
-const plannedReply = z.object({
-  people: z.array(z.object({ staffId: shown.id, name: z.string(), plannedHours: z.number() })),
+const plannedFigures = z.object({
   plannedHours: z.number(),
+  dueHours: z.number().describe('The planned hours of the shifts that are over.'),
+});
+export type PlannedFigures = z.output<typeof plannedFigures>;
+
+const plannedReply = plannedFigures.extend({
+  people: z.array(plannedFigures.extend({ staffId: shown.id, name: z.string() })),
 });
 export type PlannedReport = z.output<typeof plannedReply>;
 

@@ -1,27 +1,43 @@
-import { toHours } from '../calendar/instants';
+import { toHours, type Seconds } from '../calendar/instants';
 import type { Report, ReportFigures } from '../reports/api';
-import type { PlannedReport } from './api';
+import type { PlannedShift } from '../schedule/planned';
+import { isRunning, type CountedEntry } from '../time/entry';
+import type { PlannedFigures, PlannedReport } from './api';
 
-export const buildPlannedReport = (
-  sums: { staffId: string; name: string; seconds: number }[],
-): PlannedReport => ({
-  people: sums.map(({ staffId, name, seconds }) => ({
-    staffId,
-    name,
-    plannedHours: toHours(seconds),
-  })),
+/** A shift is over once its person has clocked out, or at its end if they never came. Entries are by start. */
+export function isShiftOver(shift: PlannedShift, entries: CountedEntry[], now: Seconds): boolean {
+  const last = entries.findLast((entry) => entry.workDate === shift.date);
+  return last ? !isRunning(last, now) : shift.end <= now;
+}
+
+interface PlannedSums {
+  staffId: string;
+  name: string;
+  seconds: number;
+  dueSeconds: number;
+}
+
+const figuresOf = (sums: PlannedSums[]): PlannedFigures => ({
   plannedHours: toHours(sums.reduce((total, { seconds }) => total + seconds, 0)),
+  dueHours: toHours(sums.reduce((total, { dueSeconds }) => total + dueSeconds, 0)),
 });
 
-export type WorkedAndPlanned = ReportFigures & { plannedHours: number; overPlanHours: number };
+export const buildPlannedReport = (sums: PlannedSums[]): PlannedReport => ({
+  people: sums.map((own) => ({ staffId: own.staffId, name: own.name, ...figuresOf([own]) })),
+  ...figuresOf(sums),
+});
 
+export type WorkedAndPlanned = ReportFigures & PlannedFigures & { overPlanHours: number };
+
+/** Shifts that lie ahead are no shortfall. */
 const withPlan = <Row extends ReportFigures>(
   row: Row,
-  plannedHours = 0,
+  { plannedHours, dueHours } = figuresOf([]),
 ): Row & WorkedAndPlanned => ({
   ...row,
   plannedHours,
-  overPlanHours: Math.round((row.workedHours - plannedHours) * 100) / 100,
+  dueHours,
+  overPlanHours: Math.round((row.workedHours - dueHours) * 100) / 100,
 });
 
 const NO_WORK = {
@@ -34,7 +50,7 @@ const NO_WORK = {
 
 /** A report with each row's plan beside it. People who were planned and never came follow the rest. */
 export function besidePlan(report: Report, planned: PlannedReport) {
-  const hoursOf = new Map(planned.people.map((person) => [person.staffId, person.plannedHours]));
+  const planOf = new Map(planned.people.map((person) => [person.staffId, person]));
   const reported = new Set(report.people.map((person) => person.staffId));
   const absent = planned.people.filter((person) => !reported.has(person.staffId));
   const people = [
@@ -46,7 +62,7 @@ export function besidePlan(report: Report, planned: PlannedReport) {
     })),
   ];
   return {
-    people: people.map((person) => withPlan(person, hoursOf.get(person.staffId))),
-    totals: withPlan(report.totals, planned.plannedHours),
+    people: people.map((person) => withPlan(person, planOf.get(person.staffId))),
+    totals: withPlan(report.totals, planned),
   };
 }

@@ -52,6 +52,11 @@ export const entryReply = z.object({
 });
 export type TimeEntry = z.output<typeof entryReply>;
 
+const plannedEntryReply = entryReply.extend({
+  plannedEnd: shown.instant.optional().describe('Of the shift that an open entry is for.'),
+});
+export type EntryWithPlan = z.output<typeof plannedEntryReply>;
+
 export const entryChangeReply = z.object({
   id: shown.id,
   entryId: shown.id,
@@ -96,7 +101,7 @@ export const timeEndpoints = inModules(['time'], {
     summary: 'One entry',
     access: 'member',
     status: 200,
-    reply: entryReply,
+    reply: plannedEntryReply,
   },
   createEntry: {
     method: 'POST',

@@ -3,18 +3,23 @@ import {
   buildPlannedReport,
   found,
   groupByPerson,
+  isShiftOver,
+  localDate,
   planShift,
   shiftPlanner,
   workedSeconds,
   type Company,
   type Period,
   type PlannedShift,
+  type Seconds,
 } from '@tallyshift/core';
 import { sql } from 'kysely';
 import type { Db } from '../database/connect';
 import type { Selection } from '../database/selection';
 import { cellsIn, readCells } from '../schedule/cells';
 import { readShiftTypes } from '../schedule/types';
+import { readEntry } from '../time/entry-rows';
+import { selectEntries } from '../time/queries';
 
 const IS_SHIFT = sql`c.off_type_id is null`;
 
@@ -39,8 +44,13 @@ interface PlannedRow {
   days: Record<string, number[]>;
 }
 
-/** A large company's year has a million cells, so the length of each shift on each date is found once. */
-export async function readPlanned(snapshot: Db, company: Company, selection: Selection & Period) {
+/** A large company's year has a million cells, so each shift on each date is worked out once. */
+export async function readPlanned(
+  snapshot: Db,
+  company: Company,
+  selection: Selection & Period,
+  now: Seconds,
+) {
   if (!company.modules.schedule) return buildPlannedReport([]);
   const types = await readShiftTypes(snapshot, company.id);
   const { rows } = await sql<PlannedRow>`
@@ -50,17 +60,30 @@ export async function readPlanned(snapshot: Db, company: Company, selection: Sel
     ) planned join staff s on s.company_id = ${company.id} and s.id = planned.staff_id
     group by s.name, s.id order by s.name, s.id`.execute(snapshot);
 
-  const lengths = new Map([...types.keys()].map((id): [string, number[]] => [id, []]));
-  const lengthOf = (typeId: string, day: number) =>
-    (found(lengths.get(typeId))[day] ??= workedSeconds(
-      planShift(found(types.get(typeId)), addDays(selection.from, day), company),
+  // Earlier shifts are over, whatever their entries.
+  const recent = { ...selection, from: addDays(localDate(now, company.timeZone), -1) };
+  const entries = await selectEntries(snapshot, recent).orderBy('e.starts_at').execute();
+  const entriesOf = groupByPerson(entries.map(readEntry));
+
+  const shifts = new Map([...types.keys()].map((id): [string, PlannedShift[]] => [id, []]));
+  const shiftOn = (typeId: string, day: number) =>
+    (found(shifts.get(typeId))[day] ??= planShift(
+      found(types.get(typeId)),
+      addDays(selection.from, day),
+      company,
     ));
   return buildPlannedReport(
     rows.map(({ staffId, name, days }) => {
-      let seconds = 0;
+      const sums = { staffId, name, seconds: 0, dueSeconds: 0 };
+      const worked = entriesOf.get(staffId) ?? [];
       for (const [typeId, own] of Object.entries(days))
-        for (const day of own) seconds += lengthOf(typeId, day);
-      return { staffId, name, seconds };
+        for (const day of own) {
+          const shift = shiftOn(typeId, day);
+          const length = workedSeconds(shift);
+          sums.seconds += length;
+          if (isShiftOver(shift, worked, now)) sums.dueSeconds += length;
+        }
+      return sums;
     }),
   );
 }

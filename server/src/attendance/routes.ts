@@ -59,9 +59,14 @@ export const attendanceRoutes: Routes<typeof attendanceEndpoints> = {
       return { date, people };
     }),
 
-  getPlanned: ({ db, caller, query }) =>
+  getPlanned: ({ db, caller, query, now }) =>
     inSnapshot(db, async (snapshot) =>
-      readPlanned(snapshot, caller.company, await selectFor(snapshot, caller, query, timeScope)),
+      readPlanned(
+        snapshot,
+        caller.company,
+        await selectFor(snapshot, caller, query, timeScope),
+        now,
+      ),
     ),
 
   fillFromSchedule: ({ db, caller, body, now }) =>

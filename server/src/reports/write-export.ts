@@ -39,7 +39,7 @@ async function write(
   });
   const sheets = workbookSheets({
     report: showReport(buildReport(selection, company.currency, people), viewer),
-    planned: await readPlanned(snapshot, company, selection),
+    planned: await readPlanned(snapshot, company, selection, now),
     paidDays: await readPaidDays(snapshot, selection),
     // A stream reads ahead, so the database finds the next rows while these are written.
     timesheets: Readable.from(timesheets, { highWaterMark: 4 }),

@@ -17,6 +17,7 @@ import {
   type timeEndpoints,
   type Timesheet,
 } from '@tallyshift/core';
+import { readPlannedEnds } from '../attendance/planned-ends';
 import type { Db } from '../database/connect';
 import { pastCursor, workdaysIn } from '../database/selection';
 import type { Routes } from '../http/routes';
@@ -70,7 +71,9 @@ export const timeRoutes: Routes<typeof timeEndpoints> = {
   async getEntry({ db, caller, params, now }) {
     const entry = found(await findEntry(db, caller.company.id, params.id, now));
     timeScope(caller.person, entry.staffId);
-    return entry;
+    if (entry.end) return entry;
+    const plannedEnds = await readPlannedEnds(db, caller.company, [entry]);
+    return { ...entry, plannedEnd: plannedEnds.get(entry.id) };
   },
 
   createEntry: ({ db, caller, body, now }) =>
