@@ -1,4 +1,4 @@
-import { toInstant, wholeMinute, type Seconds } from '../calendar/instants';
+import { MINUTE, toInstant, wholeMinute, type Seconds } from '../calendar/instants';
 import { localDate } from '../calendar/zones';
 import type { PlannedShift } from '../schedule/planned';
 import { isRunning, overlap, RUNNING_LIMIT, type Entry } from '../time/entry';
@@ -12,6 +12,12 @@ export interface PersonDay {
   entries: Entry[];
   onLeave: boolean;
 }
+
+/** A queue at the door, or a coat to hang up, makes nobody late. */
+const GRACE = 5 * MINUTE;
+
+const lateBy = ({ start }: PlannedShift, arrival: Seconds) =>
+  arrival - start > GRACE ? arrival - start : 0;
 
 /** Null for someone who neither works nor is on leave today. */
 export function presenceOf(
@@ -42,7 +48,7 @@ export function presenceOf(
       shift: shift
         ? { name: shift.name, start: toInstant(shift.start), end: toInstant(shift.end) }
         : null,
-      lateSeconds: shift && arrival ? Math.max(0, arrival - shift.start) : 0,
+      lateSeconds: shift && arrival ? lateBy(shift, arrival) : 0,
     };
   }
 
@@ -58,7 +64,7 @@ export function presenceOf(
       current,
     );
   if (unfinished && !arrivalFor(unfinished))
-    return show(unfinished.start < wholeMinute(now) ? 'late' : 'due', unfinished);
+    return show(lateBy(unfinished, wholeMinute(now)) > 0 ? 'late' : 'due', unfinished);
 
   const shift = unfinished ?? todays.at(-1);
   const last =

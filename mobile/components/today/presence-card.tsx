@@ -1,4 +1,4 @@
-import { MINUTE, type Presence } from '@tallyshift/core';
+import type { Presence } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, StatusPill, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
@@ -25,7 +25,7 @@ export function PresenceCard({ person, onPress }: { person: Presence; onPress: (
             <Text variant="detail" color="muted" style={styles.yielding}>
               {showPlannedShift(shift, zone)}
             </Text>
-            {status !== 'late' && lateSeconds >= MINUTE && (
+            {status !== 'late' && lateSeconds > 0 && (
               <Text variant="detail" color="warning">{`${showDuration(lateSeconds)} late`}</Text>
             )}
           </View>
