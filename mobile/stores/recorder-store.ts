@@ -15,4 +15,4 @@ export const openRecorderStore = ({ plain }: DeviceStorage) =>
   keptStore<{ setup: RecorderSetup | null }>(plain, 'door.setup.v1', { setup: null });
 
 export const createDeskStore = (company: Roster['company']) =>
-  createStore<DeskState>(() => ({ company, notice: null, waiting: 0, online: true }));
+  createStore<DeskState>(() => ({ company, notice: null, waiting: 0, link: 'online' }));

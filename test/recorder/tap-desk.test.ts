@@ -51,7 +51,7 @@ async function startDesk() {
     while (!holds()) await new Promise((resolve) => (changed = resolve));
   }
   const quit = desk.open();
-  await until(() => 'online' in state && 'waiting' in state);
+  await until(() => 'link' in state && 'waiting' in state);
 
   return {
     state,
@@ -130,7 +130,7 @@ describe('offline', () => {
 
     backend.clock.set(bakery.at('17:00'));
     const desk = await startDesk();
-    expect(desk.state).toMatchObject({ waiting: 1, online: false });
+    expect(desk.state).toMatchObject({ waiting: 1, link: 'offline' });
     await desk.tap();
     expect([...before.shown, ...desk.shown]).toEqual(['Ana – Saved', 'Ana – Saved']);
     expect(desk.state.waiting).toBe(2);

@@ -169,3 +169,34 @@ test('the owner sees when a recorder was last heard, revokes it and resets the P
   await screen.findByText('PIN changed');
   await expect(bakery.addRecorder()).rejects.toMatchObject({ code: 'wrong_pin' });
 });
+
+test('with Time switched off it says so, and keeps taps until Time is on again', async () => {
+  const { bakery, door, tap, entries } = await runningRecorder();
+  const switchTime = (time) =>
+    bakery.owner.api.changeCompany({ id: bakery.company.id, modules: { time } });
+  await switchTime(false);
+  await tap();
+  expect(await screen.findByText('Time is switched off, 1 waiting')).toBeVisible();
+
+  await switchTime(true);
+  await door.wait(5_000);
+  expect(screen.queryByText(/switched off/)).toBeNull();
+  expect(await entries()).toHaveLength(1);
+});
+
+test('in a zone that the device does not know, it says so and still takes taps', async () => {
+  const { backend, bakery } = await fakeBakery();
+  const ana = await bakery.hire('Ana');
+  const wire = async (request) => {
+    const reply = await backend.wire(request);
+    if (!request.path.endsWith('/roster')) return reply;
+    const company = { ...bakery.company, timeZone: 'Mars/Olympus_Mons' };
+    return { ...reply, body: { ...Object(reply.body), company } };
+  };
+  const door = await launch({ ...backend, wire }, { as: bakery.owner, at: '/recorder-setup' });
+  await fill('PIN', RECORDER_PIN);
+  await press('Start recorder');
+  expect(await screen.findByText('Update this device')).toBeVisible();
+  await door.radio.receive(bakery.tokenOf(ana));
+  expect(await screen.findByText('Ana – Started')).toBeVisible();
+});

@@ -3,16 +3,18 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { GlyphButton, Icon, PageTitle, Text } from '@/components/ui';
-import { heroGradient, radius, sizes, space } from '@/constants/theme';
+import { knowsZone, UnknownZone } from '@/components/time/unknown-zone';
+import { GlyphButton, PageTitle, Text } from '@/components/ui';
+import { heroGradient, sizes, space } from '@/constants/theme';
 import { useNoticeSound } from '@/hooks/use-notice-sound';
-import { SchemeContext, usePalette } from '@/hooks/use-palette';
+import { SchemeContext } from '@/hooks/use-palette';
 import { useScreenOn } from '@/hooks/use-screen-on';
 import { useTapDesk } from '@/hooks/use-tap-desk';
 import type { RecorderSetup } from '@/stores/recorder-store';
 import { DoorClock } from './door-clock';
 import { ExitSheet } from './exit-sheet';
 import { NoticeCover } from './notice-cover';
+import { QueueBadge } from './queue-badge';
 import { TapTarget } from './tap-target';
 
 /** With nothing to go back to, Android's Back would close the app. */
@@ -22,24 +24,8 @@ function swallowBack() {
   return () => listener.remove();
 }
 
-function QueueBadge({ waiting, online }: { waiting: number; online: boolean }) {
-  const palette = usePalette();
-  if (online && waiting === 0) return null;
-  const tone = waiting > 0 ? 'warning' : 'neutral';
-  return (
-    <SafeAreaView edges={['bottom']} style={styles.foot}>
-      <View style={[styles.badge, { backgroundColor: palette[`${tone}Tint`] }]}>
-        <Icon name={online ? 'cloud-upload' : 'cloud-off'} color={tone} />
-        <Text variant="heading" color={tone} tabular>
-          {waiting > 0 ? `${waiting} waiting` : 'Offline, taps are saved'}
-        </Text>
-      </View>
-    </SafeAreaView>
-  );
-}
-
 export function Kiosk({ setup, token }: { setup: RecorderSetup; token: string }) {
-  const { company, notice, waiting, online, readCode } = useTapDesk(setup, token);
+  const { company, notice, waiting, link, readCode } = useTapDesk(setup, token);
   const { width, height } = useWindowDimensions();
   const [leaving, setLeaving] = useState(false);
   useNoticeSound(notice);
@@ -69,12 +55,16 @@ export function Kiosk({ setup, token }: { setup: RecorderSetup; token: string })
             />
           </View>
           <View style={[styles.stage, width > height && styles.sideBySide]}>
-            <DoorClock timeZone={company.timeZone} />
+            {knowsZone(company.timeZone) ? (
+              <DoorClock timeZone={company.timeZone} />
+            ) : (
+              <UnknownZone zone={company.timeZone} />
+            )}
             <TapTarget withCamera={setup.camera} onCode={readCode} />
           </View>
         </SafeAreaView>
         {notice && <NoticeCover {...notice} />}
-        <QueueBadge waiting={waiting} online={online} />
+        <QueueBadge waiting={waiting} link={link} />
       </LinearGradient>
       {leaving && !notice && <ExitSheet waiting={waiting} onClose={() => setLeaving(false)} />}
     </SchemeContext>
@@ -93,13 +83,4 @@ const styles = StyleSheet.create({
     paddingBottom: sizes.target + space.lg,
   },
   sideBySide: { flexDirection: 'row' },
-  foot: { position: 'absolute', bottom: space.lg, alignSelf: 'center' },
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.round,
-  },
 });

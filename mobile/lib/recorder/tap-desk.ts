@@ -32,7 +32,8 @@ export interface DeskState {
   company: Roster['company'];
   notice: DoorNotice | null;
   waiting: number;
-  online: boolean;
+  /** `module-off`: the server answers, but the owner has switched the Time module off. */
+  link: 'online' | 'offline' | 'module-off';
 }
 
 interface DeskParts {
@@ -59,17 +60,20 @@ export function createTapDesk({ companyId, storage, client, now, newId, report }
   const check = loadTokenCheck(storage, companyId);
   const visitors = new Map<string, Visitor>();
   let lastShown: DoorNotice | undefined;
-  let online = true;
+  let link: DeskState['link'] = 'online';
 
   function show(notice: DoorNotice) {
     lastShown = notice;
     report({ notice });
   }
 
-  function setOnline(reached: boolean) {
-    online = reached;
-    report({ online });
+  function setLink(found: DeskState['link']) {
+    link = found;
+    report({ link });
   }
+
+  const noteFailure = ({ code }: { code?: string }) =>
+    setLink(code === 'module_off' ? 'module-off' : 'offline');
 
   async function countWaiting() {
     const stored = await queue.size();
@@ -78,9 +82,9 @@ export function createTapDesk({ companyId, storage, client, now, newId, report }
   }
 
   const refreshRoster = oneAtATime(async () => {
-    const roster = await client.getRoster().catch(() => null);
-    setOnline(roster !== null);
+    const roster = await client.getRoster().catch(noteFailure);
     if (!roster) return;
+    setLink('online');
     report({ company: roster.company });
     await (await check).learn(roster);
   });
@@ -89,7 +93,7 @@ export function createTapDesk({ companyId, storage, client, now, newId, report }
     const visitor = visitors.get(tap.tapId);
     const queued = !visitor || visitor.saved !== undefined;
     const answer = await client.sendTap({ ...tap, queued });
-    setOnline(true);
+    setLink('online');
     if (!visitor) return;
 
     visitor.answer = answer;
@@ -100,16 +104,14 @@ export function createTapDesk({ companyId, storage, client, now, newId, report }
     if (answer.result === 'refused' && !queued) await client.sendTap({ ...tap, queued: true });
   }
 
-  const sendQueue = oneAtATime(async () => {
-    try {
-      await queue.drain(deliver, ({ tapId }) => {
+  const sendQueue = oneAtATime(() =>
+    queue
+      .drain(deliver, ({ tapId }) => {
         visitors.delete(tapId);
         void countWaiting();
-      });
-    } catch {
-      setOnline(false);
-    }
-  });
+      })
+      .catch(noteFailure),
+  );
 
   async function judge(token: string) {
     const known = await check;
@@ -150,7 +152,10 @@ export function createTapDesk({ companyId, storage, client, now, newId, report }
     void Promise.all([countWaiting(), refreshRoster(), sendQueue()]);
     const timers = [
       setInterval(refreshRoster, ROSTER_MS),
-      setInterval(() => void Promise.all([sendQueue(), online || refreshRoster()]), RETRY_MS),
+      setInterval(
+        () => void Promise.all([sendQueue(), link === 'online' || refreshRoster()]),
+        RETRY_MS,
+      ),
     ];
     return () => timers.forEach(clearInterval);
   }
