@@ -1,8 +1,8 @@
-import { openEntry } from '@/components/time/entry-card';
 import { ChangeLine } from '@/components/time/entry-history';
 import { BlankState, Card, PagedList, Screen, Text } from '@/components/ui';
 import { useDeletions } from '@/hooks/use-entries';
 import { useRouteSelection } from '@/hooks/use-route-selection';
+import { openEntry } from '@/lib/time/entry-routes';
 
 export default function DeletedEntriesPage() {
   const { selection, words } = useRouteSelection();

@@ -1,4 +1,4 @@
-import { readTimes, type IsoDate, type TimeEntry } from '@tallyshift/core';
+import { readTimes, type EntryWithPlan, type IsoDate } from '@tallyshift/core';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showBanner } from '@/components/ui';
@@ -13,6 +13,7 @@ import {
   blankEntryForm,
   entryFormSchema,
   filledEntryForm,
+  plannedEnding,
   timesSoFar,
   type EntryFormValues,
 } from '@/lib/time/entry-form';
@@ -35,16 +36,18 @@ export function useWithdrawal(id: string) {
   });
 }
 
-export function useCorrectionForm(date: IsoDate, entry?: TimeEntry) {
-  const { api } = useServices();
+export function useCorrectionForm(date: IsoDate, entry?: EntryWithPlan) {
+  const { api, now } = useServices();
   const { staff, company } = useMember();
   const zone = company.timeZone;
   const [stored] = useState(() => entry && readTimes(entry));
   const defaults: EntryFormValues = stored
     ? {
         ...filledEntryForm(staff.id, stored, zone),
-        open: false,
-        editReason: stored.end ? '' : 'I forgot to tap out',
+        ...(entry?.end === null && {
+          ...plannedEnding(entry, zone, now() / 1000),
+          editReason: 'I forgot to clock out',
+        }),
       }
     : blankEntryForm(date, staff.id);
 

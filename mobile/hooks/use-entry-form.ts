@@ -1,4 +1,4 @@
-import { readTimes, reasonField, type TimeEntry } from '@tallyshift/core';
+import { readTimes, reasonField, type EntryWithPlan } from '@tallyshift/core';
 import { useState } from 'react';
 import * as z from '@tallyshift/core/zod';
 import { showBanner } from '@/components/ui';
@@ -8,30 +8,23 @@ import {
   blankEntryForm,
   entryFormSchema,
   filledEntryForm,
+  plannedEnding,
   timesSoFar,
 } from '@/lib/time/entry-form';
+import type { EditorParams } from '@/lib/time/entry-routes';
+import { FORGOT_TO_CLOCK_OUT } from '@/lib/time/entry-words';
 import { useToday } from './use-now';
 import { useSavingForm } from './use-saving-form';
 import { useServices } from './use-services';
 import { useMember } from './use-standing';
 
-export type EditorParams = {
-  staffId?: string;
-  date?: string;
-  start?: string;
-  /** What to offer for a missing clock-out. */
-  end?: string;
-  /** An item of Needs review that saving takes off the list. */
-  settles?: string;
-};
-
 export type EntryForm = ReturnType<typeof useEntryForm>;
 
 export function useEntryForm(
-  { staffId, date, start, end = '', settles }: EditorParams,
-  entry?: TimeEntry,
+  { staffId, date, start, settles }: EditorParams,
+  entry?: EntryWithPlan,
 ) {
-  const { api } = useServices();
+  const { api, now } = useServices();
   const zone = useMember().company.timeZone;
   const today = useToday();
   // What the user's changes are measured against, even if a tap changes the entry meanwhile.
@@ -42,13 +35,16 @@ export function useEntryForm(
     defaults: stored
       ? {
           ...filledEntryForm(stored.staffId, stored, zone),
-          ...(stored.missingClockOut && { open: false, end }),
+          ...(entry?.missingClockOut && {
+            ...plannedEnding(entry, zone, now() / 1000),
+            editReason: FORGOT_TO_CLOCK_OUT,
+          }),
         }
       : blankEntryForm(date ?? today, staffId, start),
     async save(typed, newId, { superseded }) {
       await (stored
         ? saveEntryEdit(api, stored.id, [stored, ...superseded.map(({ times }) => times)], typed)
-        : saveNewEntry(api, newId, typed));
+        : saveNewEntry(api, newId, typed, superseded));
       if (settles) await api.dismissReviewItem({ params: { id: settles } });
     },
     onSaved() {

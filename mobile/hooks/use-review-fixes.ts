@@ -9,7 +9,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showBanner } from '@/components/ui';
 import { CallFailure } from '@/lib/api/failure';
-import { moveAddedTap, workAroundQuery, type WorkAround } from '@/lib/review-api';
+import { amendAddedTap, workAroundQuery, type WorkAround } from '@/lib/review-api';
 import { asRuleEntry, foreseeTap } from '@/lib/review/foresee-tap';
 import { missedTapSchema, proposeTap, typedMoment } from '@/lib/review/missed-tap-form';
 import { useSavingForm } from './use-saving-form';
@@ -49,7 +49,7 @@ export function useMissedTapForm(item: PersonItem, work: WorkAround, onSaved: ()
     async save({ at, reason }, id, { superseded }) {
       const body = { id, staffId: item.staffId, at: toInstant(at), reason };
       const added = await api.addMissedTap({ body });
-      if (superseded.length > 0) await moveAddedTap(api, added, at, reason);
+      if (superseded.length > 0) await amendAddedTap(api, added, at, reason);
       // An entry's item goes once the entry is right. Nothing tells the server that of a tap.
       if (item.tap) await api.dismissReviewItem({ params: { id: item.id } });
     },

@@ -13,6 +13,7 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { allPages } from './api/all-pages';
 import type { Api } from './api/client';
 import { BY_CURSOR } from './api/cursor-paging';
+import { lacksReason } from './time-api';
 import type { TimeSelection } from './time/period-choice';
 
 export const reviewItemsQuery = (api: Api, selection: Partial<TimeSelection>) =>
@@ -51,8 +52,8 @@ export const workAroundQuery = (api: Api, staffId: string, date: IsoDate) =>
     meta: { transient: true },
   });
 
-/** A tap cannot be taken back. If an earlier try added it at another time, its entry is edited. */
-export async function moveAddedTap(
+/** A tap cannot be taken back. If an earlier try gave it another time or reason, its entry is edited. */
+export async function amendAddedTap(
   api: Api,
   { entryId, result }: TapAnswer,
   at: Seconds,
@@ -62,6 +63,7 @@ export async function moveAddedTap(
   const params = { id: entryId };
   const side = result === 'started' ? 'start' : 'end';
   const wanted = toInstant(wholeMinute(at));
-  if ((await api.getEntry({ params }))[side] !== wanted)
+  const moved = (await api.getEntry({ params }))[side] !== wanted;
+  if (moved || (await lacksReason(api, entryId, editReason)))
     await api.editEntry({ params, body: { [side]: wanted, editReason } });
 }

@@ -48,16 +48,29 @@ export async function saveEntryEdit(api: Api, id: string, stored: EntryTimes[], 
   await api.editEntry({ params: { id }, body: { ...changes, editReason } });
 }
 
+/** Whether an entry's last change was kept with another reason than this one. */
+export async function lacksReason(api: Api, id: string, reason?: string) {
+  if (!reason) return false;
+  return (await api.getEntryHistory({ params: { id } })).items.at(-1)?.reason !== reason;
+}
+
 /** A try whose answer was lost may have been stored, and the form changed since. The form wins. */
-export async function saveNewEntry(api: Api, id: string, typed: TypedEntry) {
+export async function saveNewEntry(
+  api: Api,
+  id: string,
+  typed: TypedEntry,
+  superseded: TypedEntry[],
+) {
   const { times, ...rest } = typed;
   const saved = await api.createEntry({ body: { id, ...rest, ...showTimes(times) } });
   if (saved.staffId !== typed.staffId) {
     const message = `An earlier try already saved this entry for ${saved.staffName}. Delete it if that is wrong.`;
     throw new CallFailure(409, { code: 'id_in_use', message, fields: { staffId: message } });
   }
+  if (superseded.length === 0) return;
   const stored = readTimes(saved);
-  if (Object.keys(changedTimes(stored, times)).length > 0)
+  const moved = Object.keys(changedTimes(stored, times)).length > 0;
+  if (moved || (await lacksReason(api, id, typed.editReason)))
     await saveEntryEdit(api, id, [stored], typed);
 }
 

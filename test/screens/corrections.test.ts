@@ -20,14 +20,14 @@ test('a forgotten tap is asked for from the entry, which stays as it is', async 
   const end = bakery.at('17:00');
   backend.clock.set(bakery.at('2026-03-03 08:00'));
   await launch(backend, { as: ana, at: `/entry/${entryId}` });
-  await press('I forgot to tap out');
+  await press('I forgot to clock out');
   await pick(/^End time/, '17:00');
   await fill('What happened?', 'I ran for the bus');
   await press('Send request');
 
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
   expect(screen.getByText('Missing clock-out')).toBeOnTheScreen();
-  expect(screen.queryByText('I forgot to tap out')).toBeNull();
+  expect(screen.queryByText('I forgot to clock out')).toBeNull();
   expect(await requests()).toMatchObject([{ entryId, wanted: { end }, note: 'I ran for the bus' }]);
 });
 

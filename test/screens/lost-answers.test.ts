@@ -146,3 +146,23 @@ test.each([
   await screen.findByText('Tap your phone');
   expect((await bakery.owner.api.listRecorders()).items).toHaveLength(1);
 });
+
+test.each(['new', 'edited'])('a %s entry takes the reason that was retyped', async (kind) => {
+  const { backend, bakery } = await fakeBakery();
+  const bob = await bakery.add('Bob');
+  const query =
+    kind === 'new'
+      ? `staffId=${bob.id}&start=09:00`
+      : `id=${(await bakery.typeEntry(bob, '09:00', '17:00')).id}`;
+  const phone = await launch(backend, { as: bakery.owner, at: `/entry-editor?${query}` });
+  await pick(/^End time/, '15:00');
+  await fill(/^Reason/, 'Dentsit');
+  await pressUnanswered(phone, 'Save entry');
+  await fill(/^Reason/, 'Dentist');
+  await press('Save entry');
+
+  await screen.findByText('Entry saved');
+  const { api } = bakery.owner;
+  const [{ id }] = (await api.listEntries()).items;
+  expect((await api.getEntryHistory({ id })).items.at(-1)?.reason).toBe('Dentist');
+});

@@ -11,6 +11,7 @@ import { PersonChip } from '@/components/time/person-choice';
 import { PresenceBoard } from '@/components/today/presence-board';
 import { AddButton, Button, Segments } from '@/components/ui';
 import { useTimeFilter } from '@/hooks/use-time-filter';
+import { openEntryEditor } from '@/lib/time/entry-routes';
 
 const VIEWS = [
   { value: 'today', label: 'Today' },
@@ -27,11 +28,7 @@ export default function TimeTab() {
       <PersonChip filter={filter} />
     </PeriodFilter>
   );
-  const addEntry = () =>
-    router.push({
-      pathname: '/entry-editor',
-      params: { staffId: selection.staffId, date: dateOnShow },
-    });
+  const addEntry = () => openEntryEditor({ staffId: selection.staffId, date: dateOnShow });
   const showEntriesOf = (staffId: string) => {
     filter.setStaffId(staffId);
     setView('entries');

@@ -1,10 +1,10 @@
 import type { IsoDate } from '@tallyshift/core';
 import { router } from 'expo-router';
-import { openEntry } from '@/components/time/entry-card';
 import { Icon, Notice, Row, RowGroup } from '@/components/ui';
 import { useMember } from '@/hooks/use-standing';
 import type { LooseEnds } from '@/lib/closing-api';
 import { showCount, showMoment, showPeriod } from '@/lib/display';
+import { openEntry } from '@/lib/time/entry-routes';
 
 export function LooseEndRows({ ends, to }: { ends: LooseEnds; to: IsoDate }) {
   const zone = useMember().company.timeZone;

@@ -1,13 +1,13 @@
 import type { CorrectionRequest } from '@tallyshift/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openEntry } from '@/components/time/entry-card';
 import { TimesChange } from '@/components/time/times-change';
 import { Button, Card, ConfirmationSheet, Notice, StatusPill, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useWithdrawal } from '@/hooks/use-corrections';
 import { useMember } from '@/hooks/use-standing';
 import { showDate } from '@/lib/display';
+import { openEntry } from '@/lib/time/entry-routes';
 
 const LOOKS = {
   pending: { label: 'Pending', tone: 'accent' },

@@ -1,11 +1,11 @@
-import type { IsoDate, TimeEntry } from '@tallyshift/core';
+import type { IsoDate, EntryWithPlan } from '@tallyshift/core';
 import { BreakFields } from '@/components/time/break-fields';
 import { SpanFields } from '@/components/time/span-fields';
 import { FormEnd, TextField } from '@/components/ui';
 import { useCorrectionForm } from '@/hooks/use-corrections';
 import { useToday } from '@/hooks/use-now';
 
-export function CorrectionForm({ date, entry }: { date?: IsoDate; entry?: TimeEntry }) {
+export function CorrectionForm({ date, entry }: { date?: IsoDate; entry?: EntryWithPlan }) {
   const today = useToday();
   const form = useCorrectionForm(date ?? today, entry);
   return (

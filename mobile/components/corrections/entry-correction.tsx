@@ -15,7 +15,7 @@ export function EntryCorrection({ entry: { id, end } }: { entry: TimeEntry }) {
       <Row
         icon="edit-note"
         tone="accent"
-        label={end ? 'Ask for a correction' : 'I forgot to tap out'}
+        label={end ? 'Ask for a correction' : 'I forgot to clock out'}
         onPress={() => router.push({ pathname: '/ask-correction', params: { id } })}
       />
     </RowGroup>

@@ -3,7 +3,7 @@ import { Avatar, Caption, Card, StatusPill, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { showCount, showHours, showMoney } from '@/lib/display';
 import type { ReportWithPlan } from '@/lib/reports-api';
-import { columnsWithPlan, showOverPlan } from '@/lib/reports/report-columns';
+import { columnsWithPlan, showPlan } from '@/lib/reports/report-columns';
 
 interface Props {
   report: ReportWithPlan;
@@ -25,8 +25,7 @@ export function FiguresCard({ report, person, onPress }: Props) {
   const { name, pay, workedHours, overtimeHours, unpaidBreakHours, paidOffDays } = person;
   const details = [
     `${showHours(workedHours)} worked`,
-    person.plannedHours > 0 &&
-      `${showHours(person.plannedHours)} planned (${showOverPlan(person.overPlanHours)})`,
+    person.plannedHours > 0 && showPlan(person),
     overtimeHours > 0 && `${showHours(overtimeHours)} overtime`,
     unpaidBreakHours > 0 && `${showHours(unpaidBreakHours)} unpaid breaks`,
     paidOffDays > 0 && `${showCount(paidOffDays, 'paid day')} off`,

@@ -4,16 +4,13 @@ import { Card, Text } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { showHours } from '@/lib/display';
-import { showOverPlan } from '@/lib/reports/report-columns';
+import { hoursAhead, showOverPlan } from '@/lib/reports/report-columns';
 
-interface Props extends WorkedAndPlanned {
-  /** Planned hours that lie ahead are no shortfall. */
-  unfinished: boolean;
-}
-
-export function PlanMeter({ workedHours, plannedHours, overPlanHours, unfinished }: Props) {
+export function PlanMeter({ totals }: { totals: WorkedAndPlanned }) {
+  const { workedHours, plannedHours, overPlanHours } = totals;
   const { brand, raised } = usePalette();
   if (plannedHours === 0) return null;
+  const ahead = hoursAhead(totals);
   const share = Math.min(1, workedHours / plannedHours);
   return (
     <Card aria-label="Planned against worked" style={styles.card}>
@@ -21,10 +18,8 @@ export function PlanMeter({ workedHours, plannedHours, overPlanHours, unfinished
         <Text variant="label" tabular>
           {`${showHours(workedHours)} of ${showHours(plannedHours)} planned`}
         </Text>
-        <Text variant="label" color={overPlanHours > 0 ? 'accent' : 'muted'} tabular>
-          {unfinished && overPlanHours < 0
-            ? `${showHours(-overPlanHours)} to go`
-            : showOverPlan(overPlanHours)}
+        <Text variant="label" color={ahead === 0 && overPlanHours > 0 ? 'accent' : 'muted'} tabular>
+          {ahead > 0 ? `${showHours(ahead)} to go` : showOverPlan(overPlanHours)}
         </Text>
       </View>
       <View style={[styles.bar, { backgroundColor: raised }]}>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BlankState, Loaded } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useToday } from '@/hooks/use-now';
 import type { useReportWithPlan } from '@/hooks/use-report';
 import { useWideWindow } from '@/hooks/use-wide-window';
 import type { TimeSelection } from '@/lib/time/period-choice';
@@ -21,7 +20,6 @@ export function ReportBody({
   /** Further actions, after the export. */
   children?: ReactNode;
 }) {
-  const today = useToday();
   const wide = useWideWindow();
   return (
     <Loaded query={query}>
@@ -35,7 +33,7 @@ export function ReportBody({
         ) : (
           <>
             <ReportSummary report={report} />
-            <PlanMeter {...report.totals} unfinished={selection.to >= today} />
+            <PlanMeter totals={report.totals} />
             <View style={[styles.actions, wide && styles.sideBySide]}>
               <ExportButton selection={selection} />
               {children}

@@ -1,12 +1,11 @@
 import { localTime, readTimes, RUNNING_LIMIT, toSeconds } from '@tallyshift/core';
-import { router } from 'expo-router';
 import { Button, RowGroup, Text } from '@/components/ui';
-import type { EditorParams } from '@/hooks/use-entry-form';
 import type { PersonItem } from '@/hooks/use-review-fixes';
 import { useMember } from '@/hooks/use-standing';
 import { showMoment } from '@/lib/display';
 import type { WorkAround } from '@/lib/review-api';
-import { TimesRow } from './missed-tap';
+import { openEntryEditor, type EditorParams } from '@/lib/time/entry-routes';
+import { TimesRow } from './times-row';
 
 /** The entries near an uncounted tap. Saving one of them, or a new one, settles the tap. */
 export function DayAroundTap({
@@ -25,9 +24,9 @@ export function DayAroundTap({
     .filter(
       ({ start, end }) => start - RUNNING_LIMIT <= seen && seen <= (end ?? start) + RUNNING_LIMIT,
     );
-  const edit = (params: EditorParams & { id?: string }) => {
+  const edit = (params: EditorParams) => {
     onLeave();
-    router.push({ pathname: '/entry-editor', params: { ...params, settles: item.id } });
+    openEntryEditor({ ...params, settles: item.id });
   };
   return (
     <>

@@ -1,33 +1,15 @@
-import { workedSeconds, type EntryTimes } from '@tallyshift/core';
 import {
   DateField,
   FieldPair,
   FormEnd,
   Notice,
-  Row,
   RowGroup,
-  StatusPill,
   TextField,
   TimeField,
 } from '@/components/ui';
 import { useMissedTapForm, type PersonItem } from '@/hooks/use-review-fixes';
-import { useMember } from '@/hooks/use-standing';
-import { showDateAt, showDuration } from '@/lib/display';
 import type { WorkAround } from '@/lib/review-api';
-import { showSpan } from '@/lib/time/entry-words';
-
-export function TimesRow({ times, onPress }: { times: EntryTimes; onPress?: () => void }) {
-  const zone = useMember().company.timeZone;
-  const day = showDateAt(times.start, zone, 'day');
-  return (
-    <Row
-      label={showSpan(times, zone)}
-      detail={times.end ? `${day} · ${showDuration(workedSeconds(times))}` : day}
-      trailing={!times.end && <StatusPill tone="warning" label="No end" />}
-      onPress={onPress}
-    />
-  );
-}
+import { TimesRow } from './times-row';
 
 export function MissedTapFields({
   item,

@@ -1,13 +1,12 @@
-import { localTime, readTimes, toSeconds, type ReviewItem } from '@tallyshift/core';
-import { router } from 'expo-router';
+import { readTimes, type ReviewItem } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
-import { openEntry } from '@/components/time/entry-card';
 import { TimesChange } from '@/components/time/times-change';
 import { Button, Card, StatusPill, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useMember } from '@/hooks/use-standing';
 import { showDate, showDuration } from '@/lib/display';
 import { explainItem, KIND_WORDS } from '@/lib/review/review-words';
+import { openEntry, openEntryEditor } from '@/lib/time/entry-routes';
 import { showSpan } from '@/lib/time/entry-words';
 import { CorrectionAnswer } from './correction-answer';
 import type { Fix } from './fix-sheet';
@@ -18,20 +17,18 @@ interface Props {
 }
 
 /** The likeliest comes first. */
-function actionsFor(
-  { item: { kind, staffId, entry, tap, change, plannedEnd }, onFix }: Props,
-  zone: string,
-) {
+function actionsFor({ item: { kind, staffId, entry, tap, change }, onFix }: Props) {
   const opens = (fix: Fix, label: string) => ({ label, onPress: () => onFix(fix) });
   const dismiss = opens('dismiss', 'Dismiss');
   const addTap = opens('tap', 'Add a missed tap');
   if (change) return [{ label: 'Open entry', onPress: () => openEntry(change.entryId) }, dismiss];
   if (tap) return staffId ? [addTap, opens('day', 'Check the day'), dismiss] : [dismiss];
   if (!entry) return [dismiss];
-  const end =
-    plannedEnd && plannedEnd > entry.start ? localTime(toSeconds(plannedEnd), zone) : undefined;
-  const edit = () => router.push({ pathname: '/entry-editor', params: { id: entry.id, end } });
-  return [addTap, { label: 'Edit entry', onPress: edit }, dismiss];
+  return [
+    addTap,
+    { label: 'Edit entry', onPress: () => openEntryEditor({ id: entry.id }) },
+    dismiss,
+  ];
 }
 
 export function ReviewCard({ item, onFix }: Props) {
@@ -39,7 +36,7 @@ export function ReviewCard({ item, onFix }: Props) {
   const { kind, entry, change, correction } = item;
   const { label, tone } = KIND_WORDS[kind];
   const name = item.staffName ?? 'Unknown phone';
-  const actions = actionsFor({ item, onFix }, zone);
+  const actions = actionsFor({ item, onFix });
   return (
     <Card aria-label={`${label}: ${name}`}>
       <View style={styles.head}>

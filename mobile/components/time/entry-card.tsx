@@ -1,14 +1,12 @@
 import { readTimes, type TimeEntry } from '@tallyshift/core';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useMember } from '@/hooks/use-standing';
 import { showDuration } from '@/lib/display';
+import { openEntry } from '@/lib/time/entry-routes';
 import { showSpan } from '@/lib/time/entry-words';
 import { Mark, OpenEntryPill, originOf } from './entry-marks';
-
-export const openEntry = (id: string) => router.push({ pathname: '/entry/[id]', params: { id } });
 
 /** `own` leaves the person out, for a list that is all the reader's. */
 export function EntryCard({ entry, own }: { entry: TimeEntry; own?: boolean }) {

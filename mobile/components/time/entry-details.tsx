@@ -1,31 +1,23 @@
-import { isLocked, readTimes, type EntryChange, type TimeEntry } from '@tallyshift/core';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { isLocked, readTimes, type EntryChange, type EntryWithPlan } from '@tallyshift/core';
 import { EntryCorrection } from '@/components/corrections/entry-correction';
-import {
-  Button,
-  FailureNotice,
-  Notice,
-  Row,
-  RowGroup,
-  Sheet,
-  Text,
-  TextField,
-  Totals,
-} from '@/components/ui';
+import { Notice, Row, RowGroup, Totals } from '@/components/ui';
 import { useEntryDeletion } from '@/hooks/use-entry-form';
 import { useMember } from '@/hooks/use-standing';
-import { showDuration, showMoment } from '@/lib/display';
+import { showDuration, showMoment, showTimeAt } from '@/lib/display';
 import { mayOpen } from '@/lib/route-access';
 import { breakName, showSpan, sourceOf } from '@/lib/time/entry-words';
+import { EntryActions } from './entry-actions';
 
-function Figures({ entry }: { entry: TimeEntry }) {
+function Figures({ entry, zone }: { entry: EntryWithPlan; zone: string }) {
   if (entry.missingClockOut) {
+    const plan = entry.plannedEnd
+      ? ` The shift was planned to end at ${showTimeAt(entry.plannedEnd, zone)}.`
+      : '';
     return (
       <Notice
         tone="warning"
         title="Missing clock-out"
-        detail="This entry pays nothing until a manager gives it an end."
+        detail={`This entry pays nothing until it has an end.${plan}`}
       />
     );
   }
@@ -49,41 +41,13 @@ function Figures({ entry }: { entry: TimeEntry }) {
   );
 }
 
-function Corrections({ id }: { id: string }) {
-  const [deleting, setDeleting] = useState(false);
-  const form = useEntryDeletion(id);
-  const close = () => setDeleting(false);
-  return (
-    <>
-      <RowGroup>
-        <Row
-          icon="edit"
-          tone="accent"
-          label="Edit entry"
-          onPress={() => router.push({ pathname: '/entry-editor', params: { id } })}
-        />
-        <Row icon="delete" tone="danger" label="Delete entry" onPress={() => setDeleting(true)} />
-      </RowGroup>
-      <Sheet open={deleting} title="Delete this entry?" onClose={close}>
-        <Text color="muted">
-          Its hours leave every report. Its history stays, under Deleted entries.
-        </Text>
-        <TextField label="Reason" {...form.field('editReason')} />
-        <FailureNotice error={form.failure} onRetry={form.submit} />
-        <Button label="Delete" variant="danger" busy={form.saving} onPress={form.submit} />
-        <Button label="Cancel" variant="secondary" onPress={close} />
-      </Sheet>
-    </>
-  );
-}
-
-export function EntryDetails({ entry, history }: { entry: TimeEntry; history: EntryChange[] }) {
+export function EntryDetails({ entry, history }: { entry: EntryWithPlan; history: EntryChange[] }) {
   const member = useMember();
   const zone = member.company.timeZone;
   const locked = isLocked(member.company, entry.workDate);
   return (
     <>
-      <Figures entry={entry} />
+      <Figures entry={entry} zone={zone} />
       <RowGroup
         footnote={locked ? 'This day is locked, so the entry cannot be changed.' : undefined}
       >
@@ -119,7 +83,7 @@ export function EntryDetails({ entry, history }: { entry: TimeEntry; history: En
       </RowGroup>
       {!locked &&
         (mayOpen(member, 'entry-editor') ? (
-          <Corrections id={entry.id} />
+          <EntryActions id={entry.id} />
         ) : (
           <EntryCorrection entry={entry} />
         ))}

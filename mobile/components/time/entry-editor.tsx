@@ -1,12 +1,13 @@
-import type { TimeEntry } from '@tallyshift/core';
+import type { EntryWithPlan } from '@tallyshift/core';
 import { FormEnd, RowGroup, SwitchRow, Text, TextField } from '@/components/ui';
-import { useEntryForm, type EditorParams } from '@/hooks/use-entry-form';
+import { useEntryForm } from '@/hooks/use-entry-form';
 import { useMember } from '@/hooks/use-standing';
+import type { EditorParams } from '@/lib/time/entry-routes';
 import { BreakFields } from './break-fields';
 import { PersonField } from './person-choice';
 import { SpanFields } from './span-fields';
 
-export function EntryEditor({ params, entry }: { params: EditorParams; entry?: TimeEntry }) {
+export function EntryEditor({ params, entry }: { params: EditorParams; entry?: EntryWithPlan }) {
   const zone = useMember().company.timeZone;
   const form = useEntryForm(params, entry);
   const { field } = form;

@@ -1,11 +1,11 @@
-import type { TimeEntry } from '@tallyshift/core';
+import type { EntryWithPlan } from '@tallyshift/core';
 import type { ReactNode } from 'react';
 import { BlankState, Loaded, Screen, type ScreenOptions } from '@/components/ui';
 import { useEntryToEdit } from '@/hooks/use-entries';
 
 interface Props extends Pick<ScreenOptions, 'title' | 'back'> {
   id: string;
-  children: (entry: TimeEntry) => ReactNode;
+  children: (entry: EntryWithPlan) => ReactNode;
 }
 
 /** The screen of a form that starts from an entry. */

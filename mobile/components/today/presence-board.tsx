@@ -2,7 +2,6 @@ import type { Presence } from '@tallyshift/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NOBODY_FOUND } from '@/components/team/staff-list';
-import { openEntry } from '@/components/time/entry-card';
 import {
   BlankState,
   Caption,
@@ -16,6 +15,7 @@ import { space } from '@/constants/theme';
 import { usePresence } from '@/hooks/use-attendance';
 import { showNumber } from '@/lib/display';
 import { searchFor } from '@/lib/search';
+import { openEntry } from '@/lib/time/entry-routes';
 import { byPresence, PRESENCE_LOOKS } from '@/lib/time/presence-words';
 import { PresenceCard } from './presence-card';
 

@@ -30,6 +30,16 @@ export function reportColumns({ totals, people, currency }: Report): Column[] {
 export const showOverPlan = (hours: number) =>
   `${['−', '±', '+'][Math.sign(hours) + 1]}${showHours(Math.abs(hours))}`;
 
+/** The planned hours of the shifts that are not over. */
+export const hoursAhead = ({ plannedHours, dueHours }: WorkedAndPlanned) => plannedHours - dueHours;
+
+/** 37.5 h planned (+1.5 h so far) */
+export function showPlan(figures: WorkedAndPlanned) {
+  const planned = `${showHours(figures.plannedHours)} planned`;
+  if (figures.overPlanHours === 0) return planned;
+  return `${planned} (${showOverPlan(figures.overPlanHours)}${hoursAhead(figures) > 0 ? ' so far' : ''})`;
+}
+
 const PLAN_COLUMNS: Column<WorkedAndPlanned>[] = [
   { label: 'Planned', show: ({ plannedHours }) => showHours(plannedHours) },
   { label: 'Over plan', show: ({ overPlanHours }) => showOverPlan(overPlanHours) },

@@ -13,6 +13,7 @@ import {
   type Seconds,
 } from '@tallyshift/core';
 import * as z from '@tallyshift/core/zod';
+import { FORGOT_TO_CLOCK_OUT } from '../time/entry-words';
 import { asRuleEntry } from './foresee-tap';
 import { suggestTap, type WorkHabits } from './suggest-tap';
 
@@ -37,7 +38,7 @@ export function proposeTap(
   );
   return {
     at: past(likely),
-    reason: likely < toSeconds(entry.start) ? 'Forgot to clock in' : 'Forgot to clock out',
+    reason: likely < toSeconds(entry.start) ? 'Forgot to clock in' : FORGOT_TO_CLOCK_OUT,
   };
 }
 

@@ -10,10 +10,12 @@ import {
   showTimes,
   timeField,
   timesProblems,
+  toSeconds,
   wallClock,
   wholeMinute,
   type Break,
   type EntryTimes,
+  type EntryWithPlan,
   type IsoDate,
   type Seconds,
 } from '@tallyshift/core';
@@ -119,6 +121,12 @@ export function filledEntryForm(
       storedIndex,
     })),
   };
+}
+
+/** What turns an open entry's form into one that ends it. An end that lies ahead is not offered. */
+export function plannedEnding({ plannedEnd }: EntryWithPlan, zone: string, now: Seconds) {
+  const over = plannedEnd && toSeconds(plannedEnd) <= now;
+  return { open: false, end: over ? localTime(toSeconds(plannedEnd), zone) : '' };
 }
 
 /** The times as far as they are typed, for the figures that follow the typing. */

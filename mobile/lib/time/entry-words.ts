@@ -25,6 +25,8 @@ export const showWholeEntry = (times: EntryTimes, zone: string) =>
 
 export const breakName = ({ paid }: { paid: boolean }) => (paid ? 'Paid break' : 'Unpaid break');
 
+export const FORGOT_TO_CLOCK_OUT = 'Forgot to clock out';
+
 const VIA_WORDS = {
   nfc: 'Tapped by NFC',
   qr: 'Tapped by QR code',
