@@ -1,6 +1,7 @@
 import { ReportBody } from '@/components/reports/report-body';
 import { PeriodFilter } from '@/components/time/period-filter';
-import { Notice, Screen } from '@/components/ui';
+import { UnpaidShifts } from '@/components/time/unpaid-shifts';
+import { Screen } from '@/components/ui';
 import { useReportWithPlan } from '@/hooks/use-report';
 import { useMember } from '@/hooks/use-standing';
 import { useTimeFilter } from '@/hooks/use-time-filter';
@@ -13,13 +14,7 @@ export default function MyReportPage() {
   return (
     <Screen title="My report" back="/">
       <PeriodFilter filter={filter} />
-      {missing > 0 && (
-        <Notice
-          tone="warning"
-          title="Missing clock-out"
-          detail={`This leaves out ${showCount(missing, 'shift')} until a manager adds the end.`}
-        />
-      )}
+      {missing > 0 && <UnpaidShifts selection={filter.selection} count={missing} />}
       <ReportBody query={query} selection={filter.selection} />
     </Screen>
   );

@@ -8,15 +8,23 @@ import { useRouteSelection } from '@/hooks/use-route-selection';
 
 export default function NeedsReviewPage() {
   const { selection, words } = useRouteSelection();
+  const query = useReviewItems(selection);
+  const asked = new Set(
+    query.data?.pages.flatMap(({ items }) => items.map((item) => item.correction?.entryId)),
+  );
   const [fixing, setFixing] = useState<{ fix: Fix; item: ReviewItem }>();
   return (
     <Screen title="Needs review" subtitle={words} back="/time" scroll={false}>
       <PagedList
-        query={useReviewItems(selection)}
+        query={query}
         toRows={(items) => items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
-          <ReviewCard item={item} onFix={(fix) => setFixing({ fix, item })} />
+          <ReviewCard
+            item={item}
+            asked={asked.has(item.id)}
+            onFix={(fix) => setFixing({ fix, item })}
+          />
         )}
         blank={
           <BlankState

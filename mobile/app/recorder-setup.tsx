@@ -16,7 +16,7 @@ export default function SetUpRecorder() {
     >
       <Text color="muted">
         Leave this device at the entrance, and staff clock in and out by holding their phone to it.
-        You are signed out here, so nobody can reach your account from it.
+        Starting signs you out here, so that nobody can reach your account from it.
       </Text>
       {!hasPin && (
         <Notice

@@ -117,9 +117,10 @@ async function forgottenNight() {
   return { backend, bakery, ana, at: `/entry/${entryId}` };
 }
 
-test('asking to mend a missing clock-out offers the planned end', async () => {
-  const { backend, bakery, ana, at } = await forgottenNight();
-  await launch(backend, { as: ana, at });
+test('My Time leads to a missing clock-out, whose request offers the planned end', async () => {
+  const { backend, bakery, ana } = await forgottenNight();
+  await launch(backend, { as: ana });
+  await press('1 shift without a clock-out');
   await press('I forgot to clock out');
   await press('Send request');
   await screen.findByText('Request sent');

@@ -130,3 +130,16 @@ test('signing out wipes the key, and the next person gets their own', async () =
   await press('Sign in');
   expect(await handIn(await sentToken())).toMatchObject({ result: 'started', name: 'Ben' });
 });
+
+test('a phone that does not know the company’s zone says so, and can sign out', async () => {
+  const { backend, bakery } = await fakeBakery();
+  const wire = async (request) => {
+    const reply = await backend.wire(request);
+    const company = { ...bakery.company, timeZone: 'Mars/Olympus_Mons' };
+    return request.path === '/me' ? { ...reply, body: { ...Object(reply.body), company } } : reply;
+  };
+  await launch({ ...backend, wire }, { as: await bakery.hire('Ana') });
+  expect(await screen.findByText(/time zone, Mars\/Olympus Mons/)).toBeVisible();
+  await press('Sign out');
+  expect(await screen.findByLabelText('E-mail')).toBeVisible();
+});

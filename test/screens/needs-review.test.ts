@@ -124,3 +124,35 @@ test('an employee cannot open Needs review', async () => {
   await review(ana);
   expect(await screen.findByText('No access')).toBeOnTheScreen();
 });
+
+describe('a missing clock-out offers no fix that would fail', () => {
+  async function forgotten() {
+    const { backend, bakery } = await fakeBakery();
+    const ana = await bakery.hire('Ana');
+    const { entryId } = await bakery.tap(ana, '09:00');
+    const wanted = { entryId, start: bakery.at('09:00'), end: bakery.at('17:00'), note: 'Forgot' };
+    backend.clock.set(bakery.at('2026-03-04 08:00'));
+    const review = () => launch(backend, { as: bakery.owner, at: '/needs-review' });
+    return { bakery, review, ask: () => ana.api.askCorrection(wanted) };
+  }
+
+  test('on a locked day it leads to the lock', async () => {
+    const { bakery, review } = await forgotten();
+    await bakery.owner.api.changeCompany({ id: bakery.company.id, lockedThrough: '2026-03-02' });
+    await review();
+    await screen.findByText(/The day is locked/);
+    expect(screen.queryByText('Add a missed tap')).toBeNull();
+    await press('Move the lock back');
+    expect(await screen.findByText('Locked up to')).toBeOnTheScreen();
+  });
+
+  test('beside a request to correct it, it points to the request', async () => {
+    const { review, ask } = await forgotten();
+    await ask();
+    await review();
+    await screen.findByText(/Answer their request/);
+    expect(screen.queryByText('Add a missed tap')).toBeNull();
+    await press('Accept');
+    expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+  });
+});

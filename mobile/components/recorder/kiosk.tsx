@@ -40,7 +40,7 @@ export function Kiosk({ setup, token }: { setup: RecorderSetup; token: string })
         <SafeAreaView style={styles.fill}>
           <View style={styles.head}>
             <View style={styles.fill}>
-              <Text role="heading" variant="title" numberOfLines={1}>
+              <Text role="heading" variant="title" numberOfLines={width > height ? 1 : 2}>
                 {company.name}
               </Text>
               <Text variant="label" numberOfLines={1}>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { CardDetail, TimeCard } from '@/components/time/time-card';
 import { Avatar, Caption, Card, StatusPill, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { showCount, showHours, showMoney } from '@/lib/display';
@@ -31,29 +32,17 @@ export function FiguresCard({ report, person, onPress }: Props) {
     paidOffDays > 0 && `${showCount(paidOffDays, 'paid day')} off`,
   ].filter((detail) => detail !== false);
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <Avatar name={name} tone="neutral" />
-      <View style={styles.body}>
-        <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.body}>
-            {name}
-          </Text>
-          {pay !== undefined && (
-            <Text variant="action" tabular>
-              {showMoney(pay, report.currency)}
-            </Text>
-          )}
-        </View>
-        <View style={styles.wrapping}>
-          {details.map((detail) => (
-            <Text key={detail} variant="detail" color="muted">
-              {detail}
-            </Text>
-          ))}
-          <MissingFlag count={person.missingClockOuts} />
-        </View>
-      </View>
-    </Card>
+    <TimeCard
+      leading={<Avatar name={name} tone="neutral" />}
+      title={name}
+      figure={pay === undefined ? undefined : showMoney(pay, report.currency)}
+      onPress={onPress}
+    >
+      {details.map((detail) => (
+        <CardDetail key={detail} label={detail} />
+      ))}
+      <MissingFlag count={person.missingClockOuts} />
+    </TimeCard>
   );
 }
 
@@ -88,7 +77,7 @@ export function FiguresTableRow({ report, person, onPress }: Props) {
   const spoken = [person.name, ...cells.map(({ label, value }) => `${label} ${value}`)];
   if (person.missingClockOuts > 0) spoken.push('Missing clock-out');
   return (
-    <Card aria-label={spoken.join(', ')} onPress={onPress} style={[styles.card, styles.tableRow]}>
+    <Card aria-label={spoken.join(', ')} onPress={onPress} style={[styles.line, styles.tableRow]}>
       <View style={[styles.line, styles.nameCell]}>
         <Avatar name={person.name} size={32} tone="neutral" />
         <View style={[styles.body, styles.wrapping]}>
@@ -108,7 +97,6 @@ export function FiguresTableRow({ report, person, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
   body: { flex: 1, minWidth: 0, rowGap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrapping: {

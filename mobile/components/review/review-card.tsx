@@ -1,4 +1,5 @@
-import { readTimes, type ReviewItem } from '@tallyshift/core';
+import { isLocked, readTimes, type ReviewItem } from '@tallyshift/core';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { TimesChange } from '@/components/time/times-change';
 import { Button, Card, StatusPill, Text } from '@/components/ui';
@@ -6,6 +7,7 @@ import { space } from '@/constants/theme';
 import { useMember } from '@/hooks/use-standing';
 import { showDate, showDuration } from '@/lib/display';
 import { explainItem, KIND_WORDS } from '@/lib/review/review-words';
+import { mayOpen } from '@/lib/route-access';
 import { openEntry, openEntryEditor } from '@/lib/time/entry-routes';
 import { showSpan } from '@/lib/time/entry-words';
 import { CorrectionAnswer } from './correction-answer';
@@ -13,15 +15,25 @@ import type { Fix } from './fix-sheet';
 
 interface Props {
   item: ReviewItem;
+  /** Its person has asked to correct this entry, and any other fix would void that request. */
+  asked: boolean;
   onFix: (fix: Fix) => void;
 }
 
 /** The likeliest comes first. */
-function actionsFor({ item: { kind, staffId, entry, tap, change }, onFix }: Props) {
+function actionsFor(
+  { item: { date, staffId, entry, tap, change }, asked, onFix }: Props,
+  member: ReturnType<typeof useMember>,
+) {
   const opens = (fix: Fix, label: string) => ({ label, onPress: () => onFix(fix) });
   const dismiss = opens('dismiss', 'Dismiss');
   const addTap = opens('tap', 'Add a missed tap');
   if (change) return [{ label: 'Open entry', onPress: () => openEntry(change.entryId) }, dismiss];
+  if (isLocked(member.company, date)) {
+    const unlock = { label: 'Move the lock back', onPress: () => router.push('/close-period') };
+    return mayOpen(member, 'close-period') ? [unlock, dismiss] : [dismiss];
+  }
+  if (asked) return [];
   if (tap) return staffId ? [addTap, opens('day', 'Check the day'), dismiss] : [dismiss];
   if (!entry) return [dismiss];
   return [
@@ -31,12 +43,18 @@ function actionsFor({ item: { kind, staffId, entry, tap, change }, onFix }: Prop
   ];
 }
 
-export function ReviewCard({ item, onFix }: Props) {
-  const zone = useMember().company.timeZone;
+export function ReviewCard({ item, asked, onFix }: Props) {
+  const member = useMember();
+  const zone = member.company.timeZone;
   const { kind, entry, change, correction } = item;
   const { label, tone } = KIND_WORDS[kind];
   const name = item.staffName ?? 'Unknown phone';
-  const actions = actionsFor({ item, onFix });
+  const actions = actionsFor({ item, asked, onFix }, member);
+  const sentences = [
+    explainItem(item, zone),
+    !change && isLocked(member.company, item.date) && 'The day is locked.',
+    asked && 'Answer their request for a correction first.',
+  ];
   return (
     <Card aria-label={`${label}: ${name}`}>
       <View style={styles.head}>
@@ -54,7 +72,7 @@ export function ReviewCard({ item, onFix }: Props) {
         <Text variant="label">{`${showSpan(readTimes(entry), zone)} · ${showDuration(entry.workedSeconds)}`}</Text>
       )}
       <Text variant="note" color="muted">
-        {explainItem(item, zone)}
+        {sentences.filter(Boolean).join(' ')}
       </Text>
       {change && <TimesChange {...change} />}
       {correction && (
@@ -64,9 +82,8 @@ export function ReviewCard({ item, onFix }: Props) {
           reason={correction.note}
         />
       )}
-      {correction ? (
-        <CorrectionAnswer key={item.id} item={item} />
-      ) : (
+      {correction && <CorrectionAnswer key={item.id} item={item} />}
+      {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map((action, index) => (
             <Button

@@ -1,6 +1,8 @@
 import { Redirect, router, Stack, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
+import { SignOutRow } from '@/components/accounts/sign-out-row';
 import { AlertKeeper } from '@/components/notifications/alert-keeper';
+import { knowsZone, UnknownZone } from '@/components/time/unknown-zone';
 import { BlankState, Loaded, PageTitle, Screen } from '@/components/ui';
 import { StandingContext, useStanding, useStandingQuery } from '@/hooks/use-standing';
 import { managingTabFor, mayOpen, routesByStage } from '@/lib/route-access';
@@ -14,6 +16,14 @@ export const GO_HOME = { label: 'Go to Home', onPress: () => router.replace('/')
 
 function Guard({ route, children }: Guarded) {
   const standing = useStanding();
+  if (standing.stage === 'member' && !knowsZone(standing.company.timeZone)) {
+    return (
+      <Screen>
+        <UnknownZone zone={standing.company.timeZone} />
+        <SignOutRow />
+      </Screen>
+    );
+  }
   if (mayOpen(standing, route.name)) return children;
   const managingTab = managingTabFor(standing, route.name);
   if (managingTab) return <Redirect href={`/${managingTab}`} />;

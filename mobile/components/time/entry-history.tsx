@@ -3,22 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { RowGroup, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useMember } from '@/hooks/use-standing';
-import { showDateAt, showTimeAt } from '@/lib/display';
+import { showDateAt, showMoment, showTimeAt } from '@/lib/display';
 import { changeHeadline, onlyEnds } from '@/lib/time/entry-words';
 import { TimesChange } from './times-change';
 
 export function ChangeLine({ change }: { change: EntryChange }) {
   const zone = useMember().company.timeZone;
+  const made = `${showDateAt(change.at, zone)}, ${showTimeAt(change.at, zone)}`;
   return (
     <>
       <View style={styles.head}>
         <Text variant="label" style={styles.headline}>
           {changeHeadline(change)}
         </Text>
-        <Text
-          variant="detail"
-          color="muted"
-        >{`${showDateAt(change.at, zone)}, ${showTimeAt(change.at, zone)}`}</Text>
+        <Text variant="detail" color="muted">
+          {change.cause === 'tap' ? `Received ${showMoment(change.at, zone)}` : made}
+        </Text>
       </View>
       <TimesChange {...change} before={onlyEnds(change) ? null : change.before} />
     </>

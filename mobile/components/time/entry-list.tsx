@@ -1,23 +1,19 @@
 import type { IsoDate, TimeEntry } from '@tallyshift/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { BlankState, Button, Caption, PagedList } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { StyleSheet } from 'react-native';
+import { BlankState, Button, PagedList } from '@/components/ui';
 import { useEntries } from '@/hooks/use-entries';
 import { useToday } from '@/hooks/use-now';
 import { showDate } from '@/lib/display';
 import { underDayCaptions } from '@/lib/time/day-rows';
 import type { TimeSelection } from '@/lib/time/period-choice';
 import { EntryCard } from './entry-card';
+import { GroupCaption } from './group-caption';
 
 function DayCaption({ date }: { date: IsoDate }) {
   const day = showDate(date, 'longDay');
-  return (
-    <View style={styles.caption}>
-      <Caption>{date === useToday() ? `Today · ${day}` : day}</Caption>
-    </View>
-  );
+  return <GroupCaption>{date === useToday() ? `Today · ${day}` : day}</GroupCaption>;
 }
 
 const openDeletions = (params: TimeSelection) =>
@@ -66,7 +62,4 @@ export function EntryList({ selection, own, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  caption: { paddingTop: space.md },
-  link: { alignSelf: 'center' },
-});
+const styles = StyleSheet.create({ link: { alignSelf: 'center' } });

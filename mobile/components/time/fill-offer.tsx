@@ -12,6 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useFilling, useFillPreview } from '@/hooks/use-attendance';
+import { useToday } from '@/hooks/use-now';
 import { useMember } from '@/hooks/use-standing';
 import type { PersonPeriod } from '@/lib/attendance-api';
 import { showCount, showDate, showDuration } from '@/lib/display';
@@ -70,7 +71,9 @@ function FillSheet({ selection, shifts, onClose }: Props) {
 
 /** Shows while a person has finished shifts without an entry. */
 export function FillOffer({ selection }: Pick<Props, 'selection'>) {
-  const { data: shifts = [], refetch } = useFillPreview(selection);
+  const { data: planned = [], refetch } = useFillPreview(selection);
+  const today = useToday();
+  const shifts = planned.filter(({ date }) => date <= today);
   const [open, setOpen] = useState(false);
   const count = shifts.filter(({ problem }) => !problem).length;
   return (

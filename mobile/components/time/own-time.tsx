@@ -9,18 +9,21 @@ import { useTimeFilter } from '@/hooks/use-time-filter';
 import { mayOpen } from '@/lib/route-access';
 import { EntryList } from './entry-list';
 import { PeriodStepper } from './period-filter';
+import { UnpaidShifts } from './unpaid-shifts';
 
 /** The user's clock, week and entries. */
 export function OwnTime() {
   const member = useMember();
   const filter = useTimeFilter('week', member.staff.id);
   const { data: report } = useReport(filter.selection);
+  const missing = report?.totals.missingClockOuts ?? 0;
   const requests = useOwnCorrections().data?.pages[0]?.items ?? [];
   const pending = requests.filter(({ status }) => status === 'pending').length;
   return (
     <EntryList own selection={filter.selection}>
       <ClockCard />
       <PeriodStepper filter={filter} />
+      {missing > 0 && <UnpaidShifts selection={filter.selection} count={missing} />}
       {report && report.people.length > 0 && <ReportSummary report={report} />}
       <RowGroup>
         <Row

@@ -29,10 +29,12 @@ export function PeriodStepper({ filter: { period, isCurrent, stepper } }: { filt
   );
 }
 
-/** Week, Month and Custom over a stepper. Its children are further chips. */
+/** Week, Month and Custom over a stepper. Its child is the person's chip. */
 export function PeriodFilter({ filter, children }: { filter: TimeFilter; children?: ReactNode }) {
   const [choosing, setChoosing] = useState(false);
   const wide = useWideWindow();
+  // At the end of the row a name would be out of sight, though it limits all that follows.
+  const ownLine = !wide && filter.selection.staffId !== undefined;
   return (
     <View style={[styles.filter, wide && styles.sideBySide]}>
       <View style={wide && styles.chips}>
@@ -42,9 +44,10 @@ export function PeriodFilter({ filter, children }: { filter: TimeFilter; childre
           value={filter.period.unit}
           onChange={(unit) => (unit === 'custom' ? setChoosing(true) : filter.setUnit(unit))}
         >
-          {children}
+          {!ownLine && children}
         </FilterChips>
       </View>
+      {ownLine && children}
       <View style={wide && styles.stepper}>
         <PeriodStepper filter={filter} />
       </View>

@@ -1,6 +1,14 @@
 import type { Staff } from '@tallyshift/core';
 import { useState } from 'react';
-import { Chip, FailureNotice, PickerField, PickerSheet, type Choice } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import {
+  Chip,
+  FailureNotice,
+  GlyphButton,
+  PickerField,
+  PickerSheet,
+  type Choice,
+} from '@/components/ui';
 import { useEveryone } from '@/hooks/use-everyone';
 import type { TimeFilter } from '@/hooks/use-time-filter';
 
@@ -15,14 +23,13 @@ export function PersonChip({ filter: { selection, setStaffId } }: { filter: Time
   const { data: staff = [] } = useEveryone();
   const choices = [{ value: undefined, label: 'Everyone' }, ...staff.map(asChoice)];
   const label = choices.find((choice) => choice.value === selection.staffId)?.label ?? 'One person';
+  const chosen = selection.staffId !== undefined;
   return (
-    <>
-      <Chip
-        opens
-        label={label}
-        chosen={selection.staffId !== undefined}
-        onPress={() => setOpen(true)}
-      />
+    <View style={styles.line}>
+      <Chip opens label={label} chosen={chosen} onPress={() => setOpen(true)} />
+      {chosen && (
+        <GlyphButton icon="close" label="Show everyone" onPress={() => setStaffId(undefined)} />
+      )}
       <PickerSheet
         label="Person"
         choices={choices}
@@ -31,7 +38,7 @@ export function PersonChip({ filter: { selection, setStaffId } }: { filter: Time
         open={open}
         onClose={() => setOpen(false)}
       />
-    </>
+    </View>
   );
 }
 
@@ -48,3 +55,5 @@ export function PersonField(field: {
     </>
   );
 }
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row' } });

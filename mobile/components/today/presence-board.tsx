@@ -2,15 +2,8 @@ import type { Presence } from '@tallyshift/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NOBODY_FOUND } from '@/components/team/staff-list';
-import {
-  BlankState,
-  Caption,
-  CardList,
-  FilterChips,
-  Loaded,
-  SearchBox,
-  Totals,
-} from '@/components/ui';
+import { GroupCaption } from '@/components/time/group-caption';
+import { BlankState, CardList, FilterChips, Loaded, SearchBox, Totals } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { usePresence } from '@/hooks/use-attendance';
 import { showNumber } from '@/lib/display';
@@ -86,9 +79,7 @@ export function PresenceBoard({ onOpenPerson, children }: Props) {
       getItemType={(row) => typeof row}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <View style={styles.caption}>
-            <Caption>{item}</Caption>
-          </View>
+          <GroupCaption>{item}</GroupCaption>
         ) : (
           <PresenceCard
             person={item}
@@ -108,5 +99,4 @@ export function PresenceBoard({ onOpenPerson, children }: Props) {
 
 const styles = StyleSheet.create({
   overview: { gap: space.md, paddingBottom: space.sm },
-  caption: { paddingTop: space.md },
 });

@@ -21,9 +21,11 @@ export const byPresence = (people: Presence[]) =>
     }))
     .filter((group) => group.people.length > 0);
 
+export const showLateness = (seconds: number) => `${showDuration(seconds)} late`;
+
 export function presenceHeadline({ status, at, shift, lateSeconds }: Presence, zone: string) {
   if (status === 'in' && at) return `Since ${showTimeAt(at, zone)}`;
-  if (status === 'late') return `${showDuration(lateSeconds)} late`;
+  if (status === 'late') return showLateness(lateSeconds);
   if (status === 'due' && shift) return `Due ${showTimeAt(shift.start, zone)}`;
   if (status === 'left') return at ? `Left ${showTimeAt(at, zone)}` : 'Missing clock-out';
   return PRESENCE_LOOKS[status].label;
