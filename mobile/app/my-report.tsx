@@ -5,7 +5,6 @@ import { Screen } from '@/components/ui';
 import { useReportWithPlan } from '@/hooks/use-report';
 import { useMember } from '@/hooks/use-standing';
 import { useTimeFilter } from '@/hooks/use-time-filter';
-import { showCount } from '@/lib/display';
 
 export default function MyReportPage() {
   const filter = useTimeFilter('month', useMember().staff.id);

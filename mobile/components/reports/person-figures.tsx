@@ -60,7 +60,7 @@ export function FiguresTableHead({ report }: { report: ReportWithPlan }) {
         <Caption>People</Caption>
       </View>
       {sizedColumns(report).map(({ label, style }) => (
-        <Text key={label} aria-hidden variant="caption" color="muted" style={style}>
+        <Text key={label} aria-hidden variant="small" color="muted" style={style}>
           {label}
         </Text>
       ))}

@@ -30,7 +30,11 @@ function actionsFor(
   const addTap = opens('tap', 'Add a missed tap');
   if (change) return [{ label: 'Open entry', onPress: () => openEntry(change.entryId) }, dismiss];
   if (isLocked(member.company, date)) {
-    const unlock = { label: 'Move the lock back', onPress: () => router.push('/close-period') };
+    const params = { from: date, to: member.company.lockedThrough };
+    const unlock = {
+      label: 'Move the lock back',
+      onPress: () => router.push({ pathname: '/close-period', params }),
+    };
     return mayOpen(member, 'close-period') ? [unlock, dismiss] : [dismiss];
   }
   if (asked) return [];

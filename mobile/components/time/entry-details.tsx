@@ -1,7 +1,6 @@
 import { isLocked, readTimes, type EntryChange, type EntryWithPlan } from '@tallyshift/core';
 import { EntryCorrection } from '@/components/corrections/entry-correction';
 import { Notice, Row, RowGroup, Totals } from '@/components/ui';
-import { useEntryDeletion } from '@/hooks/use-entry-form';
 import { useMember } from '@/hooks/use-standing';
 import { showDuration, showMoment, showTimeAt } from '@/lib/display';
 import { mayOpen } from '@/lib/route-access';

@@ -26,7 +26,9 @@ export function PersonChip({ filter: { selection, setStaffId } }: { filter: Time
   const chosen = selection.staffId !== undefined;
   return (
     <View style={styles.line}>
-      <Chip opens label={label} chosen={chosen} onPress={() => setOpen(true)} />
+      <View style={styles.yielding}>
+        <Chip opens label={label} chosen={chosen} onPress={() => setOpen(true)} />
+      </View>
       {chosen && (
         <GlyphButton icon="close" label="Show everyone" onPress={() => setStaffId(undefined)} />
       )}
@@ -56,4 +58,4 @@ export function PersonField(field: {
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ line: { flexDirection: 'row' }, yielding: { flexShrink: 1 } });

@@ -1,13 +1,9 @@
-import type { Presence } from '@tallyshift/core';
+import { toSeconds, type Presence } from '@tallyshift/core';
 import { CardDetail, TimeCard } from '@/components/time/time-card';
 import { Avatar, StatusPill } from '@/components/ui';
 import { useMember } from '@/hooks/use-standing';
-import {
-  PRESENCE_LOOKS,
-  presenceHeadline,
-  showLateness,
-  showPlannedShift,
-} from '@/lib/time/presence-words';
+import { showSpan } from '@/lib/time/entry-words';
+import { PRESENCE_LOOKS, presenceHeadline, showLateness } from '@/lib/time/presence-words';
 
 export function PresenceCard({ person, onPress }: { person: Presence; onPress: () => void }) {
   const zone = useMember().company.timeZone;
@@ -22,7 +18,10 @@ export function PresenceCard({ person, onPress }: { person: Presence; onPress: (
     >
       {shift && (
         <>
-          <CardDetail label={showPlannedShift(shift, zone)} />
+          <CardDetail label={shift.name} />
+          <CardDetail
+            label={showSpan({ start: toSeconds(shift.start), end: toSeconds(shift.end) }, zone)}
+          />
           {status !== 'late' && lateSeconds > 0 && (
             <CardDetail color="warning" label={showLateness(lateSeconds)} />
           )}

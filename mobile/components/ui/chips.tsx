@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   leading: { marginLeft: -space.xs },
-  label: { maxWidth: 220 },
+  label: { maxWidth: 220, flexShrink: 1 },
 });

@@ -1,6 +1,5 @@
-import { toSeconds, type Presence } from '@tallyshift/core';
+import type { Presence } from '@tallyshift/core';
 import { showDuration, showTimeAt } from '../display';
-import { showSpan } from './entry-words';
 
 /** Those who need a phone call come first. */
 export const PRESENCE_LOOKS = {
@@ -30,8 +29,3 @@ export function presenceHeadline({ status, at, shift, lateSeconds }: Presence, z
   if (status === 'left') return at ? `Left ${showTimeAt(at, zone)}` : 'Missing clock-out';
   return PRESENCE_LOOKS[status].label;
 }
-
-export const showPlannedShift = (
-  { name, start, end }: NonNullable<Presence['shift']>,
-  zone: string,
-) => `${name} · ${showSpan({ start: toSeconds(start), end: toSeconds(end) }, zone)}`;
