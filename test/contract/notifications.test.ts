@@ -22,7 +22,7 @@ test('40 cells for three linked people and one without the app give three notifi
           staffId: person.id,
           kind: 'schedule',
           refId: `${person.id}_2026-03-03`,
-          text: 'Tue 3 Mar: Day; Wed 4 Mar: Day; Thu 5 Mar: Day; and 7 more days',
+          text: 'Tue 3 Mar: Day, Wed 4 Mar: Day, Thu 5 Mar: Day, and 7 more days',
           read: false,
         },
       ],

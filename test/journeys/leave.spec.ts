@@ -39,7 +39,7 @@ test('acceptance check 10: Bob asks for 3 days on his phone, the owner and Ana a
   await bobsPhone.getByRole('tab', { name: 'My Time' }).click();
 
   await expect(oneUnread(desk)).toBeVisible();
-  await openNotification(anasPhone, 'Bob requests leave');
+  await openNotification(anasPhone, 'Leave request from Bob');
   await approveShown(anasPhone);
   await expectApprovalReached(bobsPhone, desk);
 
@@ -59,13 +59,13 @@ test('acceptance check 10: the owner files 3 days for Bob, who has no app, and t
   const desk = await openDevice({ as: bakery.owner, at: '/leave', viewport: DESK });
 
   await expect(desk.getByText('No requests')).toBeVisible();
-  await button(desk, 'File leave for someone').click();
+  await button(desk, 'New request').click();
   await button(desk, /^Person/).click();
   await desk.getByRole('radio', { name: 'Bob' }).click();
   await askForThreeDays(desk);
 
   await expect(oneUnread(desk)).toBeVisible();
-  await openNotification(anasPhone, 'Bob requests leave');
+  await openNotification(anasPhone, 'Leave request from Bob');
   await approveShown(anasPhone);
 
   const account = await signUp(backend);

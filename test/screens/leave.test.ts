@@ -91,7 +91,7 @@ test('a delegate’s own leave is one press away, and is not theirs to decide', 
   const { dee, open } = await bobAsks();
   await open(dee);
   await press('My Leave');
-  await press('Request leave');
+  await press('New request');
   await press('Send request');
   const card = await cardOf('Dee');
   expect(card.getByText('Another approver decides your own leave')).toBeVisible();
@@ -101,7 +101,7 @@ test('a delegate’s own leave is one press away, and is not theirs to decide', 
 test('filing for someone asks who', async () => {
   const { owner, bob, open } = await bobAsks();
   await open(owner);
-  await press('File leave for someone');
+  await press('New request');
   await press('Send request');
   expect(await screen.findByText('Choose a person.')).toBeVisible();
   await press(/^Person/);

@@ -49,8 +49,7 @@ export const saveNotices = (changed: Cell[], people: Map<string, Person>, types:
   noticesFor(changed, people, (own) => {
     const named = own.slice(0, DAYS_NAMED).flatMap((cell, index) => {
       const type = types[cell.offTypeId ? 'off' : 'shift'].get(typeIdOf(cell) ?? '');
-      // Not a comma, which many locales write inside a date.
-      const end = index < own.length - 1 ? '; ' : '';
+      const end = index < own.length - 1 ? '\n' : '';
       return [datePart(cell.date), wordsPart(`: ${type?.name ?? 'nothing planned'}${end}`)];
     });
     const rest = own.length - DAYS_NAMED;
@@ -82,7 +81,8 @@ export const requestNotices = (request: LeaveRequest, people: Person[]): Notice[
       staffId: id,
       kind: 'leaveNew',
       refId: request.id,
-      title: `${request.staffName} requests leave`,
+      // A name in Arabic or Hebrew would turn the whole line around if it came first.
+      title: `Leave request from ${request.staffName}`,
       ...saying(describeLeave(request)),
     }));
 

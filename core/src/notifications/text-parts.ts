@@ -13,9 +13,9 @@ export const joinParts = (
   write: Record<'date' | 'time', (value: string) => string>,
 ) => parts.map(({ type, value }) => (type === 'words' ? value : write[type](value))).join('');
 
-/** For mails and other programs, whose locale is not known: `Tue 3 Mar`, `14:00`. */
+/** One line for mails and other programs, whose locale is not known: `Tue 3 Mar`, `14:00`. */
 export const inEnglish = (parts: TextPart[]) =>
   joinParts(parts, {
     date: (date) => new Date(date).toUTCString().slice(0, 11).replace(/, 0?/, ' '),
     time: (time) => time,
-  });
+  }).replaceAll('\n', ', ');

@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LeaveCalendar } from '@/components/leave-calendar/leave-calendar';
-import { AskLeaveButton } from '@/components/leave/person-leave';
+import { RequestButton } from '@/components/leave/request-button';
 import { TeamLeave } from '@/components/leave/team-leave';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { Button, Segments } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useMember } from '@/hooks/use-standing';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 const VIEWS = [
   { value: 'requests', label: 'Requests' },
@@ -14,6 +17,7 @@ const VIEWS = [
 
 export default function LeaveTab() {
   const { staff } = useMember();
+  const scale = useTextScale();
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('requests');
   return (
     <TabScreen
@@ -28,10 +32,18 @@ export default function LeaveTab() {
           onPress={() => router.push(`/days-off/${staff.id}`)}
         />
       }
-      floating={view === 'requests' && <AskLeaveButton />}
     >
-      <Segments label="Leave views" choices={VIEWS} value={view} onChange={setView} />
+      <View style={styles.tools}>
+        <View style={{ flexGrow: 1, flexBasis: 180 * scale }}>
+          <Segments label="Leave views" choices={VIEWS} value={view} onChange={setView} />
+        </View>
+        <RequestButton />
+      </View>
       {view === 'requests' ? <TeamLeave /> : <LeaveCalendar />}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AskLeaveButton, PersonLeave } from '@/components/leave/person-leave';
+import { PersonLeave } from '@/components/leave/person-leave';
+import { RequestButton } from '@/components/leave/request-button';
 import { Screen } from '@/components/ui';
 import { useColleague } from '@/hooks/use-colleague';
 import { useMember } from '@/hooks/use-standing';
@@ -15,7 +16,7 @@ export default function PersonLeaveRoute() {
       subtitle={person?.name}
       back="/leave"
       scroll={false}
-      floating={person && person.status !== 'archived' && <AskLeaveButton staffId={id} />}
+      actions={person && person.status !== 'archived' && <RequestButton staffId={id} />}
     >
       <PersonLeave staffId={id} />
     </Screen>

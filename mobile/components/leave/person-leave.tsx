@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { AlertOffer } from '@/components/notifications/alert-offer';
-import { AddButton, Caption } from '@/components/ui';
+import { Caption } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useMember } from '@/hooks/use-standing';
 import { LeaveList } from './leave-list';
@@ -21,16 +20,6 @@ export function PersonLeave({ staffId }: { staffId: string }) {
         <Caption>Requests</Caption>
       </View>
     </LeaveList>
-  );
-}
-
-/** Without `staffId`, the form asks for whom. */
-export function AskLeaveButton({ staffId }: { staffId?: string }) {
-  return (
-    <AddButton
-      label={staffId ? 'Request leave' : 'File leave for someone'}
-      onPress={() => router.push({ pathname: '/request-leave', params: { staffId } })}
-    />
   );
 }
 

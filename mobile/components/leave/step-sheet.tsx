@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Button, FailureNotice, Notice, Sheet, Text, TextField } from '@/components/ui';
 import { useLeaveOutlook } from '@/hooks/use-leave';
 import { useLeaveStepForm } from '@/hooks/use-leave-forms';
@@ -29,9 +30,11 @@ export function StepSheet({ intent, onClose }: { intent: LeaveIntent; onClose: (
   }
   return (
     <Sheet open title={question} onClose={close}>
-      <Text variant="strong">
-        {`${request.staffName} · ${request.typeName}\n${showPeriod(request)} · ${showCount((outlook ?? request).dates.length, 'day')}`}
-      </Text>
+      <View>
+        <Text variant="strong">{request.staffName}</Text>
+        <Text>{`${request.typeName} · ${showCount((outlook ?? request).dates.length, 'day')}`}</Text>
+        <Text>{showPeriod(request)}</Text>
+      </View>
       <Text variant="note" color="muted">
         {effect}
       </Text>

@@ -6,7 +6,7 @@ import { LEAVE_STATUSES } from '@/lib/leave/leave-words';
 import { LeaveList } from './leave-list';
 
 const BLANK_LINES: Record<LeaveStatus, string> = {
-  pending: 'Nothing waits for a decision. Press + to file leave for someone.',
+  pending: 'Nothing waits for a decision. Press New to file leave or sick days for someone.',
   approved: 'Leave that is approved shows here.',
   rejected: 'Requests that are turned down show here.',
   cancelled: 'Requests that are withdrawn or revoked show here.',

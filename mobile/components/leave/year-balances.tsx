@@ -32,7 +32,9 @@ function Balances({ staffId, year }: { staffId: string; year: number }) {
         ))}
       {(unlimited.length > 0 || balances.length === 0 || isOwner) && (
         <RowGroup>
-          {balances.length === 0 && <Row icon="event" label={`No days off in ${year}`} />}
+          {balances.length === 0 && (
+            <Row icon="event" label={`No leave taken or planned in ${year}`} />
+          )}
           {unlimited.map(({ type, ...tally }) => (
             <Row
               key={type.id}

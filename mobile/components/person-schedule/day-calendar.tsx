@@ -1,7 +1,7 @@
 import { datesIn, dayOfMonth, monthAround, weekAround, type IsoDate } from '@tallyshift/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Text, Touchable } from '@/components/ui';
-import { radius, space } from '@/constants/theme';
+import { radius, sizes, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { showDate } from '@/lib/display';
 import { calendarRows, typeOn, type PersonPlan } from '@/lib/schedule/person-month';
@@ -15,6 +15,9 @@ interface Props {
 
 /** Seven columns leave no room for the largest text sizes. The card beneath has the day in full. */
 const MOST_TEXT_GROWTH = 1.3;
+
+/** A narrower window has no room for seven targets inside its gutters. */
+const LEAST_WINDOW = 7 * sizes.target + 2 * (space.sm + space.lg);
 
 function DayTile({ plan, today, chosen, choose, date }: Props & { date: IsoDate }) {
   const palette = usePalette();
@@ -50,8 +53,9 @@ function DayTile({ plan, today, chosen, choose, date }: Props & { date: IsoDate 
 /** The chosen day's month. A planned day has its type's colour and label. */
 export function DayCalendar(props: Props) {
   const { weekStart } = props.plan.company;
+  const narrow = useWindowDimensions().width < LEAST_WINDOW;
   return (
-    <Card aria-label="Calendar" style={styles.card}>
+    <Card aria-label="Calendar" style={[styles.card, narrow && styles.edgeToEdge]}>
       <View aria-hidden style={[styles.week, styles.head]}>
         {datesIn(weekAround(props.chosen, weekStart)).map((date) => (
           <Text
@@ -83,6 +87,7 @@ export function DayCalendar(props: Props) {
 
 const styles = StyleSheet.create({
   card: { padding: space.sm, gap: 0 },
+  edgeToEdge: { marginHorizontal: -space.lg, paddingHorizontal: space.xs },
   head: { paddingVertical: space.xs },
   week: { flexDirection: 'row' },
   column: { width: `${100 / 7}%`, minWidth: 0 },

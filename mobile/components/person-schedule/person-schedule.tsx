@@ -25,9 +25,10 @@ export function PersonSchedule({ person }: { person: Staff }) {
   return (
     <View style={[styles.stack, wide && styles.sideBySide]}>
       <View style={[styles.stack, wide && styles.main]}>
-        {own && <RecentChanges person={person} />}
-        {own ? <AlertOffer once /> : pdf}
+        {!own && pdf}
         <NextShift person={person} />
+        {own && <RecentChanges person={person} />}
+        {own && <AlertOffer once />}
         <View style={styles.month}>
           <MonthStepper
             month={month}

@@ -60,7 +60,8 @@ export function personPrintout(plan: PersonPlan, month: Period, withPay: boolean
   const sums = sumUp(plan, month);
   const figures = [
     { label: 'Shifts', value: sums.shifts },
-    { label: 'Days off', value: sums.daysOff },
+    // Free days that were left empty are not counted, so a 0 would mislead.
+    ...(sums.daysOff > 0 ? [{ label: 'Days off', value: sums.daysOff }] : []),
     ...planFigures(withPay ? sums : { ...sums, pay: undefined }, company.currency),
   ];
   const weekdays = datesIn(weekAround(month.from, company.weekStart));

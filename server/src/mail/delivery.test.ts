@@ -98,7 +98,7 @@ test.for([
   const [, ...mails] = smtp.mailsTo(owner.email);
   expect(mails.map((mail) => mail.subject)).toEqual([
     `Join ${asText} on Tallyshift`,
-    `${asText}: ${asText} requests leave`,
+    `${asText}: Leave request from ${asText}`,
   ]);
   for (const { recipients, text, html } of mails) {
     expect(recipients).toEqual([owner.email]);

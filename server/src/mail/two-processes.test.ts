@@ -58,6 +58,6 @@ test('two processes mail an unread notification once', async () => {
   await Promise.all([1, 2, 3, 4].map(() => runPeriodicJob(database.url, 'queueUnreadCopies')));
   expect(smtp.mailsTo(owner.email).map((mail) => mail.subject)).toEqual([
     'Confirm your e-mail for Tallyshift',
-    'Bakery: Olivia requests leave',
+    'Bakery: Leave request from Olivia',
   ]);
 });
