@@ -35,6 +35,8 @@ export const dayOfMonth = (date: IsoDate): number => Number(date.slice(8));
 /** 0 is Sunday. */
 export const weekdayOf = (date: IsoDate): number => new Date(date).getUTCDay();
 
+export const isWeekend = (date: IsoDate): boolean => weekdayOf(date) % 6 === 0;
+
 export function weekAround(date: IsoDate, weekStart: number): Period {
   const from = addDays(date, -((weekdayOf(date) - weekStart + 7) % 7));
   return { from, to: addDays(from, 6) };

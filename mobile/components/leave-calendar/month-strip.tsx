@@ -3,6 +3,7 @@ import {
   covers,
   datesIn,
   dayOfMonth,
+  isWeekend,
   weekdayOf,
   type IsoDate,
   type Period,
@@ -57,7 +58,7 @@ export function DayRuler({ month, today, wide }: MonthScale) {
 /** A person's month from left to right, with weekends shaded and a bar for each absence. */
 export function MonthStrip({ month, today, wide, absences }: MonthScale & { absences: Absence[] }) {
   const { card, raised, brand, text, line } = usePalette();
-  const weekends = runsOf(datesIn(month).filter((date) => weekdayOf(date) % 6 === 0));
+  const weekends = runsOf(datesIn(month).filter(isWeekend));
   return (
     <View aria-hidden style={styles.strip}>
       <View style={[styles.axis, { backgroundColor: line }]} />

@@ -1,4 +1,4 @@
-import { dayOfMonth, isLocked, weekdayOf, type IsoDate } from '@tallyshift/core';
+import { dayOfMonth, isLocked, isWeekend, type IsoDate } from '@tallyshift/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,13 +8,13 @@ import { radius, space, type ColorName } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
 import { usePalette } from '@/hooks/use-palette';
 import { showDate } from '@/lib/display';
-import { FOOT_HEIGHT, HEAD_HEIGHT } from '@/lib/schedule/grid-layout';
+import { FOOT_HEIGHT, HEAD_HEIGHT, type Columns } from '@/lib/schedule/grid-layout';
 import { countOnShift } from '@/lib/schedule/grid-row';
 
 /** What lies behind a day's whole column. */
 export function columnFill(date: IsoDate, today: IsoDate): ColorName {
   if (date === today) return 'accentTint';
-  return weekdayOf(date) % 6 === 0 ? 'weekend' : 'card';
+  return isWeekend(date) ? 'weekend' : 'card';
 }
 
 export function BandLabel({ band }: { band: 'head' | 'foot' }) {
@@ -28,12 +28,18 @@ export function BandLabel({ band }: { band: 'head' | 'foot' }) {
   );
 }
 
-export const DayHeads = memo(function DayHeads({ dayWidth }: { dayWidth: number }) {
+export const DayHeads = memo(function DayHeads({ firstColumn, endColumn, dayWidth }: Columns) {
   const { dates, today, company } = useOpenGrid().grid;
   const palette = usePalette();
   return (
-    <View style={[styles.head, styles.days, { borderColor: palette.line }]}>
-      {dates.map((date) => (
+    <View
+      style={[
+        styles.head,
+        styles.days,
+        { borderColor: palette.line, paddingLeft: firstColumn * dayWidth },
+      ]}
+    >
+      {dates.slice(firstColumn, endColumn).map((date) => (
         <View
           key={date}
           style={[
@@ -95,12 +101,14 @@ function DayTotal({ date, width }: { date: IsoDate; width: number }) {
   );
 }
 
-export const DayTotals = memo(function DayTotals({ dayWidth }: { dayWidth: number }) {
+export const DayTotals = memo(function DayTotals({ firstColumn, endColumn, dayWidth }: Columns) {
   const { dates } = useOpenGrid().grid;
   const { line } = usePalette();
   return (
-    <View style={[styles.foot, styles.days, { borderColor: line }]}>
-      {dates.map((date) => (
+    <View
+      style={[styles.foot, styles.days, { borderColor: line, paddingLeft: firstColumn * dayWidth }]}
+    >
+      {dates.slice(firstColumn, endColumn).map((date) => (
         <DayTotal key={date} date={date} width={dayWidth} />
       ))}
     </View>

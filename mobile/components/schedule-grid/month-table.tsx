@@ -1,6 +1,5 @@
-import { weekAround } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
@@ -9,14 +8,27 @@ import { usePolling } from '@/hooks/use-polling';
 import { useServices } from '@/hooks/use-services';
 import { useRail } from '@/hooks/use-sideways';
 import { unseenQuery } from '@/lib/schedule/grid-api';
-import { clampTo, fitColumns, ROW_HEIGHT, sliceInView } from '@/lib/schedule/grid-layout';
+import {
+  fitColumns,
+  FOOT_HEIGHT,
+  HEAD_HEIGHT,
+  openingColumn,
+  ROW_HEIGHT,
+  sliceInView,
+  SPARE,
+} from '@/lib/schedule/grid-layout';
 import { BandLabel, DayHeads, DayTotals } from './day-bands';
 import { GridFrame, useLeastDayWidth } from './grid-frame';
 import { PersonDays } from './person-days';
 import { PersonName } from './person-name';
 
+interface Props {
+  /** A close guess of its height, which serves until that is measured. */
+  likelyHeight: number | undefined;
+}
+
 /** Staff by day. Only the rows and columns in view are mounted. */
-export function MonthTable() {
+export function MonthTable({ likelyHeight }: Props) {
   const { people, dates, today, company } = useOpenGrid().grid;
   const { card } = usePalette();
   const rail = useRail();
@@ -24,16 +36,21 @@ export function MonthTable() {
     ...unseenQuery(useServices().api),
     refetchInterval: usePolling(20),
   }).data;
-  const [view, setView] = useState<{ width: number; height: number }>(useWindowDimensions());
+  const { width, height } = useWindowDimensions();
+  const [view, setView] = useState({ width, height: likelyHeight ?? height });
   const { nameWidth, dayWidth } = fitColumns(view.width, dates.length, useLeastDayWidth());
   const daysWidth = view.width - nameWidth;
+  const rowsHeight = view.height - HEAD_HEIGHT - FOOT_HEIGHT;
 
-  const thisWeek = dates.indexOf(weekAround(today, company.weekStart).from);
-  const startColumn = clampTo(thisWeek, 0, dates.length - daysWidth / dayWidth);
+  const startColumn = openingColumn(dates, today, company.weekStart, daysWidth / dayWidth);
   const [row, setRow] = useState(0);
   const [column, setColumn] = useState(Math.floor(startColumn));
-  const [firstRow, endRow] = sliceInView(row, view.height, ROW_HEIGHT);
-  const [firstColumn, endColumn] = sliceInView(column, daysWidth, dayWidth);
+  // The first drawing holds only what shows. The rest follows without holding up a press.
+  const spare = useDeferredValue<number>(SPARE, 0);
+  const [firstRow, endRow] = sliceInView(row, rowsHeight, ROW_HEIGHT, spare);
+  const [firstColumn, endColumn] = sliceInView(column, daysWidth, dayWidth, spare);
+  const columns = { firstColumn, endColumn, dayWidth };
+  const bands = spare > 0 ? { firstColumn: 0, endColumn: dates.length, dayWidth } : columns;
   const inView = people.slice(firstRow, endRow);
   const topOf = (index: number) => (firstRow + index) * ROW_HEIGHT;
 
@@ -46,8 +63,8 @@ export function MonthTable() {
         <GridFrame
           {...{ nameWidth, dayWidth, startColumn }}
           bodySize={{ width: dates.length * dayWidth, height: people.length * ROW_HEIGHT }}
-          head={{ side: <BandLabel band="head" />, days: <DayHeads dayWidth={dayWidth} /> }}
-          foot={{ side: <BandLabel band="foot" />, days: <DayTotals dayWidth={dayWidth} /> }}
+          head={{ side: <BandLabel band="head" />, days: <DayHeads {...bands} /> }}
+          foot={{ side: <BandLabel band="foot" />, days: <DayTotals {...bands} /> }}
           body={{
             side: inView.map((person, index) => (
               <PersonName
@@ -58,12 +75,7 @@ export function MonthTable() {
               />
             )),
             days: inView.map(({ id }, index) => (
-              <PersonDays
-                key={id}
-                staffId={id}
-                top={topOf(index)}
-                {...{ firstColumn, endColumn, dayWidth }}
-              />
+              <PersonDays key={id} staffId={id} top={topOf(index)} {...columns} />
             )),
           }}
           onTopRow={setRow}

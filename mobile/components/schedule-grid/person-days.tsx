@@ -4,16 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useOpenGrid } from '@/hooks/use-open-grid';
 import { typeShown } from '@/lib/schedule/draft';
+import type { Columns } from '@/lib/schedule/grid-layout';
 import { typeOf } from '@/lib/schedule/grid-month';
 import { shiftsInRow, warningsOn } from '@/lib/schedule/grid-row';
 import { DaySlot } from './day-slot';
 
-interface Props {
+interface Props extends Columns {
   staffId: string;
   top: number;
-  firstColumn: number;
-  endColumn: number;
-  dayWidth: number;
 }
 
 /** One person's cells. It follows only that person's part of the draft. */

@@ -22,6 +22,7 @@ export function TeamSchedule() {
   const [month, setMonth] = useState(firstMonth);
   const [search, setSearch] = useState('');
   const [copying, setCopying] = useState(false);
+  const [height, setHeight] = useState<number>();
   const query = useGridQuery(month, search, store);
   const grid = query.data?.grid;
   // A failed save is reported beside Save, and the read that fails after it adds nothing.
@@ -64,7 +65,10 @@ export function TeamSchedule() {
             />
           )}
         </MonthTools>
-        <View style={styles.middle}>
+        <View
+          style={styles.middle}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || undefined)}
+        >
           <Loaded query={{ ...query, error }}>
             {(open) =>
               blank ? (
@@ -74,7 +78,7 @@ export function TeamSchedule() {
                   {noShifts && <NoShiftsYet brief />}
                   {!sideways && <BrushBar />}
                   {open.grid.people.length > 0 ? (
-                    <MonthTable key={month.from + search} />
+                    <MonthTable key={month.from + search} likelyHeight={height} />
                   ) : (
                     NOBODY_FOUND
                   )}

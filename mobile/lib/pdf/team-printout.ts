@@ -2,8 +2,8 @@ import {
   cellId,
   datesIn,
   dayOfMonth,
+  isWeekend,
   termsOn,
-  weekdayOf,
   type Company,
   type IsoDate,
   type Period,
@@ -40,7 +40,7 @@ interface TeamPlan {
   cells: ScheduleCell[];
 }
 
-const dayClass = (date: IsoDate) => (weekdayOf(date) % 6 === 0 ? 'shaded' : 'plain');
+const dayClass = (date: IsoDate) => (isWeekend(date) ? 'shaded' : 'plain');
 
 /** The reason for a day off is nobody else's business. */
 function labelOf(type: ShownType | undefined) {

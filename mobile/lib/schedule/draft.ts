@@ -37,13 +37,13 @@ export function withCells<Value, Place extends CellPlace>(
 ): Rows<Value> {
   const changed = { ...rows };
   for (const [staffId, own] of groupByPerson(places)) {
-    const row = new Map(Object.entries(rows[staffId] ?? {}));
+    const row = { ...rows[staffId] };
     for (const place of own) {
       const value = valueAt(place);
-      if (value) row.set(place.date, value);
-      else row.delete(place.date);
+      if (value) row[place.date] = value;
+      else delete row[place.date];
     }
-    changed[staffId] = Object.fromEntries(row);
+    changed[staffId] = row;
   }
   return changed;
 }

@@ -48,6 +48,7 @@ export function gridMonth({ everyone, ...facts }: MonthFacts) {
   return {
     ...facts,
     dates,
+    datesRead: datesIn(periodReadFor(month)),
     people: everyone.filter(
       ({ id, status }) => status !== 'archived' || dates.some((date) => saved[id]?.[date]),
     ),

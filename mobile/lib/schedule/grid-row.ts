@@ -1,6 +1,5 @@
 import {
   covers,
-  datesIn,
   emptyCell,
   MOST_DAYS_IN_A_ROW,
   toHours,
@@ -12,12 +11,12 @@ import {
 } from '@tallyshift/core';
 import { showDate, showDuration } from '../display';
 import { typeAt, typeShown, type ByDate, type Rows, type Unsaved } from './draft';
-import { periodReadFor, typeOf, type GridMonth } from './grid-month';
+import { typeOf, type GridMonth } from './grid-month';
 
 /** A person's shifts in and around the month, as the draft has them. */
 export function shiftsInRow(grid: GridMonth, staffId: string, changes?: ByDate<Unsaved>) {
   return grid.planShifts(
-    datesIn(periodReadFor(grid.month)).flatMap((date) => {
+    grid.datesRead.flatMap((date) => {
       const type = typeOf(grid, typeShown(grid.saved[staffId]?.[date], changes?.[date]));
       return type?.kind === 'shift'
         ? { ...emptyCell({ staffId, date }), shiftTypeId: type.id }
