@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { showBanner } from '@/components/ui';
 import { CallFailure } from '@/lib/api/failure';
 import { showCount } from '@/lib/display';
+import { readClashes, settleClashes, type Clash } from '@/lib/schedule/clashes';
 import {
   afterSaving,
   listChanges,
@@ -12,7 +13,7 @@ import {
   type SavedCell,
   type Unsaved,
 } from '@/lib/schedule/draft';
-import { GRID_KEY, readClashes, settleClashes, type Clash } from '@/lib/schedule/grid-api';
+import { GRID_KEY } from '@/lib/schedule/grid-api';
 import type { GridStore } from '@/stores/grid-store';
 import { useScheduleTypes } from './use-schedule';
 import { useServices } from './use-services';

@@ -54,6 +54,10 @@ export function useMouseAndKeys(
           spotAt(box.scrollLeft + dayWidth / 2, box.scrollTop + ROW_HEIGHT / 2, dayWidth),
         );
     },
+    // Tab has brought the focus here, and the ring that shows it may have been scrolled away.
+    onKeyUp({ key, target, currentTarget: box }) {
+      if (key === 'Tab' && target === box) revealCursor(box);
+    },
     onKeyDown(event) {
       const { key, shiftKey, ctrlKey, metaKey, altKey, target, currentTarget } = event;
       if (target !== currentTarget || ctrlKey || metaKey || altKey) return;

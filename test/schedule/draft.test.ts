@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { afterSaving, inRows, listChanges, NO_DRAFT, withStep } from '@/lib/schedule/draft';
-import { settleClashes } from '@/lib/schedule/grid-api';
+import { settleClashes } from '@/lib/schedule/clashes';
 import { pressKey } from '@/lib/schedule/grid-keys';
 import { packChanges, unpackChanges } from '@/lib/schedule/packed-changes';
 import { march, savedRows, smallGrid } from './small-grid';
@@ -49,7 +49,7 @@ test('the draft holds only real and permitted changes, and saving it stores what
         const saved = grid.saved[staffId][date];
         expect(previousTypeId).toBe(saved?.typeId ?? null);
         expect([previousTypeId, 'X']).not.toContain(typeId);
-        expect(saved?.leave).toBeUndefined();
+        expect(saved?.leaveRequestId).toBeUndefined();
         expect(date).not.toBe(march(1));
       }
       expect(afterSaving(grid.saved, changes())).toEqual(

@@ -6,6 +6,7 @@ test.each([
   ['Ana Silva, Ana Santos, Ana Ribeiro', 'A. Silva, A. Santos, Ana R.'],
   ['Ana Silva, Ana Santos, Abel Silva', 'Ana Silva, A. Santos, Abel S.'],
   ['Ana Maria Silva, Ana Rita Silva', 'Ana Maria Silva, Ana Rita Silva'],
+  ['Анна Иванова, محمد الهاشمي', 'Анна И., محمد الهاشمي'],
   ['Ana S., Ana Silva', 'A. S., A. Silva'],
 ])('%s can be told apart in a narrow column', (team, shown) => {
   const names = team.split(', ');

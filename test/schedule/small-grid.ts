@@ -32,7 +32,7 @@ export function savedRows(rows, firstDay = 1) {
         : [
             [
               march(firstDay + index),
-              letter === 'L' ? { typeId: 'O', leave: true } : { typeId: letter },
+              letter === 'L' ? { typeId: 'O', leaveRequestId: 'request' } : { typeId: letter },
             ],
           ],
     );
@@ -65,7 +65,7 @@ export function smallGrid(
   const store = createGridStore();
   const explained = [];
   const letterAt = (staffId, date) =>
-    grid.saved[staffId][date]?.leave
+    grid.saved[staffId][date]?.leaveRequestId
       ? 'L'
       : (typeAt(grid.saved, store.getState().changes, { staffId, date }) ?? '.');
   return {

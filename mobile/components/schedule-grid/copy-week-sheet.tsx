@@ -5,14 +5,15 @@ import { Button, ChoiceRow, RowGroup, Segments, Sheet, Text } from '@/components
 import { useOpenGrid } from '@/hooks/use-open-grid';
 import { showCount, showPeriod } from '@/lib/display';
 import { copyWeek, weeksToCopy } from '@/lib/schedule/repeat';
+import { FillButton } from './fill-button';
 
 const REACHES = [
-  { value: 'month', label: 'To the month’s end' },
-  { value: 'week', label: 'To the next week' },
+  { value: 'month', label: 'Rest of month' },
+  { value: 'week', label: 'Next week only' },
 ] as const;
 
 export function CopyWeekSheet({ onClose }: { onClose: () => void }) {
-  const { grid, store, actions } = useOpenGrid();
+  const { grid, store } = useOpenGrid();
   const { changes, cursor } = useStore(store);
   const weeks = weeksToCopy(grid, changes).filter(({ shifts }) => shifts > 0);
   const [chosen, setChosen] = useState(cursor?.date ?? '');
@@ -24,11 +25,6 @@ export function CopyWeekSheet({ onClose }: { onClose: () => void }) {
   const cells = week
     ? copyWeek(grid, changes, week, reach === 'week' ? addDays(week.to, 7) : grid.month.to)
     : [];
-
-  function copy() {
-    actions.assign(cells);
-    onClose();
-  }
 
   return (
     <Sheet open onClose={onClose} title="Copy a week">
@@ -50,13 +46,7 @@ export function CopyWeekSheet({ onClose }: { onClose: () => void }) {
             Leave, paid days off and past shifts stay as they are. Anyone with an empty week is
             skipped.
           </Text>
-          <Button
-            label={
-              cells.length > 0 ? `Copy to ${showCount(cells.length, 'cell')}` : 'Nothing to change'
-            }
-            disabled={cells.length === 0}
-            onPress={copy}
-          />
+          <FillButton verb="Copy to" cells={cells} onDone={onClose} />
         </>
       ) : (
         <>

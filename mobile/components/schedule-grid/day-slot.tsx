@@ -24,7 +24,7 @@ export const DaySlot = memo(function DaySlot(props: Props) {
   const { width, type, unsaved, warning, atCursor, ...place } = props;
   const { grid, actions } = useOpenGrid();
   const palette = usePalette();
-  const leave = grid.saved[place.staffId]?.[place.date]?.leave;
+  const leave = grid.saved[place.staffId]?.[place.date]?.leaveRequestId !== undefined;
   const words = [
     type?.name ?? 'Empty',
     leave && 'Approved leave',

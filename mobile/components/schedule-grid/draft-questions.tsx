@@ -5,7 +5,7 @@ import type { DraftSaving } from '@/hooks/use-draft-saving';
 import { useEveryone } from '@/hooks/use-everyone';
 import { useScheduleTypes } from '@/hooks/use-schedule';
 import { showCount, showDate } from '@/lib/display';
-import type { Clash } from '@/lib/schedule/grid-api';
+import type { Clash } from '@/lib/schedule/clashes';
 
 const MOST_LISTED = 100;
 

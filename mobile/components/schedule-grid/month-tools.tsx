@@ -59,7 +59,6 @@ export function MonthTools({ month, onChange, blank, onCopyWeek, children }: Pro
 
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  least: { minWidth: 176 },
   snug: { paddingHorizontal: 6 },
   stretch: { flexGrow: 1 },
 });

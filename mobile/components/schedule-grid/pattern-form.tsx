@@ -1,7 +1,7 @@
 import type { CellPlace } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
 import { TypeMark } from '@/components/schedule/type-mark';
-import { Button, GlyphButton, RowGroup, Segments, SwitchRow, Text } from '@/components/ui';
+import { GlyphButton, RowGroup, Segments, SwitchRow, Text } from '@/components/ui';
 import { radius, sizes, space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
 import { usePalette } from '@/hooks/use-palette';
@@ -9,6 +9,7 @@ import { usePattern, type DayCount } from '@/hooks/use-pattern';
 import { showCount } from '@/lib/display';
 import { typeOf } from '@/lib/schedule/grid-month';
 import type { Cycle } from '@/lib/schedule/repeat';
+import { FillButton } from './fill-button';
 import { TypeChip } from './type-chip';
 
 const SOURCES = [
@@ -64,13 +65,7 @@ function CyclePreview({ cycle }: { cycle: Cycle }) {
 
 /** Fills a person's row from a day on, with a new rhythm or with the days before it. */
 export function PatternForm({ place, onDone }: { place: CellPlace; onDone: () => void }) {
-  const { actions } = useOpenGrid();
   const { source, shift, on, off, marking, length, cycle, cells } = usePattern(place);
-
-  function fill() {
-    actions.assign(cells);
-    onDone();
-  }
 
   return (
     <>
@@ -99,11 +94,7 @@ export function PatternForm({ place, onDone }: { place: CellPlace; onDone: () =>
         </RowGroup>
       )}
       <CyclePreview cycle={cycle} />
-      <Button
-        label={cells.length > 0 ? `Fill ${showCount(cells.length, 'day')}` : 'Nothing to change'}
-        disabled={cells.length === 0}
-        onPress={fill}
-      />
+      <FillButton verb="Fill" cells={cells} onDone={onDone} />
     </>
   );
 }

@@ -7,8 +7,8 @@ export type Rows<Value> = Record<string, ByDate<Value>>;
 
 export interface SavedCell {
   typeId: string;
-  /** Approved leave wrote it. */
-  leave?: true;
+  /** The approved leave that wrote it. */
+  leaveRequestId?: string;
 }
 
 /** A type for a cell, or null to empty it. */

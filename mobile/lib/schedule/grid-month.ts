@@ -66,8 +66,8 @@ export type GridMonth = ReturnType<typeof gridMonth>;
 export function whyFixed(grid: GridMonth, { staffId, date }: CellPlace) {
   const person = grid.personById.get(staffId);
   if (isLocked(grid.company, date)) return 'This day is locked. The owner can move the lock back.';
-  if (grid.saved[staffId]?.[date]?.leave)
-    return 'This is approved leave. To change it, revoke the request under Leave.';
+  if (grid.saved[staffId]?.[date]?.leaveRequestId)
+    return 'This is approved leave. It stays until an approver revokes it.';
   if (person?.status === 'archived' && date > grid.today) return `${person.name} is archived.`;
   return undefined;
 }

@@ -17,7 +17,8 @@ export type Cycle = (string | null | undefined)[];
 /** Leave and paid days off belong to their dates. Copying or covering one would change someone's pay. */
 const isAbsence = (grid: GridMonth, changes: Rows<Unsaved>, place: CellPlace) => {
   const type = typeOf(grid, typeAt(grid.saved, changes, place));
-  return grid.saved[place.staffId]?.[place.date]?.leave ?? (type?.kind === 'off' && type.paid);
+  const leave = grid.saved[place.staffId]?.[place.date]?.leaveRequestId !== undefined;
+  return leave || (type?.kind === 'off' && type.paid);
 };
 
 /** What a person's row shows in a period, as a cycle to repeat. */
