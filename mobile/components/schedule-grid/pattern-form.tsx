@@ -6,7 +6,6 @@ import { radius, sizes, space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';
 import { usePalette } from '@/hooks/use-palette';
 import { usePattern, type DayCount } from '@/hooks/use-pattern';
-import { showCount } from '@/lib/display';
 import { typeOf } from '@/lib/schedule/grid-month';
 import type { Cycle } from '@/lib/schedule/repeat';
 import { FillButton } from './fill-button';

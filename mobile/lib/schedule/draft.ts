@@ -37,13 +37,13 @@ export function withCells<Value, Place extends CellPlace>(
 ): Rows<Value> {
   const changed = { ...rows };
   for (const [staffId, own] of groupByPerson(places)) {
-    const row = { ...rows[staffId] };
+    const row = new Map(Object.entries(rows[staffId] ?? {}));
     for (const place of own) {
       const value = valueAt(place);
-      if (value) row[place.date] = value;
-      else delete row[place.date];
+      if (value) row.set(place.date, value);
+      else row.delete(place.date);
     }
-    changed[staffId] = row;
+    changed[staffId] = Object.fromEntries(row);
   }
   return changed;
 }
