@@ -28,6 +28,30 @@ test('approval writes the cells over the shifts and tells the person once', asyn
   ]);
 });
 
+test('cell groups keep approved leave apart from the same type set in the grid', async ({
+  leave,
+  ana,
+  dee,
+}) => {
+  await leave.plan(ana, 'Early', [13, 10, 12]);
+  await leave.plan(ana, 'Vacation', [20]);
+  await leave.plan(dee, 'Early', [3]);
+  const { id } = await leave.approve(await leave.ask(ana, 9, 10));
+  const group = (name, leaveRequestId, days) => ({
+    staffId: ana.id,
+    typeId: leave.idOf(name),
+    leaveRequestId,
+    dates: days.map(dateOf),
+  });
+  expect(new Set((await ana.api.listCellGroups(MARCH)).items)).toEqual(
+    new Set([
+      group('Vacation', id, [9, 10]),
+      group('Early', null, [12, 13]),
+      group('Vacation', null, [20]),
+    ]),
+  );
+});
+
 test('rejection tells the person and leaves the schedule alone', async ({ leave, owner, ana }) => {
   await leave.plan(ana, 'Early', [10]);
   const { id } = await leave.ask(ana, 9, 11);

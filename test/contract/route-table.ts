@@ -199,6 +199,7 @@ export const ROUTE_TABLE = {
   changeOffType: [PLANNERS, one('off', { name: 'Holiday' })],
   deleteOffType: [PLANNERS, one('off')],
   listCells: [PLANNERS, ofBob],
+  listCellGroups: [PLANNERS, ofBob],
   getCell: [PLANNERS, bobsCell],
   saveCells: [SCHEDULE, ({ cell }) => ({ cells: [{ ...cell, date: '2026-03-04' }] })],
   clearCell: [SCHEDULE, bobsCell],

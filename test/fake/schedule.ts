@@ -3,6 +3,7 @@ import {
   cellScope,
   firstCellAffecting,
   found,
+  groupBy,
   guardPay,
   planSave,
   saveNotices,
@@ -56,6 +57,19 @@ export const cellHandlers: Handlers<typeof cellEndpoints> = {
   listCells: ({ books, caller, query }) => ({
     items: cellsOf(books, scoped(books, caller, query, cellScope)).map(showCell),
   }),
+
+  listCellGroups({ books, caller, query }) {
+    const cells = cellsOf(books, scoped(books, caller, query, cellScope)).map(showCell);
+    const groups = groupBy(cells, (cell) =>
+      [cell.staffId, cell.typeId, cell.leaveRequestId].join(),
+    );
+    return {
+      items: [...groups.values()].map((alike) => {
+        const { staffId, typeId, leaveRequestId } = found(alike[0]);
+        return { staffId, typeId, leaveRequestId, dates: alike.map(({ date }) => date) };
+      }),
+    };
+  },
 
   getCell({ books, caller, params }) {
     scoped(books, caller, params.id, cellScope);

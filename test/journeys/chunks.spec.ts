@@ -102,7 +102,7 @@ test('a revisited tab shows what it had while it reads again, and a hidden one r
 
   const held = [];
   await page.route(
-    ({ pathname, searchParams }) => pathname === '/schedule-cells' && !searchParams.has('staffId'),
+    ({ pathname }) => pathname === '/schedule-cells/groups',
     (route) => void held.push(route),
   );
   const refreshed = page.waitForResponse(/schedule-cells.*staffId/);

@@ -38,6 +38,11 @@ const cellReply = z.object({
 });
 export type ScheduleCell = z.output<typeof cellReply>;
 
+const cellGroup = cellReply
+  .pick({ staffId: true, typeId: true, leaveRequestId: true })
+  .extend({ dates: z.array(shown.date) });
+export type CellGroup = z.output<typeof cellGroup>;
+
 const cellParams = z.object({
   id: z
     .string()
@@ -71,6 +76,15 @@ export const cellEndpoints = inModules(['schedule'], {
     query: cellsQuery,
     status: 200,
     reply: z.object({ items: z.array(cellReply) }),
+  },
+  listCellGroups: {
+    method: 'GET',
+    path: '/schedule-cells/groups',
+    summary: 'The cells of a period in short: the dates of each person, type and leave request',
+    access: 'member',
+    query: cellsQuery,
+    status: 200,
+    reply: z.object({ items: z.array(cellGroup) }),
   },
   getCell: {
     ...oneCell,

@@ -1,7 +1,7 @@
-import type { Period, ScheduleCell } from '@tallyshift/core';
+import type { Period } from '@tallyshift/core';
 import { queryOptions } from '@tanstack/react-query';
 import type { Api } from '../api/client';
-import { withCells, type SavedCell } from './draft';
+import type { Rows, SavedCell } from './draft';
 import { periodReadFor } from './grid-month';
 
 export const GRID_KEY = 'schedule-grid';
@@ -10,10 +10,15 @@ export const savedRowsQuery = (api: Api, month: Period) =>
   queryOptions({
     queryKey: [GRID_KEY, month.from],
     async queryFn() {
-      const { items } = await api.listCells({ query: periodReadFor(month) });
-      return withCells<SavedCell, ScheduleCell>({}, items, ({ typeId, leaveRequestId }) =>
-        leaveRequestId ? { typeId, leaveRequestId } : { typeId },
-      );
+      const { items } = await api.listCellGroups({ query: periodReadFor(month) });
+      const rows: Rows<SavedCell> = {};
+      for (const { staffId, typeId, leaveRequestId, dates } of items) {
+        const row = rows[staffId] ?? {};
+        const cell = leaveRequestId ? { typeId, leaveRequestId } : { typeId };
+        for (const date of dates) row[date] = cell;
+        rows[staffId] = row;
+      }
+      return rows;
     },
   });
 

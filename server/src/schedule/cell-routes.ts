@@ -14,7 +14,7 @@ import type { Routes } from '../http/routes';
 import { listUnseenBy } from '../notifications/queries';
 import { readPeople } from '../team/queries';
 import { selectFor } from '../team/select-for';
-import { cellsAt, flagOwnPaidDays, readCells, storeCells } from './cells';
+import { cellsAt, flagOwnPaidDays, readCellGroups, readCells, storeCells } from './cells';
 import { readSummaries } from './summaries';
 import { readTypes } from './types';
 
@@ -43,6 +43,10 @@ export const cellRoutes: Routes<typeof cellEndpoints> = {
       items: (await readCells(db, await selectFor(db, caller, query, cellScope))).map(showCell),
     };
   },
+
+  listCellGroups: async ({ db, caller, query }) => ({
+    items: await readCellGroups(db, await selectFor(db, caller, query, cellScope)),
+  }),
 
   async getCell({ db, caller, params }) {
     const { staffId, date } = params.id;

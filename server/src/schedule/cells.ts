@@ -1,4 +1,11 @@
-import { toInstant, type Cell, type CellPlace, type IsoDate, type Seconds } from '@tallyshift/core';
+import {
+  toInstant,
+  type Cell,
+  type CellGroup,
+  type CellPlace,
+  type IsoDate,
+  type Seconds,
+} from '@tallyshift/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyWork } from '../accounts/company-work';
 import type { Db } from '../database/connect';
@@ -25,6 +32,14 @@ export async function readCells(db: Db, selection: Selection, condition?: RawBui
     from schedule_cells c where ${allOf(cellsIn(selection), condition)} order by c.date`.execute(
     db,
   );
+  return rows;
+}
+
+export async function readCellGroups(db: Db, selection: Selection) {
+  const { rows } = await sql<CellGroup>`
+    select c.staff_id as "staffId", coalesce(c.off_type_id, c.shift_type_id) as "typeId",
+      c.leave_request_id as "leaveRequestId", json_agg(c.date order by c.date) as dates
+    from schedule_cells c where ${cellsIn(selection)} group by 1, 2, 3`.execute(db);
   return rows;
 }
 
