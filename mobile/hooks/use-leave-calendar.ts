@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { jointProgress } from '@/lib/api/joint-progress';
 import { daysAwayQuery } from '@/lib/leave-api';
-import { awayRows, talliesByType } from '@/lib/leave/calendar-rows';
+import { awayRows, talliesByType } from '@/lib/leave/away-rows';
 import { useEveryone } from './use-everyone';
 import { useBalances } from './use-leave';
 import { useScheduleTypes } from './use-schedule';

@@ -5,7 +5,7 @@ import { jointProgress } from '@/lib/api/joint-progress';
 import { periodCellsQuery, scheduleTypesQuery } from '@/lib/schedule-api';
 import { periodToRead, type PersonPlan } from '@/lib/schedule/person-month';
 import { useToday } from './use-now';
-import { useCells, useScheduleTypes } from './use-schedule';
+import { useScheduleTypes } from './use-schedule';
 import { useServices } from './use-services';
 import { useMember } from './use-standing';
 
@@ -24,7 +24,8 @@ export function useChosenDay() {
 export function usePersonPlan(person: Staff, date: IsoDate) {
   const { company } = useMember();
   const types = useScheduleTypes();
-  const cells = useCells(periodToRead(company, date, useToday()), person.id);
+  const period = periodToRead(company, date, useToday());
+  const cells = useQuery(periodCellsQuery(useServices().api, period, person.id));
   const data: PersonPlan | undefined = types.data &&
     cells.data && { company, person, types: types.data, cells: cells.data };
   return { data, ...jointProgress(cells, types) };

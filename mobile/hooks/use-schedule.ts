@@ -1,6 +1,5 @@
-import type { Period } from '@tallyshift/core';
 import { useQuery } from '@tanstack/react-query';
-import { periodCellsQuery, scheduleTypesQuery } from '@/lib/schedule-api';
+import { scheduleTypesQuery } from '@/lib/schedule-api';
 import { withLooks } from '@/lib/schedule/type-looks';
 import { useServices } from './use-services';
 import { useMember } from './use-standing';
@@ -11,7 +10,3 @@ export function useScheduleTypes() {
   const query = scheduleTypesQuery(useServices().api, modules.schedule);
   return useQuery({ ...query, select: withLooks });
 }
-
-/** The cells of one person, or of everyone whom the user may see, by date. */
-export const useCells = (period: Period, staffId?: string) =>
-  useQuery(periodCellsQuery(useServices().api, period, staffId));

@@ -1,7 +1,8 @@
 import { addDays, cellsQuery, datesIn, monthAround, toSeconds, weekdayOf } from '@tallyshift/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { calendarRows, nextShiftOf, periodToRead, sumUp } from '@/lib/schedule/person-month';
+import { calendarWeeks } from '@/lib/calendar-weeks';
+import { nextShiftOf, periodToRead, sumUp } from '@/lib/schedule/person-month';
 import { withLooks } from '@/lib/schedule/type-looks';
 import { openCompany } from '../../dev/scenario';
 import { createFakeBackend } from '../fake/fake-backend';
@@ -23,7 +24,7 @@ async function planOf(bakery, rota, person, period) {
 test('a calendar has each day of the month once, under its weekday', () => {
   fc.assert(
     fc.property(anyDate, fc.integer({ min: 0, max: 6 }), (date, weekStart) => {
-      const days = calendarRows(monthAround(date), weekStart).flat();
+      const days = calendarWeeks(monthAround(date), weekStart).flat();
       expect(days.filter(Boolean)).toEqual(datesIn(monthAround(date)));
       expect((days.indexOf(date) + weekStart) % 7).toBe(weekdayOf(date));
     }),

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { Card, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { showNumber } from '@/lib/display';
-import type { AwayRow, TypedBalance } from '@/lib/leave/calendar-rows';
+import type { AwayRow, TypedBalance } from '@/lib/leave/away-rows';
 import { showRun } from '@/lib/leave/leave-words';
 import { MonthStrip, type MonthScale } from './month-strip';
 

@@ -8,7 +8,7 @@ import { useLeaveCalendar } from '@/hooks/use-leave-calendar';
 import { useToday } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
 import { useWideWindow } from '@/hooks/use-wide-window';
-import { hasLeave, type AwayRow } from '@/lib/leave/calendar-rows';
+import { hasLeave, type AwayRow } from '@/lib/leave/away-rows';
 import { searchFor } from '@/lib/search';
 import { AwayCard, AwayColumns } from './away-card';
 import { DayRuler } from './month-strip';

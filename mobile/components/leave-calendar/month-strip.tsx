@@ -13,7 +13,7 @@ import { stateLook } from '@/components/leave/state-look';
 import { Text } from '@/components/ui';
 import { usePalette } from '@/hooks/use-palette';
 import { showDate } from '@/lib/display';
-import type { Absence } from '@/lib/leave/calendar-rows';
+import type { Absence } from '@/lib/leave/away-rows';
 import { runsOf } from '@/lib/leave/runs';
 
 export interface MonthScale {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { stateLook } from '@/components/leave/state-look';
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { Caption, Card, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import type { TypeTally } from '@/lib/leave/calendar-rows';
+import type { TypeTally } from '@/lib/leave/away-rows';
 import { DAY_STATES, describeTally } from '@/lib/leave/leave-words';
 
 /** The company's days of each type in a year. It is also the key to the calendar's marks. */

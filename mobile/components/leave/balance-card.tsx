@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { Card, Text, Totals } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { showCount, showNumber } from '@/lib/display';
-import type { TypedBalance } from '@/lib/leave/calendar-rows';
+import type { TypedBalance } from '@/lib/leave/away-rows';
 import { DAY_STATES } from '@/lib/leave/leave-words';
 import { stateLook } from './state-look';
 

@@ -1,16 +1,10 @@
-import {
-  covers,
-  datesIn,
-  dayOfMonth,
-  weekAround,
-  type IsoDate,
-  type Period,
-} from '@tallyshift/core';
+import { datesIn, dayOfMonth, weekAround, type IsoDate, type Period } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { radius, sizes, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useMember } from '@/hooks/use-standing';
+import { calendarWeeks } from '@/lib/calendar-weeks';
 import { showDate } from '@/lib/display';
 import { showDays } from '@/lib/leave/leave-words';
 
@@ -18,8 +12,6 @@ import { showDays } from '@/lib/leave/leave-words';
 export function CountedDays({ span, dates }: { span: Period; dates: IsoDate[] }) {
   const { accentTint } = usePalette();
   const { weekStart } = useMember().company;
-  const weekOf = (date: IsoDate) => datesIn(weekAround(date, weekStart));
-  const weekStarts = new Set(datesIn(span).map((date) => weekAround(date, weekStart).from));
   return (
     <View
       accessible
@@ -28,7 +20,7 @@ export function CountedDays({ span, dates }: { span: Period; dates: IsoDate[] })
       style={styles.weeks}
     >
       <View style={styles.week}>
-        {weekOf(span.from).map((date) => (
+        {datesIn(weekAround(span.from, weekStart)).map((date) => (
           <Text
             key={date}
             variant="tiny"
@@ -41,13 +33,13 @@ export function CountedDays({ span, dates }: { span: Period; dates: IsoDate[] })
           </Text>
         ))}
       </View>
-      {[...weekStarts].map((first) => (
-        <View key={first} style={styles.week}>
-          {weekOf(first).map((date) => {
-            const counts = dates.includes(date);
+      {calendarWeeks(span, weekStart).map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((date, column) => {
+            const counts = date !== null && dates.includes(date);
             return (
               <View
-                key={date}
+                key={column}
                 style={[styles.column, styles.day, counts && { backgroundColor: accentTint }]}
               >
                 <Text
@@ -55,9 +47,9 @@ export function CountedDays({ span, dates }: { span: Period; dates: IsoDate[] })
                   color={counts ? 'accent' : 'muted'}
                   centered
                   tabular
-                  style={!counts && covers(span, date) && styles.struck}
+                  style={!counts && date !== null && styles.struck}
                 >
-                  {covers(span, date) ? dayOfMonth(date) : '·'}
+                  {date ? dayOfMonth(date) : '·'}
                 </Text>
               </View>
             );

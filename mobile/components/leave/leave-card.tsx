@@ -44,7 +44,7 @@ export function LeaveCard({ request, type, brief, onStep }: Props) {
 
   const summary = (
     <>
-      <LeaveHeading request={request} days={dates.length} type={type} />
+      <LeaveHeading request={request} days={dates.length} type={type} brief={brief} />
       {!brief && <CountedDays span={request} dates={dates} />}
       <View style={[styles.facts, columns && styles.columns]}>
         <View style={column}>

@@ -1,6 +1,6 @@
 import type { LeaveRequest } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { Avatar, StatusPill, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { showCount } from '@/lib/display';
@@ -12,15 +12,21 @@ interface Props {
   days: number;
   /** Given in one person's list, where the type leads in place of the name. */
   type?: TypeLook;
+  brief?: boolean;
 }
 
-export function LeaveHeading({ request: { staffName, typeName, status }, days, type }: Props) {
+export function LeaveHeading({
+  request: { staffName, typeName, status },
+  days,
+  type,
+  brief,
+}: Props) {
   const length = showCount(days, 'day');
   return (
     <View style={styles.heading}>
       {type ? <TypeMark type={type} size={40} /> : <Avatar name={staffName} />}
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={brief ? 2 : undefined}>
           {type ? typeName : staffName}
         </Text>
         <Text variant="detail" color="muted">

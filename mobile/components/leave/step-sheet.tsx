@@ -32,8 +32,8 @@ export function StepSheet({ intent, onClose }: { intent: LeaveIntent; onClose: (
     <Sheet open title={question} onClose={close}>
       <View>
         <Text variant="strong">{request.staffName}</Text>
-        <Text>{`${request.typeName} · ${showCount((outlook ?? request).dates.length, 'day')}`}</Text>
-        <Text>{showPeriod(request)}</Text>
+        <Text variant="note">{`${request.typeName} · ${showCount((outlook ?? request).dates.length, 'day')}`}</Text>
+        <Text variant="note">{showPeriod(request)}</Text>
       </View>
       <Text variant="note" color="muted">
         {effect}

@@ -1,12 +1,12 @@
 import { LIMITS, yearOf } from '@tallyshift/core';
 import { useState } from 'react';
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { FailureNotice, LoadingCards, Row, RowGroup, Stepper } from '@/components/ui';
 import { useBalances } from '@/hooks/use-leave';
 import { useToday } from '@/hooks/use-now';
 import { useScheduleTypes } from '@/hooks/use-schedule';
 import { useMember } from '@/hooks/use-standing';
-import { withTypes } from '@/lib/leave/calendar-rows';
+import { withTypes } from '@/lib/leave/away-rows';
 import { describeTally } from '@/lib/leave/leave-words';
 import { AllowancesSheet } from './allowances-sheet';
 import { BalanceCard } from './balance-card';

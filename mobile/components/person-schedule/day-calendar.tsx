@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Text, Touchable } from '@/components/ui';
 import { radius, sizes, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { calendarWeeks } from '@/lib/calendar-weeks';
 import { showDate } from '@/lib/display';
-import { calendarRows, typeOn, type PersonPlan } from '@/lib/schedule/person-month';
+import { typeOn, type PersonPlan } from '@/lib/schedule/person-month';
 
 interface Props {
   plan: PersonPlan;
@@ -70,7 +71,7 @@ export function DayCalendar(props: Props) {
           </Text>
         ))}
       </View>
-      {calendarRows(monthAround(props.chosen), weekStart).map((week, row) => (
+      {calendarWeeks(monthAround(props.chosen), weekStart).map((week, row) => (
         <View key={row} style={styles.week}>
           {week.map((date, column) =>
             date ? (

@@ -1,6 +1,6 @@
 import { addDays, MINUTE, type IsoDate, type Staff } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { Card, Text } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
 import { useChosenDay, usePersonPlan } from '@/hooks/use-person-plan';

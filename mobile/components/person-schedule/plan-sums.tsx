@@ -1,6 +1,6 @@
 import { MINUTE, termsOn, type IsoDate, type Period } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { Row, RowGroup, Totals } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { showCount, showDate, showDuration } from '@/lib/display';

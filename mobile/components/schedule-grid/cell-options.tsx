@@ -2,7 +2,7 @@ import { restWarnings, type CellPlace, type IsoDate } from '@tallyshift/core';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { Button, ChoiceRow, Notice, Row, RowGroup } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';

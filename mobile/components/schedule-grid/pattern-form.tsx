@@ -1,6 +1,6 @@
 import type { CellPlace } from '@tallyshift/core';
 import { StyleSheet, View } from 'react-native';
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { GlyphButton, RowGroup, Segments, SwitchRow, Text } from '@/components/ui';
 import { radius, sizes, space } from '@/constants/theme';
 import { useOpenGrid } from '@/hooks/use-open-grid';

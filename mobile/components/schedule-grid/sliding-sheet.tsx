@@ -1,11 +1,11 @@
 import Slider, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Grabber, SheetHead, type SheetState } from '@/components/ui';
 import { OnCardContext } from '@/components/ui/surface';
-import { radius, space } from '@/constants/theme';
+import { radius, sizes, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 interface Props extends SheetState {
@@ -17,6 +17,7 @@ interface Props extends SheetState {
 export function SlidingSheet({ open, children, ...head }: Props) {
   const { card, scrim } = usePalette();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, useWindowDimensions().width - sizes.column.regular) / 2;
   // The modal covers the tab bar, keeps the focus inside, and closes on Back or Escape.
   return (
     <Modal
@@ -46,7 +47,7 @@ export function SlidingSheet({ open, children, ...head }: Props) {
           onClose={head.onClose}
           handleComponent={Grabber}
           backgroundComponent={null}
-          style={[styles.sheet, { backgroundColor: card }]}
+          style={[styles.sheet, { backgroundColor: card, marginHorizontal }]}
         >
           <BottomSheetScrollView contentContainerStyle={{ paddingLeft: left, paddingRight: right }}>
             <SheetHead {...head} />

@@ -1,4 +1,4 @@
-import { TypeMark } from '@/components/schedule/type-mark';
+import { TypeMark } from '@/components/schedule-types/type-mark';
 import { Chip } from '@/components/ui';
 import type { ShownType } from '@/lib/schedule/type-looks';
 

@@ -1,12 +1,12 @@
 import { MINUTE, shiftMinutes } from '@tallyshift/core';
 import { router } from 'expo-router';
-import { TypeMark } from '@/components/schedule/type-mark';
 import { BlankState, Row, RowGroup } from '@/components/ui';
 import { useMember } from '@/hooks/use-standing';
 import { showCount, showDuration } from '@/lib/display';
 import type { ShownType, ShownTypes } from '@/lib/schedule/type-looks';
 import { showShiftTimes } from '@/lib/schedule/type-words';
 import { NoShiftsYet } from './no-shifts-yet';
+import { TypeMark } from './type-mark';
 
 function TypeRow({ type }: { type: ShownType }) {
   const { leave } = useMember().company.modules;

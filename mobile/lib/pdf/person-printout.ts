@@ -8,8 +8,9 @@ import {
   type Period,
 } from '@tallyshift/core';
 import { paperColors } from '@/constants/theme';
+import { calendarWeeks } from '../calendar-weeks';
 import { showDate, showTimeOfDay } from '../display';
-import { calendarRows, sumUp, typeOn, type PersonPlan } from '../schedule/person-month';
+import { sumUp, typeOn, type PersonPlan } from '../schedule/person-month';
 import { planFigures } from '../schedule/plan-figures';
 import { markup } from './markup';
 import { pageHead, pagesWith, printoutName, type Printout } from './printout';
@@ -65,7 +66,7 @@ export function personPrintout(plan: PersonPlan, month: Period, withPay: boolean
     ...planFigures(withPay ? sums : { ...sums, pay: undefined }, company.currency),
   ];
   const weekdays = datesIn(weekAround(month.from, company.weekStart));
-  const weeks = calendarRows(month, company.weekStart);
+  const weeks = calendarWeeks(month, company.weekStart);
   const page = markup`
     <section class="${sums.counts.length > ROOMY_TYPES ? 'tight' : 'roomy'}">
       ${pageHead(person.name, company.name, month)}

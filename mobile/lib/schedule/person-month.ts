@@ -1,14 +1,11 @@
 import {
   addDays,
-  covers,
-  datesIn,
   firstCellAffecting,
   indexById,
   LIMITS,
   monthAround,
   planShift,
   summariser,
-  weekAround,
   type Cell,
   type Company,
   type IsoDate,
@@ -36,16 +33,6 @@ export function periodToRead(company: Company, date: IsoDate, today: IsoDate): P
   if (month.to >= today && month.to <= to) return { from, to };
   const earliest = firstCellAffecting(company, month.from);
   return { from: earliest < LIMITS.firstDate ? LIMITS.firstDate : earliest, to: month.to };
-}
-
-/** A month's rows in a calendar. Null stands for a day of another month. */
-export function calendarRows(month: Period, weekStart: number) {
-  const rows: (IsoDate | null)[][] = [];
-  for (let day = weekAround(month.from, weekStart).from; day <= month.to; day = addDays(day, 7)) {
-    const week = datesIn(weekAround(day, weekStart));
-    rows.push(week.map((date) => (covers(month, date) ? date : null)));
-  }
-  return rows;
 }
 
 export const typeOn = ({ cells, types }: PersonPlan, date: IsoDate) =>
