@@ -1,6 +1,7 @@
 import { yearlyDaysField, type LeaveBalance, type OffType } from '@tallyshift/core';
 import * as z from '@tallyshift/core/zod';
 import { showBanner } from '@/components/ui';
+import { asTyped } from '@/lib/typed-number';
 import { useSavingForm } from './use-saving-form';
 import { useServices } from './use-services';
 
@@ -26,11 +27,11 @@ export function useAllowancesForm(
     balances.find(({ offTypeId, personal }) => personal && offTypeId === id)?.allowance;
   return useSavingForm({
     schema: allowancesSchema,
-    defaults: Object.fromEntries(types.map(({ id }) => [id, String(ownDays(id) ?? '')])),
+    defaults: Object.fromEntries(types.map(({ id }) => [id, asTyped(ownDays(id))])),
     async save(values, _, { opened, superseded }) {
       for (const [offTypeId, days] of Object.entries(values)) {
         const retyped = superseded.some((sent) => sent[offTypeId] !== days);
-        if (!retyped && String(days ?? '') === opened[offTypeId]) continue;
+        if (!retyped && asTyped(days) === opened[offTypeId]) continue;
         await api.setAllowance({ body: { staffId, offTypeId, year, days } });
       }
     },

@@ -4,6 +4,7 @@ import * as z from '@tallyshift/core/zod';
 import { changedFields } from '@/lib/changed-fields';
 import { rowsToRestore } from '@/lib/rows-to-restore';
 import { COMMON_RULES, type OptionalRule } from '@/lib/time/pay-rule-words';
+import { asTyped } from '@/lib/typed-number';
 import { useCompanyChange } from './use-company-change';
 import { useToday } from './use-now';
 import { useSavingForm } from './use-saving-form';
@@ -29,8 +30,8 @@ export function usePayRuleForm(rule: OptionalRule, onSaved: () => void) {
       .pipe(companyChangeInput),
     defaults: {
       on: company[rule] !== null,
-      weeklyOvertimeHours: String(company.weeklyOvertimeHours ?? COMMON_RULES.weeklyOvertimeHours),
-      autoBreak: { minutes: String(minutes), afterHours: String(afterHours) },
+      weeklyOvertimeHours: asTyped(company.weeklyOvertimeHours ?? COMMON_RULES.weeklyOvertimeHours),
+      autoBreak: { minutes: asTyped(minutes), afterHours: asTyped(afterHours) },
       // A change that is planned keeps its date.
       termsFrom: lastSet && lastSet.from > today ? lastSet.from : today,
     },

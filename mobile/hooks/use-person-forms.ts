@@ -2,6 +2,7 @@ import {
   dateField,
   newStaffInput,
   termsOn,
+  typedNumber,
   USUAL_TERMS,
   type IsoDate,
   type Staff,
@@ -14,18 +15,17 @@ import { changedFields } from '@/lib/changed-fields';
 import { leaveScreen } from '@/lib/leave-screen';
 import { rowsToRestore } from '@/lib/rows-to-restore';
 import { addPerson, rememberStaff } from '@/lib/team-api';
+import { asTyped } from '@/lib/typed-number';
 import { useToday } from './use-now';
 import { useSavingForm } from './use-saving-form';
 import { useServices } from './use-services';
 
-const asTyped = ({
-  hourlyRate,
-  overtimeMultiplier,
-  dailyNormHours,
-}: Partial<Record<keyof Terms, number | string>>) => ({
-  hourlyRate: String(hourlyRate ?? ''),
-  overtimeMultiplier: String(overtimeMultiplier),
-  dailyNormHours: String(dailyNormHours),
+const TERMS = ['hourlyRate', 'overtimeMultiplier', 'dailyNormHours'] as const;
+
+const termsAsTyped = (terms: Partial<Terms>) => ({
+  hourlyRate: asTyped(terms.hourlyRate),
+  overtimeMultiplier: asTyped(terms.overtimeMultiplier),
+  dailyNormHours: asTyped(terms.dailyNormHours),
 });
 
 const hasFields = (values: object) => Object.keys(values).length > 0;
@@ -36,7 +36,7 @@ export function useNewPersonForm() {
     schema: newStaffInput,
     defaults: {
       name: '',
-      ...asTyped(USUAL_TERMS),
+      ...termsAsTyped(USUAL_TERMS),
       workDays: null as Staff['workDays'],
       perms: { time: false, schedule: false, leave: false },
     },
@@ -56,16 +56,20 @@ export function usePersonEditForm(person: Staff, from?: IsoDate) {
   const { api, queryClient } = useServices();
   const today = useToday();
   const termsFrom = from ?? today;
-  const [shownTerms] = useState(asTyped(person.terms ? termsOn(person.terms, termsFrom) : person));
+  const [shownTerms] = useState(person.terms ? termsOn(person.terms, termsFrom) : person);
   const [history] = useState(person.terms ?? []);
   const params = { id: person.id };
-  const changedTerms = (typed: Parameters<typeof asTyped>[0]) =>
-    changedFields(shownTerms, asTyped(typed));
+  const changedTerms = (typed: Partial<Record<keyof Terms, number | string>>) =>
+    Object.fromEntries(
+      TERMS.filter((name) => typedNumber.safeParse(typed[name]).data !== shownTerms[name]).map(
+        (name) => [name, typed[name]],
+      ),
+    );
   const form = useSavingForm({
     schema: editSchema,
     defaults: {
       name: person.name,
-      ...shownTerms,
+      ...termsAsTyped(shownTerms),
       workDays: person.workDays,
       perms: person.perms,
       termsFrom,

@@ -6,6 +6,7 @@ import { shiftColours } from '@/constants/theme';
 import { leaveScreen } from '@/lib/leave-screen';
 import { newId } from '@/lib/new-id';
 import type { ShownOff, ShownShift, ShownType } from '@/lib/schedule/type-looks';
+import { asTyped } from '@/lib/typed-number';
 import { useSavingForm } from './use-saving-form';
 import { useServices } from './use-services';
 import { useWrite } from './use-write';
@@ -54,7 +55,7 @@ export function useOffTypeForm(type: ShownOff | undefined) {
     defaults: {
       name: type?.name ?? '',
       paid: type?.paid ?? false,
-      yearlyDays: String(type?.yearlyDays ?? ''),
+      yearlyDays: asTyped(type?.yearlyDays),
     },
     async save(body, id, { superseded }) {
       if (!type) await api.createOffType({ body: { ...body, id } });

@@ -1,4 +1,6 @@
+import { USUAL_TERMS } from '@tallyshift/core';
 import { Row, RowGroup, StatusPill } from '@/components/ui';
+import { showCount, showNumber } from '@/lib/display';
 
 const NEEDED = <StatusPill label="Needed" tone="accent" />;
 
@@ -9,7 +11,15 @@ export const FileGuide = () => (
   >
     <Row icon="person" label="Name" detail="Such as Ana Silva" trailing={NEEDED} />
     <Row icon="payments" label="Rate" detail="By the hour: 18.50 or 18,50" trailing={NEEDED} />
-    <Row icon="schedule" label="Daily norm" detail="8 hours if left out" />
-    <Row icon="more-time" label="Overtime multiplier" detail="1.5 if left out" />
+    <Row
+      icon="schedule"
+      label="Daily norm"
+      detail={`${showCount(USUAL_TERMS.dailyNormHours, 'hour')} if left out`}
+    />
+    <Row
+      icon="more-time"
+      label="Overtime multiplier"
+      detail={`${showNumber(USUAL_TERMS.overtimeMultiplier)} if left out`}
+    />
   </RowGroup>
 );
