@@ -12,6 +12,7 @@ import {
 import type * as z from '@tallyshift/core/zod';
 import { CallFailure, explainFailure } from '@/lib/api/failure';
 import { isSame } from '@/lib/changed-fields';
+import { showRefusal } from '@/lib/display';
 import { newId } from '@/lib/new-id';
 import { useWrite } from './use-write';
 
@@ -82,7 +83,7 @@ export function useSavingForm<Typed extends FieldValues, Checked, Result>({
     onError(error, sent) {
       if (explainFailure(error).retry) setUnanswered((tries) => [...tries, sent]);
       for (const [name, message] of fieldErrors(error))
-        form.setError(name as Path<Typed>, { message });
+        form.setError(name as Path<Typed>, { message: showRefusal(message) });
     },
   });
 

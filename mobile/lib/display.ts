@@ -1,5 +1,6 @@
 import {
   addDays,
+  dateField,
   localDate,
   localTime,
   toSeconds,
@@ -36,6 +37,11 @@ const DATE_STYLES = {
 const TIME = written({ hour: 'numeric', minute: '2-digit' });
 const NUMBER = new Intl.NumberFormat(undefined, { maximumFractionDigits: 4 });
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f]/;
+
+/** Keeps an Arabic or Hebrew date or amount from turning the English words around it back to front. */
+const fenced = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u200e\u2067${text}\u2069` : text);
+
 type DateStyle = keyof typeof DATE_STYLES;
 
 /** An instant as the API sends it, or as `core` counts it. */
@@ -44,7 +50,7 @@ type Moment = string | Seconds;
 const secondsOf = (at: Moment) => (typeof at === 'string' ? toSeconds(at) : at);
 
 export const showDate = (date: IsoDate, style: DateStyle = 'full') =>
-  DATE_STYLES[style].format(new Date(date));
+  fenced(DATE_STYLES[style].format(new Date(date)));
 
 const A_SUNDAY = '2026-03-01';
 
@@ -58,7 +64,8 @@ export function showPeriod({ from, to }: Period) {
 }
 
 /** From `HH:mm`. */
-export const showTimeOfDay = (time: string) => TIME.format(new Date(`2000-01-01T${time}:00Z`));
+export const showTimeOfDay = (time: string) =>
+  fenced(TIME.format(new Date(`2000-01-01T${time}:00Z`)));
 
 export const showTimeAt = (at: Moment, zone: string) =>
   showTimeOfDay(localTime(secondsOf(at), zone));
@@ -70,6 +77,14 @@ export const showDateAt = (at: Moment, zone: string, style?: DateStyle) =>
 export const showMoment = (at: Moment, zone: string) =>
   `${showDateAt(at, zone, 'short')}, ${showTimeAt(at, zone)}`;
 
+/** A broken rule says "2026-03-02" and "at 17:00 on 2026-03-02", since it knows no locale. */
+export const showRefusal = (message: string) =>
+  message
+    .replace(/\b([01]\d|2[0-3]):[0-5]\d(?= on \d{4}-)/g, (time) => showTimeOfDay(time))
+    .replace(/\b\d{4}-\d\d-\d\d\b/g, (date) =>
+      dateField.safeParse(date).success ? showDate(date) : date,
+    );
+
 /** 8 h 30 min */
 export function showDuration(seconds: number) {
   const hours = Math.floor(seconds / 3600);
@@ -78,7 +93,7 @@ export function showDuration(seconds: number) {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-export const showNumber = (value: number) => NUMBER.format(value);
+export const showNumber = (value: number) => fenced(NUMBER.format(value));
 
 /** 1 day, 3 days */
 export const showCount = (count: number, noun: string) =>
@@ -89,4 +104,6 @@ export const showHours = (hours: number) => `${showNumber(hours)} h`;
 
 /** Never rounds: pay has 2 decimals in every currency, and a rate can have 4. */
 export const showMoney = (amount: number, currency: string) =>
-  amount.toLocaleString(undefined, { style: 'currency', currency, maximumFractionDigits: 4 });
+  fenced(
+    amount.toLocaleString(undefined, { style: 'currency', currency, maximumFractionDigits: 4 }),
+  );

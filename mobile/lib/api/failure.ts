@@ -1,4 +1,5 @@
 import type { ErrorReply } from '@tallyshift/core';
+import { showRefusal } from '../display';
 
 /** A call that did not succeed. Its code is one of the server's, or `offline` or `timeout`. */
 export class CallFailure extends Error {
@@ -29,7 +30,7 @@ export function explainFailure(error: Error) {
     return { title: 'Something went wrong', detail: error.message, retry: true };
   }
   return {
-    title: error.message,
+    title: showRefusal(error.message),
     detail: ADVICE[error.code],
     retry: error.status === 0 || error.status >= 500,
   };
