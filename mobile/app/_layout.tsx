@@ -2,6 +2,8 @@ import { GuardedStack } from '@/components/shell/guard';
 import { LookProvider } from '@/components/shell/look-provider';
 import { BannerHost } from '@/components/ui';
 
+export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
+
 export default function Shell() {
   return (
     <LookProvider>

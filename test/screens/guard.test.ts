@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { routesByStage } from '@/lib/route-access';
+import * as staffWords from '@/lib/staff-words';
 import { signUp } from '../../dev/scenario';
 import { fakeBakery, launch, press } from './harness';
 
@@ -62,4 +63,20 @@ test('an unknown address says so', async () => {
   const { backend, bakery } = await fakeBakery();
   await launch(backend, { as: bakery.owner, at: '/no-such-page' });
   expect(await screen.findByText('Page not found')).toBeVisible();
+});
+
+test('a screen that fails to draw says so, and Retry brings the app back', async () => {
+  const { backend, bakery } = await fakeBakery();
+  await launch(backend, { as: bakery.owner, at: '/more' });
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const fault = jest.spyOn(staffWords, 'describeRole').mockImplementation(() => {
+    throw new Error('A fault in a screen');
+  });
+  await press(/^Account/);
+  expect(await screen.findByText('Something went wrong')).toBeVisible();
+
+  fault.mockRestore();
+  log.mockRestore();
+  await press('Retry');
+  expect(await screen.findByText('Bakery')).toBeVisible();
 });
