@@ -3,14 +3,13 @@ import { BlankState, FailureNotice, Loaded, Screen } from '@/components/ui';
 import { useFeedAddress, useFeedStep } from '@/hooks/use-calendar-feed';
 
 export default function CalendarFeedPage() {
-  const { mutate, isPending, error } = useFeedStep();
-  const turnOn = () => mutate('renewFeed');
+  const { mutate: turnOn, isPending, error } = useFeedStep('renewFeed');
   return (
     <Screen title="Calendar feed" back="/account">
       <Loaded query={useFeedAddress()} placeholders={2}>
         {(address) =>
           address ? (
-            <FeedControls key={address} address={address} />
+            <FeedControls address={address} />
           ) : (
             <>
               <BlankState

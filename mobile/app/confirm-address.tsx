@@ -1,5 +1,5 @@
 import { AnotherCode, MailedCodeField } from '@/components/mail/code-parts';
-import { Button, FailureNotice, FormEnd, Loaded, Screen, Text } from '@/components/ui';
+import { Button, FailureNotice, Form, FormEnd, Loaded, Screen, Text } from '@/components/ui';
 import { useAddressConfirmation } from '@/hooks/use-mail-forms';
 import { useOwnAccount } from '@/hooks/use-own-account';
 
@@ -12,8 +12,10 @@ export default function ConfirmAddress() {
           request.isSuccess ? (
             <>
               <Text color="muted">A code is on its way to {email}.</Text>
-              <MailedCodeField {...form.field('code')} onSubmitEditing={form.submit} />
-              <FormEnd form={form} label="Confirm" guarded={false} />
+              <Form onSubmit={form.submit}>
+                <MailedCodeField {...form.field('code')} />
+                <FormEnd form={form} label="Confirm" guarded={false} />
+              </Form>
               <AnotherCode send={send} />
             </>
           ) : (

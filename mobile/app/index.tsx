@@ -1,8 +1,8 @@
-import { firstTabOf } from '@/lib/route-access';
 import { Redirect } from 'expo-router';
 import { LoadingCards, Screen } from '@/components/ui';
 import { useEveryone } from '@/hooks/use-everyone';
 import { useMember } from '@/hooks/use-standing';
+import { firstTabOf } from '@/lib/route-access';
 
 /** An owner who is still alone starts on Team, where the first step is. */
 function OwnerHome() {

@@ -1,6 +1,6 @@
 import { INVITE_CODE_LENGTH } from '@tallyshift/core';
 import { Platform } from 'react-native';
-import { FormEnd, MaskedField, Screen } from '@/components/ui';
+import { Form, FormEnd, MaskedField, Screen } from '@/components/ui';
 import { useJoinForm } from '@/hooks/use-entrance-forms';
 
 const HALF = Array<RegExp>(INVITE_CODE_LENGTH / 2).fill(/[A-Za-z0-9]/);
@@ -16,20 +16,21 @@ export default function Join() {
       back="/welcome"
       width="narrow"
     >
-      <MaskedField
-        label="Invite code"
-        hint="No code yet? Ask the owner to invite you from Team."
-        mask={MASK}
-        autoFocus
-        autoCapitalize="characters"
-        // Latin letters in any language, and no suggestions, which double upper-cased letters on Android.
-        keyboardType={Platform.select({ ios: 'ascii-capable', android: 'visible-password' })}
-        enterKeyHint="go"
-        onSubmitEditing={form.submit}
-        {...code}
-        value={code.value.toUpperCase()}
-      />
-      <FormEnd form={form} label="Join" guarded={false} />
+      <Form onSubmit={form.submit}>
+        <MaskedField
+          label="Invite code"
+          hint="No code yet? Ask the owner to invite you from Team."
+          mask={MASK}
+          autoFocus
+          autoCapitalize="characters"
+          // Latin letters in any language, and no suggestions, which double upper-cased letters on Android.
+          keyboardType={Platform.select({ ios: 'ascii-capable', android: 'visible-password' })}
+          enterKeyHint="go"
+          {...code}
+          value={code.value.toUpperCase()}
+        />
+        <FormEnd form={form} label="Join" guarded={false} />
+      </Form>
     </Screen>
   );
 }

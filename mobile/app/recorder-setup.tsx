@@ -1,5 +1,14 @@
 import { PinField } from '@/components/recorder/pin-field';
-import { FormEnd, Notice, RowGroup, Screen, SwitchRow, Text, TextField } from '@/components/ui';
+import {
+  Form,
+  FormEnd,
+  Notice,
+  RowGroup,
+  Screen,
+  SwitchRow,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useRecorderSetup } from '@/hooks/use-recorder-setup';
 import { appAddress } from '@/lib/addresses';
 import { COMMON_RULES, RULE_WORDS } from '@/lib/time/pay-rule-words';
@@ -25,19 +34,20 @@ export default function SetUpRecorder() {
           detail={`Use the one that stays at the door instead. Get the app there from ${appAddress}, sign in, and choose Recorder mode in More.`}
         />
       )}
-      <TextField label="Name" hint="Where it stands." {...form.field('name')} />
-      <PinField
-        label="PIN"
-        hint={
-          hasPin
-            ? 'Your company’s 4-digit recorder PIN. You need it again to leave.'
-            : 'Choose 4 digits. You need them to leave recorder mode and to add more recorders.'
-        }
-        // A new PIN is shown, since a slip of the finger would lock its owner out.
-        secureTextEntry={hasPin}
-        onSubmitEditing={form.submit}
-        {...form.field('pin')}
-      />
+      <Form onSubmit={form.submit}>
+        <TextField label="Name" hint="Where it stands." {...form.field('name')} />
+        <PinField
+          label="PIN"
+          hint={
+            hasPin
+              ? 'Your company’s 4-digit recorder PIN. You need it again to leave.'
+              : 'Choose 4 digits. You need them to leave recorder mode and to add more recorders.'
+          }
+          // A new PIN is shown, since a slip of the finger would lock its owner out.
+          secureTextEntry={hasPin}
+          {...form.field('pin')}
+        />
+      </Form>
       <RowGroup
         footnote={
           cameraOnly

@@ -1,23 +1,23 @@
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import { NewPasswordField, OwnPasswordField } from '@/components/own-account/password-fields';
-import { FormEnd, Screen } from '@/components/ui';
+import { Form, FormEnd, Screen } from '@/components/ui';
 import { useNewPasswordForm } from '@/hooks/use-own-account';
+import { useMember } from '@/hooks/use-standing';
 
 export default function ReplacePassword() {
+  const { user } = useMember();
   const form = useNewPasswordForm();
-  const next = useRef<TextInput>(null);
   return (
     <Screen title="Change password" back="/account" width="narrow">
-      <OwnPasswordField
-        label="Current password"
-        hint="Forgot it? Sign out, then choose “Forgot password?”."
-        enterKeyHint="next"
-        onSubmitEditing={() => next.current?.focus()}
-        {...form.field('password')}
-      />
-      <NewPasswordField ref={next} {...form.field('newPassword')} onSubmitEditing={form.submit} />
-      <FormEnd form={form} label="Save password" guarded={false} />
+      <Form onSubmit={form.submit} account={user.email}>
+        <OwnPasswordField
+          label="Current password"
+          hint="Forgot it? Sign out, then choose “Forgot password?”."
+          enterKeyHint="next"
+          {...form.field('password')}
+        />
+        <NewPasswordField {...form.field('newPassword')} />
+        <FormEnd form={form} label="Save password" guarded={false} />
+      </Form>
     </Screen>
   );
 }

@@ -17,14 +17,9 @@ export function useFeedAddress() {
   });
 }
 
-export type FeedStep = 'renewFeed' | 'endFeed';
-
-export function useFeedStep(onDone?: () => void) {
+export function useFeedStep(step: 'renewFeed' | 'endFeed') {
   const { api, queryClient } = useServices();
-  return useWrite(async (step: FeedStep) => (await api[step]()) ?? { path: null }, {
-    onSuccess(feed) {
-      queryClient.setQueryData(FEED_KEY, { path: feed.path ?? null });
-      onDone?.();
-    },
+  return useWrite(async () => (await api[step]()) ?? { path: null }, {
+    onSuccess: (feed) => queryClient.setQueryData(FEED_KEY, { path: feed.path ?? null }),
   });
 }

@@ -15,14 +15,9 @@ export function useMailCopiesSwitch() {
   return useWrite((mailCopies: boolean) => api.setMailCopies({ body: { mailCopies } }));
 }
 
-export function useSignOutOthers(onDone: () => void) {
+export function useSignOutOthers() {
   const { api } = useServices();
-  return useWrite(() => api.endOtherSignIns(), {
-    onSuccess() {
-      onDone();
-      showBanner('Other devices signed out');
-    },
-  });
+  return useWrite(() => api.endOtherSignIns());
 }
 
 export function useNewPasswordForm() {

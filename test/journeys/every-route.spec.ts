@@ -22,9 +22,20 @@ const textOffScreen = () =>
     })
     .map((text) => text.textContent);
 
+/** Controls too small for a finger. Only a calendar's days may be narrower, since seven share a row. */
+const smallTargets = () =>
+  [...document.querySelectorAll('button, input, [role][tabindex="0"]:not([role=presentation])')]
+    .filter((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      const isDay = /^\w+day, /.test(control.ariaLabel ?? '');
+      return control.checkVisibility() && (height < 43.5 || width < (isDay ? 38 : 43.5));
+    })
+    .map((control) => control.ariaLabel ?? control.textContent);
+
 async function faultsOf(page: Page) {
   const faults = (await page.evaluate(textOffScreen)).map((text) => `Off screen: ${text}`);
   if (await page.evaluate(() => document.body.scrollWidth > innerWidth)) faults.push('Too wide');
+  faults.push(...(await page.evaluate(smallTargets)).map((name) => `Too small: ${name}`));
 
   // The banners' clear layer covers the page, and axe measures no contrast under a cover.
   await page
@@ -74,10 +85,7 @@ for (const [who, stops] of Object.entries<Stop[]>(TOUR)) {
 
     const loaded = watchLoading(page);
     const noise: string[] = [];
-    // Chromium's own advice to developers is verbose.
-    page.on('console', (message) => {
-      if (message.type() !== 'verbose') noise.push(message.text());
-    });
+    page.on('console', (message) => noise.push(message.text()));
     page.context().on('request', (request) => {
       if (new URL(request.url()).origin !== backend.origin) noise.push(request.url());
     });

@@ -27,9 +27,8 @@ test('acceptance check 2: Ana joins by her invite code and has only the My tabs'
 }) => {
   const owner = await openDevice({ as: bakery.owner });
   await owner.getByRole('button', { name: 'Add employee' }).click();
-  await owner.getByRole('textbox', { name: 'Name' }).fill('Ana');
-  await owner.getByRole('textbox', { name: 'Hourly rate' }).fill('20');
-  await owner.getByRole('button', { name: 'Save' }).click();
+  await expect(owner.getByRole('textbox', { name: 'Name' })).toBeFocused();
+  await owner.keyboard.type('Ana\n20\n');
   await owner.getByRole('button', { name: 'Invite', exact: true }).click();
   const code = await owner.getByText(/^[A-Z0-9]{4}-[A-Z0-9]{4}$/).innerText();
 

@@ -1,5 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
+import { initials } from '@/components/ui';
 import { fakeBakery, fill, launch, pick, press } from './harness';
 
 jest.mock('@/lib/addresses', () => ({ appAddress: 'https://time.example.com' }));
@@ -25,6 +26,13 @@ describe('the list', () => {
     );
     expect(screen.queryByText('Ana')).toBeNull();
   });
+
+  test.each([
+    ['ana maria silva', 'AS'],
+    ['Jean-Luc Picard', 'JP'],
+    ['Ana (weekends)', 'A'],
+    ['Bob Ruiz - baker', 'BR'],
+  ])('gives %s the initials %s', (name, letters) => expect(initials(name)).toBe(letters));
 
   test('mounts only what is in view, and reaches past the first page', async () => {
     const { bakery, open } = await ownerAt('/team');
@@ -57,6 +65,17 @@ describe('a new employee', () => {
       dailyNormHours: 8,
       perms: { time: false, schedule: false, leave: true },
     });
+  });
+
+  test('takes a rate from an Arabic number pad, and is saved by the return key', async () => {
+    const { api, open } = await ownerAt('/person/new');
+    await open();
+    await fill('Name', 'Bob');
+    await fill('Hourly rate', '١٨٫٥');
+    fireEvent(screen.getByLabelText('Hourly rate'), 'submitEditing');
+
+    await screen.findByText('Added to the team');
+    expect((await api.listStaff({})).items[1]).toMatchObject({ name: 'Bob', hourlyRate: 18.5 });
   });
 
   test('is not discarded without a question', async () => {

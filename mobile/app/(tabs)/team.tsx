@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { ADD_EMPLOYEE, FirstEmployee } from '@/components/team/first-employee';
-import { OpeningStep } from '@/components/team/opening-step';
 import { StaffList } from '@/components/team/staff-list';
 import { AddButton, Button, Loaded } from '@/components/ui';
 import { useEveryone } from '@/hooks/use-everyone';
@@ -34,14 +33,12 @@ export default function Team() {
       }
       floating={hasEmployees && <AddButton {...ADD_EMPLOYEE} />}
     >
-      {hasEmployees && <OpeningStep />}
       <Loaded query={query}>
         {(everyone) =>
           hasEmployees ? (
             <StaffList everyone={everyone} onRefresh={query.refetch} />
           ) : (
-            <>
-              <FirstEmployee line="A name and an hourly rate are enough. Then invite them to clock in by phone." />
+            <FirstEmployee line="A name and an hourly rate are enough. Then invite them to clock in by phone.">
               <Button {...IMPORT} variant="quiet" compact />
               <Button
                 label="Edit my own name and rate"
@@ -49,7 +46,7 @@ export default function Team() {
                 compact
                 onPress={() => router.push(`/person/${staff.id}/edit`)}
               />
-            </>
+            </FirstEmployee>
           )
         }
       </Loaded>

@@ -8,6 +8,7 @@ export default function NewPersonRoute() {
     <Screen title="New employee" back="/team" footer={<FormEnd form={form} label="Save" />}>
       <PersonFields
         field={form.field}
+        onSubmit={form.submit}
         workDays={form.field('workDays')}
         perms={form.field('perms')}
       />

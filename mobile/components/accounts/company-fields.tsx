@@ -1,4 +1,4 @@
-import { PickerField, TextField } from '@/components/ui';
+import { Form, PickerField, TextField } from '@/components/ui';
 import type { useNewCompanyForm } from '@/hooks/use-company-forms';
 import { showWeekday } from '@/lib/display';
 import { zoneChoices } from '@/lib/places';
@@ -14,11 +14,11 @@ interface Props {
 export function CompanyFields({ form, hints }: Props) {
   const { timeZone } = form.values;
   return (
-    <>
+    <Form onSubmit={form.submit}>
       <TextField
         label="Company name"
+        autoFocus={form.values.name === ''}
         autoCapitalize="words"
-        onSubmitEditing={form.submit}
         {...form.field('name')}
       />
       <PickerField
@@ -32,7 +32,6 @@ export function CompanyFields({ form, hints }: Props) {
         hint={hints.currency}
         autoCapitalize="characters"
         autoCorrect={false}
-        onSubmitEditing={form.submit}
         {...form.field('currency')}
       />
       <PickerField
@@ -42,10 +41,10 @@ export function CompanyFields({ form, hints }: Props) {
         {...form.field('weekStart')}
       />
       <WorkDaysField
-        hint="Where nothing is scheduled, leave counts and pays these days."
+        hint="Leave is counted on these days, unless the schedule says otherwise."
         weekStart={form.values.weekStart}
         {...form.field('workDays')}
       />
-    </>
+    </Form>
   );
 }

@@ -5,5 +5,4 @@ export const EMAIL_INPUT = {
   autoCapitalize: 'none',
   autoCorrect: false,
   enterKeyHint: 'next',
-  submitBehavior: 'submit',
 } as const;

@@ -1,7 +1,7 @@
 import { monthAround, yearOf } from '@tallyshift/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NOBODY_FOUND } from '@/components/team/staff-list';
+import { NOBODY_FOUND } from '@/components/team/people-list';
 import { CardList, Loaded, MonthStepper, SearchBox } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useLeaveCalendar } from '@/hooks/use-leave-calendar';

@@ -16,7 +16,7 @@ function OpenOffer({ onDecline }: { onDecline: () => void }) {
           Confirm your e-mail
         </Text>
         <Text variant="detail" color="muted">
-          Get what you miss here by mail.
+          Get missed notifications by mail.
         </Text>
       </Touchable>
       <Button label="Later" variant="secondary" compact onPress={onDecline} />

@@ -1,34 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import { EMAIL_INPUT } from '@/components/accounts/email-input';
 import { NewPasswordField } from '@/components/own-account/password-fields';
-import { Button, FormEnd, Screen, Text, TextField } from '@/components/ui';
+import { Button, Form, FormEnd, Screen, Text, TextField } from '@/components/ui';
 import { useCodeRequest, useCodeSignInForm } from '@/hooks/use-mail-forms';
 import { AnotherCode, MailedCodeField } from './code-parts';
 
 function CodeSignInFields({ email, resetsPassword }: { email: string; resetsPassword: boolean }) {
   const form = useCodeSignInForm(email, resetsPassword);
-  const password = useRef<TextInput>(null);
   return (
-    <>
-      <MailedCodeField
-        {...form.field('code')}
-        onSubmitEditing={resetsPassword ? () => password.current?.focus() : form.submit}
-      />
-      {resetsPassword && (
-        <NewPasswordField
-          ref={password}
-          {...form.field('newPassword')}
-          onSubmitEditing={form.submit}
-        />
-      )}
+    <Form onSubmit={form.submit} account={email}>
+      <MailedCodeField {...form.field('code')} />
+      {resetsPassword && <NewPasswordField {...form.field('newPassword')} />}
       <FormEnd
         form={form}
         label={resetsPassword ? 'Save and sign in' : 'Sign in'}
         guarded={false}
       />
-    </>
+    </Form>
   );
 }
 
@@ -55,14 +43,10 @@ export function CodeEntrance({
   return (
     <Screen title={title} back="/sign-in" width="narrow">
       <Text color="muted">Enter your account’s e-mail, and we will send you a code.</Text>
-      <TextField
-        {...EMAIL_INPUT}
-        {...form.field('email')}
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={form.submit}
-      />
-      <FormEnd form={form} label="Send code" guarded={false} />
+      <Form onSubmit={form.submit}>
+        <TextField {...EMAIL_INPUT} {...form.field('email')} autoFocus enterKeyHint="send" />
+        <FormEnd form={form} label="Send code" guarded={false} />
+      </Form>
     </Screen>
   );
 }

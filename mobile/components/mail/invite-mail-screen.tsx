@@ -1,7 +1,7 @@
 import type { Staff } from '@tallyshift/core';
 import { router } from 'expo-router';
 import { EMAIL_INPUT } from '@/components/accounts/email-input';
-import { BlankState, FormEnd, Loaded, Screen, Text, TextField } from '@/components/ui';
+import { BlankState, Form, FormEnd, Loaded, Screen, Text, TextField } from '@/components/ui';
 import { useInviteMailForm } from '@/hooks/use-mail-forms';
 import { useOwnAccount } from '@/hooks/use-own-account';
 
@@ -16,15 +16,16 @@ export function InviteMailScreen({ id, name }: Staff) {
               <Text color="muted">
                 The mail has their invite code, and says that {email} sent it.
               </Text>
-              <TextField
-                {...EMAIL_INPUT}
-                {...form.field('email')}
-                label="Their e-mail"
-                autoComplete="off"
-                enterKeyHint="send"
-                onSubmitEditing={form.submit}
-              />
-              <FormEnd form={form} label="Send invitation" />
+              <Form onSubmit={form.submit}>
+                <TextField
+                  {...EMAIL_INPUT}
+                  {...form.field('email')}
+                  label="Their e-mail"
+                  autoComplete="off"
+                  enterKeyHint="send"
+                />
+                <FormEnd form={form} label="Send invitation" />
+              </Form>
             </>
           ) : (
             <BlankState

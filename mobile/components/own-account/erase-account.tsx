@@ -12,7 +12,7 @@ export function EraseAccount() {
   const sheet = { open, onClose: () => setOpen(false) };
   return (
     <>
-      <Button label="Delete my account" variant="quiet" compact onPress={() => setOpen(true)} />
+      <Button label="Delete my account" variant="faint" compact onPress={() => setOpen(true)} />
       {standing.stage === 'member' && standing.staff.isOwner ? (
         <ConfirmationSheet
           {...sheet}

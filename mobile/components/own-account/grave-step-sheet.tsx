@@ -1,5 +1,6 @@
-import { Button, FailureNotice, Sheet, Text, type SheetState } from '@/components/ui';
+import { Button, FailureNotice, Form, Sheet, Text, type SheetState } from '@/components/ui';
 import { useGraveStepForm, type GraveStep } from '@/hooks/use-own-account';
+import { useStanding } from '@/hooks/use-standing';
 import { OwnPasswordField } from './password-fields';
 
 interface Props extends SheetState {
@@ -11,14 +12,15 @@ interface Props extends SheetState {
 }
 
 function PasswordAndButtons({ confirmLabel, variant = 'danger', step, onClose }: Props) {
+  const standing = useStanding();
   const form = useGraveStepForm(step, onClose);
   return (
-    <>
-      <OwnPasswordField {...form.field('password')} onSubmitEditing={form.submit} />
+    <Form onSubmit={form.submit} account={'user' in standing ? standing.user?.email : undefined}>
+      <OwnPasswordField {...form.field('password')} />
       <FailureNotice error={form.failure} onRetry={form.submit} />
       <Button label={confirmLabel} variant={variant} busy={form.saving} onPress={form.submit} />
       <Button label="Cancel" variant="secondary" disabled={form.saving} onPress={onClose} />
-    </>
+    </Form>
   );
 }
 

@@ -1,9 +1,11 @@
 import type { Staff } from '@tallyshift/core';
-import { BlankState, FormEnd, Notice, PickerField } from '@/components/ui';
+import { BlankState, Form, FormEnd, Notice, PickerField } from '@/components/ui';
 import { useHandOverForm } from '@/hooks/use-ownership';
+import { useMember } from '@/hooks/use-standing';
 import { OwnPasswordField } from './password-fields';
 
 export function HandOverForm({ team }: { team: Staff[] }) {
+  const { user } = useMember();
   const form = useHandOverForm();
   const choices = team
     .filter(({ status, isOwner }) => status === 'linked' && !isOwner)
@@ -18,15 +20,15 @@ export function HandOverForm({ team }: { team: Staff[] }) {
     );
   }
   return (
-    <>
+    <Form onSubmit={form.submit} account={user.email}>
       <Notice
         tone="warning"
         title="Only the new owner can undo this"
         detail="They take over the team, pay and settings. You stay as a delegate, until they decide otherwise."
       />
       <PickerField label="New owner" choices={choices} {...form.field('staffId')} />
-      <OwnPasswordField {...form.field('password')} onSubmitEditing={form.submit} />
+      <OwnPasswordField {...form.field('password')} />
       <FormEnd form={form} label="Hand over" guarded={false} />
-    </>
+    </Form>
   );
 }

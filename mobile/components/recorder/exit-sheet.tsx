@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Button, Notice, Sheet, Text } from '@/components/ui';
+import { Button, Form, Notice, Sheet, Text } from '@/components/ui';
 import { useRecorderExit } from '@/hooks/use-recorder-exit';
 import { PinField } from './pin-field';
 import { unsentTapsTitle } from './unsent-taps';
@@ -25,7 +25,9 @@ export function ExitSheet({ waiting, onClose }: { waiting: number; onClose: () =
           detail="Nothing is lost. Sending goes on when someone who manages time signs in here."
         />
       )}
-      <PinField label="PIN" autoFocus onSubmitEditing={submit} {...field} />
+      <Form onSubmit={submit}>
+        <PinField label="PIN" autoFocus {...field} />
+      </Form>
       <Button label="Leave" disabled={blocked} onPress={submit} />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { NoShiftsYet } from '@/components/schedule-types/no-shifts-yet';
-import { NOBODY_FOUND } from '@/components/team/staff-list';
+import { NOBODY_FOUND } from '@/components/team/people-list';
 import { Loaded, SearchBox } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { OpenGridContext, useGridQuery } from '@/hooks/use-open-grid';

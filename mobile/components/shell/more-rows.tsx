@@ -24,7 +24,7 @@ const GROUPS: Record<string, Destination[]> = {
       href: '/modules',
       icon: 'widgets',
       label: 'Modules',
-      detail: 'Switch Time, Schedule or Leave on and off',
+      detail: 'Use only the parts that you need',
     },
     {
       href: '/permissions',
@@ -36,7 +36,7 @@ const GROUPS: Record<string, Destination[]> = {
       href: '/ownership',
       icon: 'key',
       label: 'Ownership and data',
-      detail: 'Hand over, download or delete the company',
+      detail: 'Hand over, download or delete',
     },
   ],
   Payroll: [

@@ -1,4 +1,3 @@
-import { useTabExit } from '@/hooks/use-tab-exit';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { AddressOffer } from '@/components/mail/address-offer';
@@ -8,6 +7,7 @@ import { Avatar, initials, Screen, Touchable, type ScreenOptions } from '@/compo
 import { radius } from '@/constants/theme';
 import { useRail } from '@/hooks/use-sideways';
 import { useMember } from '@/hooks/use-standing';
+import { useTabExit } from '@/hooks/use-tab-exit';
 
 /** The frame of a tab. Its head ends with the user's initials, which open the account. */
 export function TabScreen({ actions, children, ...screen }: ScreenOptions) {

@@ -13,7 +13,7 @@ function describeAccess({ status, email, inviteCode }: Staff) {
   if (status === 'archived') return 'Cannot use the app or clock in. Their hours stay in reports.';
   return inviteCode
     ? 'Their invite code has not been used yet.'
-    : 'With the app they clock in by phone. Without it, you enter their hours.';
+    : 'They have no invite code. With the app they clock in by phone. Without it, you enter their hours.';
 }
 
 function InviteButton({ person }: { person: Staff }) {
@@ -62,5 +62,10 @@ export function AppAccessCard({ person }: { person: Staff }) {
 
 const styles = StyleSheet.create({
   words: { gap: space.xs },
-  head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+  },
 });

@@ -1,11 +1,10 @@
 import type { Staff } from '@tallyshift/core';
-import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
 import { Platform, Share, StyleSheet } from 'react-native';
 import { MailInviteButton } from '@/components/mail/mail-invite-button';
 import {
   Button,
   Card,
+  CopyButton,
   FailureNotice,
   LoadingCards,
   Sheet,
@@ -23,7 +22,6 @@ const CAN_SHARE = Platform.OS !== 'web' || 'share' in navigator;
 
 function Invitation({ name, code, expiresAt }: { name: string; code: string; expiresAt: string }) {
   const { company } = useMember();
-  const [copied, setCopied] = useState(false);
   const until = showDateAt(expiresAt, company.timeZone, 'short');
   const message = inviteMessage({ name, company: company.name, code, until });
   // A browser rejects when the user only closes its share sheet.
@@ -39,11 +37,10 @@ function Invitation({ name, code, expiresAt }: { name: string; code: string; exp
         </Text>
       </Card>
       {CAN_SHARE && <Button label="Share" icon="share" onPress={share} />}
-      <Button
-        label={copied ? 'Copied' : 'Copy invitation'}
-        icon={copied ? 'check' : 'content-copy'}
+      <CopyButton
+        label="Copy invitation"
+        text={message}
         variant={CAN_SHARE ? 'secondary' : 'primary'}
-        onPress={() => setStringAsync(message).then(setCopied)}
       />
     </>
   );
@@ -67,7 +64,7 @@ export function InviteSheet({
       <FailureNotice error={invite.error} onRetry={invite.mutate} />
       {inviteCode && inviteExpiresAt ? (
         <>
-          <Invitation key={inviteCode} name={name} code={inviteCode} expiresAt={inviteExpiresAt} />
+          <Invitation name={name} code={inviteCode} expiresAt={inviteExpiresAt} />
           <MailInviteButton staffId={id} onLeave={sheet.onClose} />
           <Button
             label="Replace with a new code"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, StatusPill, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { describeRole } from '@/lib/staff-words';
 
 const STATUSES = {
   linked: { label: 'Linked', tone: 'success' },
@@ -16,12 +17,12 @@ export const AppStatus = ({ person }: { person: Staff }) => (
 
 interface Props {
   person: Staff;
-  detail: string;
-  trailing: ReactNode;
   onPress: () => void;
+  /** At the right, or beneath if it takes the full width. */
+  children: ReactNode;
 }
 
-export function PersonCard({ person, detail, trailing, onPress }: Props) {
+export function PersonCard({ person, onPress, children }: Props) {
   return (
     <Card onPress={onPress} style={styles.card}>
       <Avatar name={person.name} tone={person.status === 'archived' ? 'neutral' : 'accent'} />
@@ -30,15 +31,15 @@ export function PersonCard({ person, detail, trailing, onPress }: Props) {
           {person.name}
         </Text>
         <Text variant="detail" color="muted">
-          {detail}
+          {describeRole(person)}
         </Text>
       </View>
-      {trailing}
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.md },
   words: { flex: 1, gap: 2 },
 });

@@ -15,6 +15,7 @@ export function PersonEditor({ person, from }: { person: Staff; from?: IsoDate }
     >
       <PersonFields
         field={form.field}
+        onSubmit={form.submit}
         workDays={form.field('workDays')}
         perms={person.isOwner ? undefined : form.field('perms')}
       >

@@ -1,7 +1,7 @@
 import type { Perms, Terms } from '@tallyshift/core';
 import type { ReactNode } from 'react';
 import { WorkDaysField } from '@/components/accounts/work-days-field';
-import { FieldPair, TextField } from '@/components/ui';
+import { FieldPair, Form, TextField } from '@/components/ui';
 import type { BoundField } from '@/hooks/use-saving-form';
 import { useMember } from '@/hooks/use-standing';
 import { PermissionSwitches } from './permission-switches';
@@ -11,20 +11,28 @@ interface Props {
   workDays: BoundField<number[] | null>;
   /** Left out for the owner, who may do everything. */
   perms?: BoundField<Perms>;
+  onSubmit: () => void;
   /** Goes under the terms. */
   children?: ReactNode;
 }
 
-export function PersonFields({ field, workDays, perms, children }: Props) {
+export function PersonFields({ field, workDays, perms, onSubmit, children }: Props) {
   const { currency, weekStart, workDays: companyDays } = useMember().company;
+  const name = field('name');
   return (
-    <>
-      <TextField label="Name" autoCapitalize="words" autoComplete="off" {...field('name')} />
+    <Form onSubmit={onSubmit}>
+      <TextField
+        label="Name"
+        autoCapitalize="words"
+        autoComplete="off"
+        autoFocus={name.value === ''}
+        {...name}
+      />
       <TextField label="Hourly rate" inputMode="decimal" unit={currency} {...field('hourlyRate')} />
       <FieldPair>
         <TextField
           label="Daily norm"
-          hint="Overtime starts after it."
+          hint="The rest is overtime."
           inputMode="decimal"
           unit="hours"
           {...field('dailyNormHours')}
@@ -38,7 +46,7 @@ export function PersonFields({ field, workDays, perms, children }: Props) {
       </FieldPair>
       {children}
       <WorkDaysField
-        hint={`${workDays.value ? 'Their own days' : 'The company’s days'}. Where nothing is scheduled, leave counts and pays these.`}
+        hint={`${workDays.value ? 'Their own days' : 'The company’s days'}. Leave is counted on these, unless the schedule says otherwise.`}
         usual={companyDays}
         weekStart={weekStart}
         {...workDays}
@@ -50,6 +58,6 @@ export function PersonFields({ field, workDays, perms, children }: Props) {
           onChange={(change) => perms.onChange({ ...perms.value, ...change })}
         />
       )}
-    </>
+    </Form>
   );
 }

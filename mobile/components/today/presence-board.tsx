@@ -1,7 +1,7 @@
 import type { Presence } from '@tallyshift/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NOBODY_FOUND } from '@/components/team/staff-list';
+import { NOBODY_FOUND } from '@/components/team/people-list';
 import { GroupCaption } from '@/components/time/group-caption';
 import { BlankState, CardList, FilterChips, Loaded, SearchBox, Totals } from '@/components/ui';
 import { space } from '@/constants/theme';

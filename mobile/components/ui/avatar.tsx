@@ -3,9 +3,11 @@ import { radius, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { Text } from './text';
 
+/** Of the first and the last word, leaving out a remark such as "(weekends)" or "- baker". */
 export function initials(name: string) {
   const [first = '', ...others] = name
     .trim()
+    .replace(/\s[([\-–].*/, '')
     .split(/\s+/)
     .map((word) => [...word][0]);
   return (first + (others.at(-1) ?? '')).toUpperCase();

@@ -12,6 +12,7 @@ const VARIANTS = {
   tinted: { fill: 'accentTint', ink: 'accent' },
   danger: { fill: 'dangerFill', ink: 'onFill' },
   quiet: { fill: undefined, ink: 'accent' },
+  faint: { fill: undefined, ink: 'muted' },
   /** For the gradient. */
   inverse: { fill: 'onFill', ink: 'brandFill' },
   veiled: { fill: 'veil', ink: 'onFill' },

@@ -3,10 +3,13 @@ import { FailureNotice } from './notice';
 import { Sheet, type SheetState } from './sheet';
 import { Text } from './text';
 
-interface Props extends SheetState {
+export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
+}
+
+interface Props extends SheetState, Question {
   cancelLabel?: string;
   variant?: 'danger' | 'primary';
   busy?: boolean;

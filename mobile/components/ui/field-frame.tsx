@@ -19,6 +19,10 @@ export interface StringField extends FieldWords {
   onChange: (value: string) => void;
 }
 
+export interface MomentOptions extends StringField {
+  mode: 'date' | 'time';
+}
+
 /** The text inside any field's box. The box shows the focus. */
 export const inputText = {
   flex: 1,
@@ -26,6 +30,8 @@ export const inputText = {
   minHeight: sizes.target,
   fontFamily: typeScale.body.fontFamily,
   fontSize: typeScale.body.fontSize,
+  // For the colour that a browser gives a field that it filled in.
+  borderRadius: radius.field - 1,
   outlineStyle: 'solid',
   outlineWidth: 0,
 } as const;
@@ -33,11 +39,22 @@ export const inputText = {
 interface Props extends FieldWords {
   labelHidden?: boolean;
   focused?: boolean;
+  /** The id of the hint or the error, for the input that it describes. */
+  noteId?: string;
   children: ReactNode;
 }
 
 /** The label above, the box, and the error beneath. */
-export function FieldFrame({ label, labelHidden, hint, error, focused, style, children }: Props) {
+export function FieldFrame({
+  label,
+  labelHidden,
+  hint,
+  error,
+  focused,
+  noteId,
+  style,
+  children,
+}: Props) {
   const { text, danger, line } = usePalette();
   const backgroundColor = useSurfaceFill();
   const resting = error ? danger : line;
@@ -52,12 +69,12 @@ export function FieldFrame({ label, labelHidden, hint, error, focused, style, ch
         {children}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" variant="detail" color="danger">
+        <Text id={noteId} role="alert" aria-live="polite" variant="detail" color="danger">
           {error}
         </Text>
       ) : null}
       {hint && !error ? (
-        <Text variant="detail" color="muted">
+        <Text id={noteId} variant="detail" color="muted">
           {hint}
         </Text>
       ) : null}

@@ -8,7 +8,7 @@ import { Text } from './text';
 interface Props {
   form: FormProgress;
   label: string;
-  /** False for a form that is quicker to fill in again than to be asked about. */
+  /** False for a short form: its errors are in sight, and it is quick to fill in again. */
   guarded?: boolean;
 }
 
@@ -18,7 +18,7 @@ export function FormEnd({ form, label, guarded = true }: Props) {
   return (
     <>
       <FailureNotice error={form.failure} onRetry={form.submit} />
-      {form.invalid && (
+      {guarded && form.invalid && (
         <Text variant="detail" color="danger" centered>
           Check the marked fields.
         </Text>

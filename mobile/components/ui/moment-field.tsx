@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { SchemeContext, usePalette } from '@/hooks/use-palette';
 import { showDate, showTimeOfDay } from '@/lib/display';
 import { Button } from './button';
-import type { StringField } from './field-frame';
+import type { MomentOptions } from './field-frame';
 import { OpeningField } from './opening-field';
 import { Sheet } from './sheet';
 
@@ -25,12 +25,7 @@ const MODES = {
 } as const;
 
 /** The system's picker: a dialog on Android, and in a sheet on iOS. */
-export function MomentField({
-  mode,
-  value,
-  onChange,
-  ...words
-}: StringField & { mode: 'date' | 'time' }) {
+export function MomentField({ mode, value, onChange, ...words }: MomentOptions) {
   const scheme = use(SchemeContext);
   const { brand } = usePalette();
   const [draft, setDraft] = useState<Date>();

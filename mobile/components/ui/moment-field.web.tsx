@@ -2,15 +2,10 @@ import { LIMITS } from '@tallyshift/core';
 import { use, useState } from 'react';
 import { space } from '@/constants/theme';
 import { SchemeContext, usePalette } from '@/hooks/use-palette';
-import { FieldFrame, inputText, type StringField } from './field-frame';
+import { FieldFrame, inputText, type MomentOptions } from './field-frame';
 
 /** The browser's own input, which can be typed in as well as picked from. */
-export function MomentField({
-  mode,
-  value,
-  onChange,
-  ...words
-}: StringField & { mode: 'date' | 'time' }) {
+export function MomentField({ mode, value, onChange, ...words }: MomentOptions) {
   const colorScheme = use(SchemeContext);
   const { text } = usePalette();
   const [focused, setFocused] = useState(false);

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, sizes, space, type Tone } from '@/constants/theme';
+import { space, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useTextScale } from '@/hooks/use-text-scale';
+import { useLargeText } from '@/hooks/use-text-scale';
 import { explainFailure } from '@/lib/api/failure';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
+import { rowShape } from './rows';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -32,8 +33,7 @@ interface Props {
 /** A tinted row that says something about the screen it is on. */
 export function Notice({ tone, title, detail, icon = ICONS[tone], onPress, action }: Props) {
   const palette = usePalette();
-  // Beside a button, large text would get a word or less to a line.
-  const stacked = useTextScale() > 1.3;
+  const stacked = useLargeText();
   const look = [styles.row, { backgroundColor: palette[`${tone}Tint`] }];
   const words = (
     <>
@@ -88,15 +88,7 @@ export function FailureNotice({ error, onRetry, busy }: FailureOptions) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.md,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.card,
-  },
+  row: rowShape,
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   message: {
     flexGrow: 1,

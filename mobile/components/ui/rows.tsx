@@ -48,7 +48,7 @@ export function RowGroup({ caption, footnote, children }: GroupOptions) {
   );
 }
 
-interface RowWords {
+export interface RowWords {
   label: string;
   detail?: string;
   icon?: IconName;
@@ -153,20 +153,21 @@ export function ChoiceRow({ chosen, onPress, ...words }: ChoiceOptions) {
   );
 }
 
+export const rowShape = {
+  minHeight: sizes.row,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.md,
+  paddingVertical: space.md,
+  paddingHorizontal: space.lg,
+  borderRadius: radius.card,
+} as const;
+
 const styles = StyleSheet.create({
   group: { gap: space.sm },
   card: { padding: 0, gap: 0 },
   hairline: { height: StyleSheet.hairlineWidth, marginLeft: space.lg },
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.md,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.card,
-    outlineOffset: -2,
-  },
+  row: { ...rowShape, outlineOffset: -2 },
   words: { flex: 1 },
   // A value that does not fit beside its label goes beneath it.
   line: {

@@ -35,7 +35,7 @@ export interface HeadWords {
   /** Names the browser's tab, where the title alone would not tell the page from others. */
   pageTitle?: string;
   subtitle?: string;
-  /** Buttons at the right of the title. */
+  /** Buttons at the right of Back, or else of the title. */
   actions?: ReactNode;
 }
 
@@ -62,7 +62,6 @@ export function ScreenHead({ title, pageTitle = title, subtitle, actions }: Head
 
 const styles = StyleSheet.create({
   back: {
-    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     marginLeft: -space.sm,

@@ -23,6 +23,7 @@ export interface ScreenOptions extends Partial<HeadWords> {
 /** The frame of a screen: safe areas, head, scrolling, the keyboard, and a readable width. */
 export function Screen({
   title,
+  actions,
   back,
   width = 'regular',
   scroll = true,
@@ -32,12 +33,12 @@ export function Screen({
   children,
   ...head
 }: ScreenOptions) {
-  const { page } = usePalette();
+  const { page, line } = usePalette();
   const column = [styles.column, { maxWidth: sizes.column[width] }];
   const body = [column, styles.body, !back && styles.top];
   const content = (
     <>
-      {title ? <ScreenHead title={title} {...head} /> : null}
+      {title ? <ScreenHead title={title} actions={back ? undefined : actions} {...head} /> : null}
       {children}
     </>
   );
@@ -47,11 +48,11 @@ export function Screen({
         {back && (
           <View style={[column, styles.back]}>
             <BackLink parent={back} />
+            <View style={styles.actions}>{actions}</View>
           </View>
         )}
         {scroll ? (
           <ScrollView
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[body, floating ? styles.underFloating : styles.bottom]}
           >
@@ -65,7 +66,11 @@ export function Screen({
             <View style={styles.floating}>{floating}</View>
           </View>
         )}
-        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.rule, { borderColor: line }]}>
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -76,9 +81,11 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
   body: { flexGrow: 1, gap: space.lg },
   top: { paddingTop: space.lg },
-  back: { paddingTop: space.xs },
+  back: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: space.xs },
+  actions: { marginRight: -space.md },
   bottom: { paddingBottom: space.xxl },
   underFloating: { paddingBottom: sizes.addButton + space.xxxl },
   floating: { position: 'absolute', right: space.lg, bottom: space.lg },
   footer: { gap: space.sm, paddingVertical: space.md },
+  rule: { borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { usePullDown } from '@/hooks/use-pull-down';
 import { useWideWindow } from '@/hooks/use-wide-window';
 import { GlyphButton } from './button';
+import { FormContext, NO_FORM } from './form';
 import { Grabber } from './grabber';
+import { Scrim } from './scrim';
 import { OnCardContext } from './surface';
 import { Text } from './text';
 
@@ -33,7 +27,14 @@ interface Props extends SheetState {
 export function SheetHead({ title, onClose }: Pick<Props, 'title' | 'onClose'>) {
   return (
     <View style={styles.head}>
-      <Text role="heading" aria-level={2} variant="sheetTitle" style={styles.title}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="sheetTitle"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
         {title}
       </Text>
       <GlyphButton icon="close" label="Close" color="muted" onPress={onClose} />
@@ -81,19 +82,21 @@ export function Sheet({ open, onClose, title, tall, children }: Props) {
             <SheetHead title={title} onClose={onClose} />
           </View>
           <OnCardContext value>
-            {tall ? (
-              <View style={[styles.content, styles.list]}>{children}</View>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
+            <FormContext value={NO_FORM}>
+              {tall ? (
+                <View style={[styles.content, styles.list]}>{children}</View>
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              )}
+            </FormContext>
           </OnCardContext>
         </Animated.View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Scrim onPress={onClose} />
       </KeyboardAvoidingView>
     </Modal>
   );

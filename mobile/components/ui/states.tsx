@@ -14,10 +14,12 @@ interface BlankOptions {
   title: string;
   line?: string;
   action?: { label: string; onPress: () => void; busy?: boolean };
+  /** Other ways on, beneath the action. */
+  children?: ReactNode;
 }
 
 /** Stands where there is nothing to show, and says what to do next. */
-export function BlankState({ icon, title, line, action }: BlankOptions) {
+export function BlankState({ icon, title, line, action, children }: BlankOptions) {
   return (
     <View style={styles.blank}>
       <Icon name={icon} size={44} color="outline" />
@@ -30,6 +32,7 @@ export function BlankState({ icon, title, line, action }: BlankOptions) {
         </Text>
       ) : null}
       {action && <Button {...action} compact style={styles.action} />}
+      {children}
     </View>
   );
 }

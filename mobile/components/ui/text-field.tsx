@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -10,8 +10,10 @@ import {
 import { useMaskedInputProps, type Mask } from 'react-native-mask-input';
 import { space, typeScale } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { inLatinDigits } from '@/lib/typed-number';
 import { GlyphButton } from './button';
 import { FieldFrame, inputText, type StringField } from './field-frame';
+import { usePlaceInForm } from './form';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -19,7 +21,6 @@ interface Props
   extends
     StringField,
     Omit<TextInputProps, keyof StringField | 'onChangeText' | 'onFocus' | 'onBlur'> {
-  ref?: Ref<TextInput>;
   labelHidden?: boolean;
   icon?: IconName;
   /** What the number is in, such as "hours". */
@@ -44,8 +45,11 @@ export function TextField({
 }: Props) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const noteId = useId();
+  const placeInForm = usePlaceInForm(input.value === '');
+  const numeric = input.inputMode === 'decimal' || input.inputMode === 'numeric';
   return (
-    <FieldFrame {...{ label, labelHidden, hint, error, style, focused }}>
+    <FieldFrame {...{ label, labelHidden, hint, error, style, focused, noteId }}>
       {icon && (
         <View style={styles.icon}>
           <Icon name={icon} />
@@ -54,7 +58,8 @@ export function TextField({
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        onChangeText={onChange}
+        aria-describedby={error || hint ? noteId : undefined}
+        onChangeText={(typed) => onChange(numeric ? inLatinDigits(typed) : typed)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         placeholderTextColor={palette.muted}
@@ -65,6 +70,7 @@ export function TextField({
           { color: palette.text },
           inputStyle,
         ]}
+        {...placeInForm}
         {...input}
       />
       {unit ? (

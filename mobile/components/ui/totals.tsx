@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useLargeText } from '@/hooks/use-text-scale';
 import { Card } from './card';
 import { Text } from './text';
 
@@ -11,14 +12,14 @@ interface Total {
   color?: ColorName;
 }
 
-function Figure({ label, value, color, halved }: Total & { halved: boolean }) {
+function Figure({ label, value, color, share }: Total & { share?: `${number}%` }) {
   const { line } = usePalette();
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.column, halved && styles.half]}
+      style={[styles.column, share && { minWidth: share, flexGrow: 0 }]}
     >
       <View style={[styles.divider, { backgroundColor: line }]} />
       <Text variant="figure" color={color} tabular centered>
@@ -34,9 +35,12 @@ function Figure({ label, value, color, halved }: Total & { halved: boolean }) {
 /** Figures side by side. If they do not fit, the latter half goes to a second line. */
 export function Totals({ items }: { items: readonly Total[] }) {
   const [stacked, setStacked] = useState(false);
+  const large = useLargeText();
   const middle = Math.ceil(items.length / 2);
-  const figures = items.map((total) => (
-    <Figure key={total.label} {...total} halved={stacked && items.length === 4} />
+  // Both lines give their first figure the same share, which puts the dividers after them in line.
+  const share = stacked && !large && items.length > 3 ? (`${100 / middle}%` as const) : undefined;
+  const figures = items.map((total, index) => (
+    <Figure key={total.label} {...total} share={index % middle === 0 ? share : undefined} />
   ));
   return (
     <Card aria-label="Totals" style={styles.card}>
@@ -59,8 +63,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     overflow: 'hidden',
   },
-  line: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, rowGap: space.md },
-  half: { minWidth: '50%' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    flexShrink: 1,
+    rowGap: space.md,
+  },
   column: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.sm },
   // Just outside its column, where the card clips it from the first column of each line.
   divider: { position: 'absolute', left: -1, top: 6, bottom: 6, width: 1 },

@@ -19,7 +19,7 @@ export default function PersonRoute() {
             <Button
               label="Edit"
               icon="edit"
-              variant="tinted"
+              variant="quiet"
               compact
               onPress={() => router.push(`/person/${person.id}/edit`)}
             />
