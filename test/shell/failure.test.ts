@@ -9,3 +9,12 @@ test.each([
   ['Leave from 2026-12-30 to 2027-01-02.', 'Leave from Dec 30, 2026 to Jan 2, 2027.'],
   ['Early 06:00 and Temp 2026-99-99 are names.', 'Early 06:00 and Temp 2026-99-99 are names.'],
 ])('the refusal %j is shown as %j', (message, shown) => expect(titleOf(message)).toBe(shown));
+
+test.each([
+  [0, 'offline', true],
+  [409, 'overlap', false],
+  [503, 'unavailable', true],
+  [503, 'no_mail', false],
+])('after %d %s, Retry is offered: %s', (status, code, retry) =>
+  expect(explainFailure(new CallFailure(status, { code, message: '' }))).toMatchObject({ retry }),
+);

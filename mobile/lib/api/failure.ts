@@ -32,6 +32,6 @@ export function explainFailure(error: Error) {
   return {
     title: showRefusal(error.message),
     detail: ADVICE[error.code],
-    retry: error.status === 0 || error.status >= 500,
+    retry: error.status === 0 || (error.status >= 500 && error.code !== 'no_mail'),
   };
 }
