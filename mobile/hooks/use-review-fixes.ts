@@ -8,7 +8,7 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showBanner } from '@/components/ui';
-import { CallFailure } from '@/lib/api/failure';
+import { CallFailure, explainFailure } from '@/lib/api/failure';
 import { amendAddedTap, workAroundQuery, type WorkAround } from '@/lib/review-api';
 import { asRuleEntry, foreseeTap } from '@/lib/review/foresee-tap';
 import { missedTapSchema, proposeTap, typedMoment } from '@/lib/review/missed-tap-form';
@@ -66,7 +66,7 @@ export function useCorrectionAnswer({ id }: ReviewItem) {
     onError(error) {
       // Its card is about to leave the list, which would look like success.
       if (error instanceof CallFailure && error.code === 'already_decided')
-        showBanner(error.message, 'danger');
+        showBanner(explainFailure(error).title, 'danger');
     },
   });
 }

@@ -37,11 +37,6 @@ const DATE_STYLES = {
 const TIME = written({ hour: 'numeric', minute: '2-digit' });
 const NUMBER = new Intl.NumberFormat(undefined, { maximumFractionDigits: 4 });
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f]/;
-
-/** Keeps an Arabic or Hebrew date or amount from turning the English words around it back to front. */
-const fenced = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u200e\u2067${text}\u2069` : text);
-
 type DateStyle = keyof typeof DATE_STYLES;
 
 /** An instant as the API sends it, or as `core` counts it. */
@@ -50,7 +45,7 @@ type Moment = string | Seconds;
 const secondsOf = (at: Moment) => (typeof at === 'string' ? toSeconds(at) : at);
 
 export const showDate = (date: IsoDate, style: DateStyle = 'full') =>
-  fenced(DATE_STYLES[style].format(new Date(date)));
+  DATE_STYLES[style].format(new Date(date));
 
 const A_SUNDAY = '2026-03-01';
 
@@ -64,8 +59,7 @@ export function showPeriod({ from, to }: Period) {
 }
 
 /** From `HH:mm`. */
-export const showTimeOfDay = (time: string) =>
-  fenced(TIME.format(new Date(`2000-01-01T${time}:00Z`)));
+export const showTimeOfDay = (time: string) => TIME.format(new Date(`2000-01-01T${time}:00Z`));
 
 export const showTimeAt = (at: Moment, zone: string) =>
   showTimeOfDay(localTime(secondsOf(at), zone));
@@ -89,11 +83,11 @@ export const showRefusal = (message: string) =>
 export function showDuration(seconds: number) {
   const hours = Math.floor(seconds / 3600);
   const minutes = Math.floor(seconds / 60) % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  if (hours === 0) return `${showNumber(minutes)} min`;
+  return minutes === 0 ? showHours(hours) : `${showHours(hours)} ${showNumber(minutes)} min`;
 }
 
-export const showNumber = (value: number) => fenced(NUMBER.format(value));
+export const showNumber = (value: number) => NUMBER.format(value);
 
 /** 1 day, 3 days */
 export const showCount = (count: number, noun: string) =>
@@ -101,6 +95,9 @@ export const showCount = (count: number, noun: string) =>
 
 /** 8.5 h */
 export const showHours = (hours: number) => `${showNumber(hours)} h`;
+
+/** An Arabic or Hebrew amount begins with a mark that would turn the words around it back to front. */
+const fenced = (text: string) => (text.startsWith('\u200f') ? `\u200e\u2067${text}\u2069` : text);
 
 /** Never rounds: pay has 2 decimals in every currency, and a rate can have 4. */
 export const showMoney = (amount: number, currency: string) =>

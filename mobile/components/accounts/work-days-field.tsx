@@ -48,6 +48,7 @@ export function WorkDaysField({ value, onChange, error, usual, weekStart, hint }
                   variant="small"
                   color={on ? 'accent' : 'muted'}
                   centered
+                  numberOfLines={1}
                   maxFontSizeMultiplier={1.2}
                 >
                   {showWeekday(day, 'shortWeekday')}

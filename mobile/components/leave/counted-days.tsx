@@ -27,6 +27,7 @@ export function CountedDays({ span, dates }: { span: Period; dates: IsoDate[] })
             color="muted"
             centered
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             style={styles.column}
           >
             {showDate(date, 'shortWeekday')}
