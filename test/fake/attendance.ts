@@ -23,7 +23,7 @@ import { all, todayIn, type Books } from './memory';
 import { cellsOf } from './schedule';
 import { applyUpdate, sheetOf } from './timesheets';
 
-export const shiftsOf = (books: Books, filter: Filter) =>
+const shiftsOf = (books: Books, filter: Filter) =>
   shiftPlanner(
     books.types.shift,
     books.company,
