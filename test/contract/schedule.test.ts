@@ -34,14 +34,10 @@ test('only a cell’s exact id names it', async ({ owner, ana, rota }) => {
   await expectRefusal(owner.api.clearCell({ id: `${ana.id}12026-03-03` }), 400, 'id');
 });
 
-test('a shift is not paid as a day off whose type was given the same id', async ({
-  owner,
-  ana,
-  rota,
-}) => {
-  await owner.api.createOffType({ id: rota.day.id, name: 'Twin', paid: true });
-  await rota.plan(ana, rota.day, 3);
-  expect((await ana.api.getScheduleSummary(MARCH)).people).toMatchObject([{ pay: 160 }]);
+test('a shift type and an off type cannot share an id', async ({ owner, rota }) => {
+  const [off] = (await owner.api.listOffTypes()).items;
+  await expectRefusal(owner.api.createOffType({ ...off, id: rota.day.id }), 409);
+  await expectRefusal(owner.api.createShiftType({ ...rota.day, id: off.id }), 409);
 });
 
 test('a save is all or nothing', async ({ owner, ana, rota: { cell, day } }) => {

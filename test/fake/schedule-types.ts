@@ -7,6 +7,7 @@ import {
   newShiftType,
   newTimesNotices,
   pageAfter,
+  storedType,
   typeIdOf,
   type offTypeEndpoints,
   type shiftTypeEndpoints,
@@ -29,7 +30,7 @@ export const typeHandlers: Handlers<typeof shiftTypeEndpoints & typeof offTypeEn
   listShiftTypes: ({ books, query }) => pageAfter(all(books.types.shift), query),
   getShiftType: ({ books, params }) => found(books.types.shift.get(params.id)),
   createShiftType: ({ books: { types }, body: { id = randomUUID(), ...input } }) =>
-    types.shift.get(id) ?? keep(types.shift, newShiftType(id, input)),
+    storedType(types, 'shift', id) ?? keep(types.shift, newShiftType(id, input)),
   deleteShiftType: ({ books, params }) => retire(books, 'shift', params.id),
 
   changeShiftType({ books, params, body, now }) {
@@ -47,7 +48,7 @@ export const typeHandlers: Handlers<typeof shiftTypeEndpoints & typeof offTypeEn
   listOffTypes: ({ books, query }) => pageAfter(all(books.types.off), query),
   getOffType: ({ books, params }) => found(books.types.off.get(params.id)),
   createOffType: ({ books: { types }, body: { id = randomUUID(), ...input } }) =>
-    types.off.get(id) ?? keep(types.off, newOffType(id, input)),
+    storedType(types, 'off', id) ?? keep(types.off, newOffType(id, input)),
   deleteOffType: ({ books, params }) => retire(books, 'off', params.id),
 
   changeOffType({ books, caller, params, body, now }) {

@@ -13,10 +13,22 @@ import type {
   ShiftTypeChange,
 } from './type-api';
 
+interface TypeOfKind {
+  shift: ShiftType;
+  off: OffType;
+}
+
 /** A company's types by id. */
-export interface ScheduleTypes {
-  shift: Map<string, ShiftType>;
-  off: Map<string, OffType>;
+export type ScheduleTypes = { [Kind in keyof TypeOfKind]: Map<string, TypeOfKind[Kind]> };
+
+/** For a new type that may be a retry. A shift type and an off type never share an id. */
+export function storedType<Kind extends keyof ScheduleTypes>(
+  types: ScheduleTypes,
+  kind: Kind,
+  id: string,
+) {
+  if (types[kind === 'shift' ? 'off' : 'shift'].has(id)) throw new Refusal('id_in_use');
+  return types[kind].get(id);
 }
 
 export const FIRST_OFF_TYPES: NewOffType[] = [

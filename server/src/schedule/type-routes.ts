@@ -8,6 +8,7 @@ import {
   newShiftType,
   newTimesNotices,
   pageAfter,
+  storedType,
   type offTypeEndpoints,
   type shiftTypeEndpoints,
 } from '@tallyshift/core';
@@ -16,7 +17,14 @@ import { withCompany } from '../accounts/company-work';
 import type { Routes } from '../http/routes';
 import { readPeople } from '../team/queries';
 import { flagOwnPaidDays, readCells } from './cells';
-import { readOffTypes, readShiftTypes, retireType, saveOffType, saveShiftType } from './types';
+import {
+  readOffTypes,
+  readShiftTypes,
+  readTypes,
+  retireType,
+  saveOffType,
+  saveShiftType,
+} from './types';
 
 export const shiftTypeRoutes: Routes<typeof shiftTypeEndpoints> = {
   listShiftTypes: async ({ db, caller, query }) =>
@@ -28,7 +36,7 @@ export const shiftTypeRoutes: Routes<typeof shiftTypeEndpoints> = {
   createShiftType: (call) =>
     withCompany(call, async ({ transaction, company }) => {
       const id = call.body.id ?? randomUUID();
-      const stored = (await readShiftTypes(transaction, company.id)).get(id);
+      const stored = storedType(await readTypes(transaction, company.id), 'shift', id);
       return stored ?? saveShiftType(transaction, company.id, newShiftType(id, call.body));
     }),
 
@@ -63,7 +71,7 @@ export const offTypeRoutes: Routes<typeof offTypeEndpoints> = {
   createOffType: (call) =>
     withCompany(call, async ({ transaction, company }) => {
       const id = call.body.id ?? randomUUID();
-      const stored = (await readOffTypes(transaction, company.id)).get(id);
+      const stored = storedType(await readTypes(transaction, company.id), 'off', id);
       return stored ?? saveOffType(transaction, company.id, newOffType(id, call.body));
     }),
 
