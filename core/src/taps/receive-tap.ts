@@ -3,7 +3,7 @@ import { DAY, toSeconds, type Seconds } from '../calendar/instants';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
 import type { Corrector } from '../time/corrections';
-import { NO_UPDATE, type Author, type SheetUpdate } from '../time/timesheet';
+import { firstDateToLoad, NO_UPDATE, type Author, type SheetUpdate } from '../time/timesheet';
 import type { MissedTap, TapInput } from './api';
 import { judgeToken, type Sighting } from './judge-token';
 import { placeTap, type TapScene } from './place-tap';
@@ -11,6 +11,10 @@ import { isLate, uncounted, type Tap, type TapOutcome } from './tap';
 import { readToken, TOKEN_LIFETIME, type TapToken } from './token';
 
 const LONGEST_WAIT = 30 * DAY;
+
+/** No tap that arrives about now changes an entry that starts before this, in any zone. */
+export const earliestStartTapsReach = (now: Seconds): Seconds =>
+  toSeconds(firstDateToLoad(now - LONGEST_WAIT - 2 * DAY));
 
 /** A tap as it is handed in. */
 export interface Arrival extends Tap {

@@ -27,7 +27,7 @@ export const companyRoutes: Routes<typeof companyEndpoints> = {
         .where('id', '=', company.id)
         .execute();
       const outdatedFrom = firstDateOutdated(before, company);
-      if (outdatedFrom) await recountCompany(transaction, company, outdatedFrom);
+      if (outdatedFrom) await recountCompany(transaction, company, outdatedFrom, call.now);
       if (company.lockedThrough !== before.lockedThrough) {
         // Taps and edits under way finish first, and later ones see the lock.
         await lockEveryone(transaction, company.id);

@@ -15,8 +15,9 @@ import { inSnapshot } from '../database/connect';
 import type { Routes } from '../http/routes';
 import { readDaysAway } from '../leave/queries';
 import { readOffTypes } from '../schedule/types';
-import { readPeople, withPerson } from '../team/queries';
+import { readPeople } from '../team/queries';
 import { selectFor } from '../team/select-for';
+import { correcting } from '../time/correcting';
 import { readEntry } from '../time/entry-rows';
 import { selectEntries } from '../time/queries';
 import { loadSheet, storeUpdate } from '../time/timesheets';
@@ -69,8 +70,9 @@ export const attendanceRoutes: Routes<typeof attendanceEndpoints> = {
       ),
     ),
 
-  fillFromSchedule: ({ db, caller, body, now }) =>
-    withPerson(db, caller.company.id, body.staffId, async (transaction, person) => {
+  fillFromSchedule: (call) =>
+    correcting(call, call.body.staffId, async (transaction, person, corrector) => {
+      const { caller, body } = call;
       const shiftsOf = await readShifts(transaction, caller.company, {
         ...body,
         companyId: person.companyId,
@@ -81,12 +83,7 @@ export const attendanceRoutes: Routes<typeof attendanceEndpoints> = {
         person,
         instantAt(body.from, '00:00', caller.company.timeZone),
       );
-      const { items, update } = fillShifts(
-        sheet,
-        shifts,
-        { byId: caller.person.id, at: now },
-        randomUUID,
-      );
+      const { items, update } = fillShifts(sheet, shifts, corrector, randomUUID);
       if (!body.dryRun) await storeUpdate(transaction, person.companyId, update);
       return { items };
     }),

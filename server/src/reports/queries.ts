@@ -1,8 +1,6 @@
 import {
   payForDaysOff,
-  RUNNING_LIMIT,
   toHours,
-  toInstant,
   type CountedEntry,
   type DatedTerms,
   type IsoDate,
@@ -14,13 +12,9 @@ import { sql } from 'kysely';
 import type { Db } from '../database/connect';
 import type { Selection } from '../database/selection';
 import { cellsIn } from '../schedule/cells';
-import { entriesIn } from '../time/queries';
+import { entriesIn, missingClockOut } from '../time/queries';
 
-/** The condition on `time_entries as e`. */
-export const missingClockOut = (now: Seconds) =>
-  sql`e.ends_at is null and e.starts_at < ${toInstant(now - RUNNING_LIMIT)}`;
-
-export type CountedSums = PersonSums & { entryCount: number };
+type CountedSums = PersonSums & { entryCount: number };
 
 const paidCells = (selection: Selection) => sql`schedule_cells c where ${cellsIn(selection)}
   and c.off_type_id = any(array(select id from off_types where company_id = ${selection.companyId} and paid))`;

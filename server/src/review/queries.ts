@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../database/connect';
 import { allOf, pastCursor } from '../database/selection';
-import { missingClockOut } from '../reports/queries';
+import { missingClockOut } from '../time/queries';
 import { nameOf } from '../team/queries';
 
 /** All that the member could review, dismissed or not. Nothing is stored: a fixed item is simply gone. */

@@ -12,6 +12,7 @@ import {
 import { retryOnDuplicate, type Db } from '../database/connect';
 import type { Routes } from '../http/routes';
 import { lockIfPresent, withPerson } from '../team/queries';
+import { correcting } from '../time/correcting';
 import { enrolKey, verifySignature } from './keys';
 import { findAnswered, loadAround, sendToReview, storeTap } from './tap-log';
 
@@ -57,8 +58,9 @@ export const tapRoutes: Routes<typeof tapEndpoints> = {
     );
   },
 
-  addMissedTap: ({ db, caller, body, now }) =>
-    withPerson(db, caller.company.id, body.staffId, async (transaction, person) => {
+  addMissedTap: (call) =>
+    correcting(call, call.body.staffId, async (transaction, person, corrector) => {
+      const { caller, body } = call;
       const id = body.id ?? randomUUID();
       const { answered, scene } = await loadAround(
         transaction,
@@ -67,12 +69,7 @@ export const tapRoutes: Routes<typeof tapEndpoints> = {
         null,
       );
       if (answered) return answerTap(answered, answered.name);
-      const effect = addMissedTap(
-        scene,
-        { ...body, id },
-        { byId: caller.person.id, at: now },
-        randomUUID,
-      );
+      const effect = addMissedTap(scene, { ...body, id }, corrector, randomUUID);
       await storeTap(transaction, caller, effect);
       return answerTap(effect.record, person.name);
     }),

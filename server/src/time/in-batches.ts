@@ -2,7 +2,7 @@ import { groupByPerson } from '@tallyshift/core';
 
 const ROWS_PER_READ = 500;
 
-export interface EntryCount {
+interface EntryCount {
   staffId: string;
   entryCount: number;
 }

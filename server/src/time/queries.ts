@@ -1,4 +1,12 @@
-import { addDays, showChange, showEntry, toSeconds, type Seconds } from '@tallyshift/core';
+import {
+  addDays,
+  RUNNING_LIMIT,
+  showChange,
+  showEntry,
+  toInstant,
+  toSeconds,
+  type Seconds,
+} from '@tallyshift/core';
 import { sql, type Selectable } from 'kysely';
 import type { Db } from '../database/connect';
 import { allOf, type Selection } from '../database/selection';
@@ -19,6 +27,10 @@ export const entriesIn = ({ companyId, staffId, from, to }: Selection) =>
     // Wrapped, or the planner takes the two ranges for unrelated, and expects far too few rows.
     sql`coalesce(${allOf(from && sql`e.work_date >= ${from}`, to && sql`e.work_date <= ${to}`)})`,
   );
+
+/** The condition on `time_entries as e`. */
+export const missingClockOut = (now: Seconds) =>
+  sql`e.ends_at is null and e.starts_at < ${toInstant(now - RUNNING_LIMIT)}`;
 
 export const selectEntries = (db: Db, selection: Selection) =>
   db.selectFrom('time_entries as e').selectAll('e').where(entriesIn(selection));

@@ -41,6 +41,36 @@ test('a tap that lands while a company is recounted is counted by the new rules'
   ]);
 });
 
+test('while a recount stores old entries, taps pass and an edit waits its turn', async () => {
+  const { company, owner, hire, tap, typeEntry, at } = await openCompany(backend);
+  const ana = await hire('Ana');
+  const old = await typeEntry(ana, '2026-01-05 08:00', '16:00');
+  await tap(ana, '2026-03-02 08:00');
+
+  const underWay = await holding(
+    `select from time_entries where id = '${old.id}' for update`,
+    async () => {
+      const changed = owner.api.changeCompany({
+        id: company.id,
+        weeklyOvertimeHours: 5,
+        termsFrom: '2026-01-01',
+      });
+      await untilWaiting(1);
+      const edited = owner.api.editEntry({
+        id: old.id,
+        end: at('2026-01-05 14:00'),
+        editReason: 'Left early',
+      });
+      expect(await tap(ana, '2026-03-02 16:00')).toMatchObject({ result: 'ended' });
+      return [changed, edited];
+    },
+  );
+  await Promise.all(underWay);
+
+  const { totals } = await owner.api.getReport({ ...DAY, from: '2026-01-01' });
+  expect(totals).toMatchObject({ overtimeHours: 1 + 3, pay: 130 + 190 });
+});
+
 test('requests that queue for a company’s lock leave connections for taps and reads', async () => {
   const { owner, add, tap } = await openCompany(backend);
   const queued = await holding('select from companies for no key update', async () => {

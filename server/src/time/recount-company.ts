@@ -1,11 +1,15 @@
 import {
+  DAY,
+  earliestStartTapsReach,
   firstDateToLoad,
   found,
   recount,
   sheetAround,
+  toInstant,
   toSeconds,
   type Company,
   type IsoDate,
+  type Seconds,
 } from '@tallyshift/core';
 import { sql } from 'kysely';
 import type { Db } from '../database/connect';
@@ -17,9 +21,10 @@ import { entriesIn, selectEntries } from './queries';
 const MOST_PASSES_UNLOCKED = 4;
 const FEW_PEOPLE = 30;
 
-/** By person, the JSON of the figures that are stored otherwise than they now count. */
-async function countAfresh(transaction: Db, company: Company, from: IsoDate, staffIds: string[]) {
-  const at = toSeconds(from);
+type Figures = ReturnType<typeof figuresRow>;
+
+/** Each person in turn, with the entries whose stored figures are not what they now count. */
+async function* countAfresh(transaction: Db, company: Company, at: Seconds, staffIds: string[]) {
   const selection = { companyId: company.id, from: firstDateToLoad(at) };
   const isOf = (ids: string[]) => sql<boolean>`e.staff_id = any(${ids})`;
   const workers = await transaction
@@ -33,52 +38,67 @@ async function countAfresh(transaction: Db, company: Company, from: IsoDate, sta
   const read = async (ids: string[]) =>
     (await selectEntries(transaction, selection).where(isOf(ids)).execute()).map(readEntry);
 
-  const outdated = new Map(staffIds.map((staffId) => [staffId, '[]']));
   for await (const { staffId, entries } of withEntries(workers, read)) {
     const { terms } = found(people.get(staffId));
-    const { saved } = recount(sheetAround(at, { staffId, company, terms, entries }));
-    outdated.set(staffId, JSON.stringify(saved.map(figuresRow)));
+    yield {
+      staffId,
+      outdated: recount(sheetAround(at, { staffId, company, terms, entries })).saved,
+    };
   }
-  return outdated;
 }
 
-/** By person. Every change to someone's times makes their history longer. */
-async function measureHistories(db: Db, companyId: string) {
-  const rows = await db
-    .selectFrom('entry_changes')
-    .select(['staff_id', db.fn.countAll<number>().as('lines')])
-    .where('company_id', '=', companyId)
-    .groupBy('staff_id')
-    .execute();
-  return new Map(rows.map((row) => [row.staff_id, row.lines]));
-}
-
-/**
- * Call it under the company's lock. Taps go on while it counts, and wait only while it counts
- * those people again whose times changed meanwhile, and stores the figures.
- */
-export async function recountCompany(transaction: Db, company: Company, from: IsoDate) {
-  const outdated = new Map<string, string>();
-  let histories = new Map<string, number>();
-  async function catchUp() {
-    const before = histories;
-    histories = await measureHistories(transaction, company.id);
-    const changed = [...histories.keys()].filter((id) => histories.get(id) !== before.get(id));
-    for (const [staffId, figures] of await countAfresh(transaction, company, from, changed))
-      outdated.set(staffId, figures);
-    return changed.length;
-  }
-
-  for (let pass = 0; pass < MOST_PASSES_UNLOCKED; pass++) if ((await catchUp()) < FEW_PEOPLE) break;
-  await lockEveryone(transaction, company.id);
-  await catchUp();
-
+async function storeFigures(transaction: Db, companyId: string, figures: Figures[]) {
+  if (figures.length === 0) return;
   await sql`
     update time_entries e set
       work_date = fresh.work_date, worked_seconds = fresh.worked_seconds,
       overtime_seconds = fresh.overtime_seconds, exact_pay = fresh.exact_pay,
       unpaid_break_seconds = fresh.unpaid_break_seconds, overlong = fresh.overlong
-    from json_array_elements(${`[${[...outdated.values()]}]`}) as person,
-      json_populate_recordset(null::time_entries, person) as fresh
-    where e.company_id = ${company.id} and e.id = fresh.id`.execute(transaction);
+    from json_populate_recordset(null::time_entries, ${JSON.stringify(figures)}) as fresh
+    where e.company_id = ${companyId} and e.id = fresh.id`.execute(transaction);
+}
+
+/** For everyone. Every change to someone's times makes their history longer. */
+async function measureHistories(db: Db, companyId: string, since: Seconds) {
+  const { rows } = await sql<{ id: string; lines: number }>`
+    select s.id, (select count(*) from entry_changes c
+      where c.company_id = s.company_id and c.staff_id = s.id and c.changed_at >= ${toInstant(since)}) as lines
+    from staff s where s.company_id = ${companyId}`.execute(db);
+  return new Map(rows.map((row) => [row.id, row.lines]));
+}
+
+/**
+ * Call it under the company's lock, which only taps pass. Entries that are too old for a tap to
+ * change are stored as they are counted. Taps wait only at the end, while those who tapped
+ * meanwhile are counted again and the recent entries are stored.
+ */
+export async function recountCompany(
+  transaction: Db,
+  company: Company,
+  from: IsoDate,
+  now: Seconds,
+) {
+  const reach = earliestStartTapsReach(now);
+  const recent = new Map<string, Figures[]>();
+  let histories = new Map<string, number>();
+
+  async function countChangedPeople(at: Seconds) {
+    const before = histories;
+    histories = await measureHistories(transaction, company.id, now - DAY);
+    const changed = [...histories.keys()].filter((id) => histories.get(id) !== before.get(id));
+    changed.forEach((staffId) => recent.delete(staffId));
+    for await (const { staffId, outdated } of countAfresh(transaction, company, at, changed)) {
+      const old = outdated.filter((entry) => entry.start < reach);
+      await storeFigures(transaction, company.id, old.map(figuresRow));
+      recent.set(staffId, outdated.filter((entry) => entry.start >= reach).map(figuresRow));
+    }
+    return changed.length;
+  }
+  const catchUp = () => countChangedPeople(Math.max(toSeconds(from), reach));
+
+  await countChangedPeople(toSeconds(from));
+  for (let pass = 0; pass < MOST_PASSES_UNLOCKED; pass++) if ((await catchUp()) < FEW_PEOPLE) break;
+  await lockEveryone(transaction, company.id);
+  await catchUp();
+  await storeFigures(transaction, company.id, [...recent.values()].flat());
 }

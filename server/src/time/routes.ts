@@ -12,17 +12,17 @@ import {
   timeScope,
   toSeconds,
   typeEntry,
-  type Member,
-  type Seconds,
+  type Corrector,
   type timeEndpoints,
   type Timesheet,
 } from '@tallyshift/core';
+import type { MemberCall } from '../accounts/company-work';
 import { readPlannedEnds } from '../attendance/planned-ends';
 import type { Db } from '../database/connect';
 import { pastCursor, workdaysIn } from '../database/selection';
 import type { Routes } from '../http/routes';
-import { withPerson } from '../team/queries';
 import { selectFor } from '../team/select-for';
+import { correcting } from './correcting';
 import { readEntry } from './entry-rows';
 import {
   findEntry,
@@ -37,23 +37,18 @@ import { loadSheet, storeUpdate } from './timesheets';
 
 /** Does work on the timesheet around a stored entry and around where it may move to. */
 async function withSheetOf<Result>(
-  { db, caller, params, now }: { db: Db; caller: Member; params: { id: string }; now: Seconds },
+  call: MemberCall & { params: { id: string } },
   newStart: string | undefined,
-  work: (transaction: Db, sheet: Timesheet) => Promise<Result>,
+  work: (transaction: Db, sheet: Timesheet, corrector: Corrector) => Promise<Result>,
 ) {
   const read = async (source: Db) =>
-    found(await findEntry(source, caller.company.id, params.id, now));
-  return withPerson(
-    db,
-    caller.company.id,
-    (await read(db)).staffId,
-    async (transaction, person) => {
-      // Read again, since it may have moved while this waited for the lock.
-      const { start } = await read(transaction);
-      const earliest = Math.min(toSeconds(start), toSeconds(newStart ?? start));
-      return work(transaction, await loadSheet(transaction, person, earliest));
-    },
-  );
+    found(await findEntry(source, call.caller.company.id, call.params.id, call.now));
+  return correcting(call, (await read(call.db)).staffId, async (transaction, person, corrector) => {
+    // Read again, since it may have moved while this waited for the lock.
+    const { start } = await read(transaction);
+    const earliest = Math.min(toSeconds(start), toSeconds(newStart ?? start));
+    return work(transaction, await loadSheet(transaction, person, earliest), corrector);
+  });
 }
 
 export const timeRoutes: Routes<typeof timeEndpoints> = {
@@ -76,18 +71,15 @@ export const timeRoutes: Routes<typeof timeEndpoints> = {
     return { ...entry, plannedEnd: plannedEnds.get(entry.id) };
   },
 
-  createEntry: ({ db, caller, body, now }) =>
-    withPerson(db, caller.company.id, body.staffId, async (transaction, person) => {
+  createEntry: (call) =>
+    correcting(call, call.body.staffId, async (transaction, person, corrector) => {
+      const { body, now } = call;
       const id = body.id ?? randomUUID();
       const savedBefore =
         body.id && (await historyOf(transaction, person.companyId, id)).length > 0;
       if (!savedBefore) {
         const sheet = await loadSheet(transaction, person, toSeconds(body.start));
-        await storeUpdate(
-          transaction,
-          person.companyId,
-          typeEntry(sheet, id, body, { byId: caller.person.id, at: now }),
-        );
+        await storeUpdate(transaction, person.companyId, typeEntry(sheet, id, body, corrector));
       }
       const entry = await findEntry(transaction, person.companyId, id, now);
       if (!entry) throw new Refusal('entry_deleted');
@@ -97,23 +89,23 @@ export const timeRoutes: Routes<typeof timeEndpoints> = {
     }),
 
   editEntry: (call) =>
-    withSheetOf(call, call.body.start, async (transaction, sheet) => {
+    withSheetOf(call, call.body.start, async (transaction, sheet, corrector) => {
       const { caller, params, body, now } = call;
       await storeUpdate(
         transaction,
         caller.company.id,
-        editEntry(sheet, params.id, body, { byId: caller.person.id, at: now }),
+        editEntry(sheet, params.id, body, corrector),
       );
       return found(await findEntry(transaction, caller.company.id, params.id, now));
     }),
 
   deleteEntry: (call) =>
-    withSheetOf(call, undefined, (transaction, sheet) => {
-      const { caller, params, query, now } = call;
+    withSheetOf(call, undefined, (transaction, sheet, corrector) => {
+      const { caller, params, query } = call;
       return storeUpdate(
         transaction,
         caller.company.id,
-        deleteEntry(sheet, params.id, query.editReason, { byId: caller.person.id, at: now }),
+        deleteEntry(sheet, params.id, query.editReason, corrector),
       );
     }),
 

@@ -1,4 +1,4 @@
-import { countEntries, HOUR, localDate, toInstant } from '@tallyshift/core';
+import { countEntries, DAY, HOUR, localDate, toInstant } from '@tallyshift/core';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openCompany } from '../../../dev/scenario';
@@ -38,13 +38,15 @@ test('stored figures equal freshly counted ones after any edits, taps, terms and
     hours: fc.noBias(fc.integer({ min: 1, max: 14 })),
     pick: fc.nat(100),
   });
+  // The older lie on both sides of the earliest entry that a tap can change.
+  const age = fc.constantFrom(0, 0, 38);
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 35 }), async (steps) => {
+    fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 35 }), age, async (steps, days) => {
       const { company, owner, tokenOf } = await openCompany(backend);
       const { api, id: staffId } = owner;
       for (const { kind, ago, hours, pick } of steps) {
         backend.clock.advance(1);
-        const at = backend.clock.seconds() - ago;
+        const at = backend.clock.seconds() - days * DAY - ago;
         const times = { start: toInstant(at), end: toInstant(at + hours * HOUR) };
         const before = await storedEntries(company.id);
         const chosen = { id: before[pick % before.length]?.id ?? staffId, editReason: 'Agreed' };
