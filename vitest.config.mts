@@ -1,31 +1,29 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-const contractOn = (backend: 'real' | 'fake') => ({
-  extends: true as const,
+const testsOn = (backendKind: 'real' | 'fake', files: string) => ({
+  resolve: { alias: { '@': `${import.meta.dirname}/mobile` } },
   test: {
-    name: backend,
-    include: ['test/contract/*.test.ts'],
-    provide: { backendKind: backend },
+    name: backendKind,
+    provide: { backendKind },
+    include: [files],
+    exclude: ['**/node_modules', 'test/screens'],
+    // Loading the server takes longer than most files' tests, so each worker does it once.
     isolate: false,
+    setupFiles: ['test/support/between-files.ts', 'test/support/quick-hashes.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
   },
 });
 
 export default defineConfig({
-  resolve: { alias: { '@': `${import.meta.dirname}/mobile` } },
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // More than four would use up PostgreSQL's usual 100 connections.
+    maxWorkers: Math.min(Math.ceil(availableParallelism() / 2), 4),
+    globalSetup: 'test/support/build-server.ts',
     projects: [
-      {
-        extends: true,
-        test: {
-          name: 'parts',
-          include: ['{core,server,test}/**/*.test.ts'],
-          exclude: ['**/node_modules', 'test/{contract,screens,journeys}'],
-        },
-      },
-      contractOn('real'),
-      contractOn('fake'),
+      testsOn('real', '{core,server,test}/**/*.test.ts'),
+      testsOn('fake', 'test/contract/*.test.ts'),
     ],
   },
 });

@@ -9,6 +9,9 @@ export function settableClock(start = '2026-03-02T13:00:00Z') {
     set(instant: string) {
       milliseconds = Date.parse(instant);
     },
+    reset() {
+      milliseconds = Date.parse(start);
+    },
     advance(seconds: number) {
       milliseconds += seconds * 1000;
     },

@@ -2,7 +2,6 @@ import { test as base, expect } from 'vitest';
 import {
   clientOf,
   openCompany,
-  settableClock,
   type Client,
   type Colleague,
   type Workplace,
@@ -34,7 +33,7 @@ export const test = base.extend<Fixtures>({
     { scope: 'file' },
   ],
   backend: async ({ fileBackend }, provide) => {
-    fileBackend.clock.set(new Date(settableClock().now()).toISOString());
+    fileBackend.clock.reset();
     await provide(fileBackend);
   },
   visitor: ({ backend }, provide) => provide(clientOf(backend.wire)),

@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFailed } from 'vitest';
 import { eventually, test } from './fixtures';
@@ -6,7 +6,6 @@ import { eventually, test } from './fixtures';
 const LISTENING = /listening at (http:[^"]+)/;
 
 test('npm start serves the build, and stopping npm stops the server', async ({ database }) => {
-  execFileSync('npm', ['run', 'build:server'], { stdio: 'pipe' });
   const env = {
     ...process.env,
     DATABASE_URL: database.url,

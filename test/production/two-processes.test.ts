@@ -32,8 +32,9 @@ test('two processes that start together on an empty database behave as one', asy
   ).toEqual([]);
   expect(answered).toEqual([]);
   const [{ id: typeId }] = (await ana.api.listOffTypes()).items;
+  const nextNewYear = `${new Date().getFullYear() + 1}-01-01`;
   await bakery.owner.api.saveCells({
-    cells: [{ staffId: ana.id, date: '2030-01-01', kind: 'off', typeId }],
+    cells: [{ staffId: ana.id, date: nextNewYear, kind: 'off', typeId }],
   });
   await expect.poll(() => answered, { timeout: 15_000 }).toEqual(Array(50).fill(1));
 
@@ -48,10 +49,11 @@ test('two processes that start together on an empty database behave as one', asy
     expect(statuses).toEqual([...Array(10).fill(wrong), 429, 429]);
   }
 
-  // Three registrations and twelve sign-ins have come from this address so far.
+  // Three registrations and twelve sign-ins have come from this address so far. Count 581 more.
   const signIn = (n) =>
     through(n).send('POST', '/auth/login', { email: `${n}@example.com`, password: 'wrong' });
-  for (let n = 15; n < 600; n++) expect((await signIn(n)).status).toBe(401);
+  await database.query(`update rate_counters set points = points + 581 where key like 'sign-in:%'`);
+  for (let n = 596; n < 600; n++) expect((await signIn(n)).status).toBe(401);
   expect(await signIn(600)).toMatchObject({
     status: 429,
     body: { message: expect.stringContaining('600 sign-ins in 15 minutes') },

@@ -32,15 +32,10 @@ const wireOver =
       call.on('error', reject).end(body instanceof Uint8Array ? body : JSON.stringify(body));
     });
 
-/** The production entry in a process of its own, from its source or as `npm run build:server` left it. */
-export async function startServerProcess(
-  settings: Record<string, string>,
-  from: 'source' | 'build' = 'source',
-) {
-  const entry =
-    from === 'build' ? ['server/dist/main.js'] : ['--import', 'tsx', 'server/src/main.ts'];
+/** The production entry in a process of its own, as `npm run build:server` left it. */
+export async function startServerProcess(settings: Record<string, string>) {
   const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', SMTP_URL: '', ...settings };
-  const child = spawn(process.execPath, entry, { cwd: ROOT, env });
+  const child = spawn(process.execPath, ['server/dist/main.js'], { cwd: ROOT, env });
   const exited = once(child, 'close');
   let log = '';
   const origin = await new Promise<string>((resolve, reject) => {
