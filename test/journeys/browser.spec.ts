@@ -86,6 +86,8 @@ test('a sheet closes when its head is pulled down far enough', async ({ bakery, 
   await page.getByRole('button', { name: 'Show code' }).click();
   const head = page.getByRole('heading', { name: 'Your code' });
   const top = async () => (await head.boundingBox())?.y ?? NaN;
+  // This waits until the sheet has slid in.
+  await head.hover();
   const atRest = await top();
   async function pull(distance) {
     await head.hover({ position: { x: 100, y: 10 } });

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { signInAgain } from '../../dev/scenario';
 import { expect, test } from './harness';
-import { chromiumPath } from '../../dev/browser/chromium';
+import { leanChromium } from '../../dev/browser/chromium';
 import { startRecorder } from './harness/door';
 
 // Chromium plays this picture as its camera, and reads it anew each time the camera starts.
@@ -11,16 +11,13 @@ const IN_VIEW = join(tmpdir(), `tallyshift-camera-${process.pid}.mjpeg`);
 const PLAIN_HTTP_HOST = 'bakery.test';
 
 test.use({
-  launchOptions: {
-    executablePath: chromiumPath(),
-    args: [
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${IN_VIEW}`,
-      '--deny-permission-prompts',
-      '--no-proxy-server',
-      `--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`,
-    ],
-  },
+  launchOptions: leanChromium(
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${IN_VIEW}`,
+    '--deny-permission-prompts',
+    '--no-proxy-server',
+    `--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`,
+  ),
 });
 test.afterEach(() => rm(IN_VIEW, { force: true }));
 

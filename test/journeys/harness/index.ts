@@ -15,6 +15,24 @@ const WEB_EXPORTS = {
   dev: process.env.DEV_EXPORT ?? join(ROOT, 'dev/dist'),
 };
 
+type Entry = keyof typeof WEB_EXPORTS;
+type Backend = Awaited<ReturnType<typeof serve>>;
+
+async function serve(entry: Entry) {
+  const webRoot = WEB_EXPORTS[entry];
+  if (!existsSync(webRoot)) throw new Error(`${webRoot} is missing. Run: npm run test:journeys`);
+  const backend = await startRealBackend({ webRoot });
+  // Each device is a new profile, and the server would compress the whole app again for each.
+  backend.server.addHook('onRequest', async ({ url, headers }) => {
+    if (url.startsWith('/_expo/')) delete headers['accept-encoding'];
+  });
+  return {
+    ...backend,
+    moveClock: clockMover(backend),
+    origin: await backend.server.listen({ host: '127.0.0.1', port: 0 }),
+  };
+}
+
 interface DeviceOptions extends BrowserContextOptions {
   /** Who is signed in. Without it, the app is freshly installed. */
   as?: { token: string };
@@ -27,11 +45,8 @@ interface DeviceOptions extends BrowserContextOptions {
 
 interface Fixtures {
   /** `dev` has the radio stand-in. */
-  entry: keyof typeof WEB_EXPORTS;
-  backend: Awaited<ReturnType<typeof startRealBackend>> & {
-    origin: string;
-    moveClock: ReturnType<typeof clockMover>;
-  };
+  entry: Entry;
+  backend: Backend;
   bakery: Workplace;
   devices: Page[];
   openDevice: (options?: DeviceOptions) => Promise<Page>;
@@ -39,20 +54,24 @@ interface Fixtures {
   setClock: (instant: string) => Promise<void>;
 }
 
-/** Each journey has a server and a database of its own. */
-export const test = base.extend<Fixtures>({
+/** A worker keeps one server for each entry, and each journey has a company of its own there. */
+export const test = base.extend<Fixtures, { running: Partial<Record<Entry, Backend>> }>({
   entry: ['production', { option: true }],
 
-  async backend({ entry }, provide) {
-    const webRoot = WEB_EXPORTS[entry];
-    if (!existsSync(webRoot)) throw new Error(`${webRoot} is missing. Run: npm run test:journeys`);
-    const backend = await startRealBackend({ webRoot });
-    await provide({
-      ...backend,
-      moveClock: clockMover(backend),
-      origin: await backend.server.listen({ host: '127.0.0.1', port: 0 }),
-    });
-    await backend.stop();
+  running: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const running = {};
+      await provide(running);
+      await Promise.all(Object.values<Backend>(running).map((backend) => backend.stop()));
+    },
+    { scope: 'worker' },
+  ],
+
+  async backend({ entry, running }, provide) {
+    const backend = (running[entry] ??= await serve(entry));
+    backend.clock.reset();
+    await provide(backend);
   },
 
   bakery: async ({ backend }, provide) => provide(await openCompany(backend)),
@@ -68,12 +87,7 @@ export const test = base.extend<Fixtures>({
   async openDevice({ browser, backend: { origin, clock }, devices }, provide) {
     const errors: string[] = [];
     await provide(async ({ as, at = '/', clockErrorMs = 0, expectedErrors, ...options } = {}) => {
-      const localStorage = secretsOf(as).map(([name, value]) => ({ name, value }));
-      const context = await browser.newContext({
-        baseURL: origin,
-        storageState: { cookies: [], origins: [{ origin, localStorage }] },
-        ...options,
-      });
+      const context = await browser.newContext({ baseURL: origin, ...options });
       await context.clock.setSystemTime(clock.now() + clockErrorMs);
       const page = await context.newPage();
       devices.push(page);
@@ -83,7 +97,13 @@ export const test = base.extend<Fixtures>({
         if (message.type() === 'error' && !expectedErrors?.test(text)) errors.push(text);
       });
       await shareAir(page, devices);
+      // Playwright's `storageState` would open one more page to store this.
+      const signIn = await page.addInitScript(
+        (secrets) => secrets.forEach(([key, value]) => localStorage.setItem(key, value)),
+        secretsOf(as),
+      );
       await page.goto(at);
+      await signIn.dispose();
       return page;
     });
     expect(errors, 'errors in the browser').toEqual([]);
