@@ -4,6 +4,7 @@ import preset from 'jest-expo/jest-preset.js';
 const compiler = (platform, parser) => [
   '@swc/jest',
   {
+    sourceMaps: true,
     jsc: {
       parser,
       transform: {
@@ -34,7 +35,8 @@ const project = (platform, folder) => ({
   setupFilesAfterEnv: ['<rootDir>/test/screens/harness/native-modules.ts'],
   // Looking up a global is slow in Jest's sandbox, and React does it for every element.
   sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Number', 'Object', 'String'],
-  fakeTimers: { enableGlobally: true },
+  // Far from the backend's clock, so that a screen which reads the system's fails a test.
+  fakeTimers: { enableGlobally: true, now: Date.parse('2027-08-15T12:00Z') },
 });
 
 export default {
