@@ -10,7 +10,10 @@ const compiler = (platform, parser) => [
       transform: {
         react: { runtime: 'automatic' },
         useDefineForClassFields: false,
-        optimizer: { globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } }, simplify: false },
+        optimizer: {
+          globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } },
+          simplify: false,
+        },
       },
     },
   },
@@ -26,7 +29,13 @@ const project = (platform, folder) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
   transform: {
     '\\.tsx?$': compiler(platform, { syntax: 'typescript' }),
-    '\\.[jt]sx?$': compiler(platform, { syntax: 'flow', jsx: true, all: true, enums: true, components: true }),
+    '\\.[jt]sx?$': compiler(platform, {
+      syntax: 'flow',
+      jsx: true,
+      all: true,
+      enums: true,
+      components: true,
+    }),
   },
   // Beyond Expo's list, these ship only as ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
