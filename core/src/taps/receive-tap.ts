@@ -71,7 +71,7 @@ function enter(
   const { outcome, spent, update } = placeTap(scene, tap, author, newId);
   const needsReview = outcome.reason === 'needs_review';
   return {
-    record: { ...tap, ...outcome, staffId: scene.sheet.staffId, nonce, spent, needsReview },
+    record: { staffId: scene.sheet.staffId, nonce, spent, needsReview, ...tap, ...outcome },
     update,
   };
 }

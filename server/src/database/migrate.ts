@@ -6,6 +6,7 @@ import { payRulesLockCorrections } from './migrations/003-pay-rules-lock-correct
 import { mailOwnAccount } from './migrations/004-mail-own-account';
 import { notificationParts } from './migrations/005-notification-parts';
 import { tradedSignIns } from './migrations/006-traded-sign-ins';
+import { personRevisions } from './migrations/007-person-revisions';
 
 const script = (text: string): Migration => ({
   up: async (db) => void (await sql.raw(text).execute(db)),
@@ -19,6 +20,7 @@ const migrations = {
   '004-mail-own-account': script(mailOwnAccount),
   '005-notification-parts': script(notificationParts),
   '006-traded-sign-ins': script(tradedSignIns),
+  '007-person-revisions': script(personRevisions),
 };
 
 /** Runs under a database lock, so that processes may start together. */

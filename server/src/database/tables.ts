@@ -54,6 +54,8 @@ export interface Tables extends PlanningTables, MailTables {
     invite_code: string | null;
     invite_expires_at: Timestamp | null;
     archived_at: Timestamp | null;
+    /** Rises with every write to the person or to their time. */
+    revision: Generated<number>;
   };
   tap_keys: {
     company_id: string;

@@ -1,13 +1,35 @@
 import { verify } from 'node:crypto';
-import { LIMITS, toInstant, type Person, type Seconds, type Verifier } from '@tallyshift/core';
+import { promisify } from 'node:util';
+import {
+  LIMITS,
+  toInstant,
+  type Person,
+  type Seconds,
+  type TapKey,
+  type TapToken,
+  type Verifier,
+} from '@tallyshift/core';
 import { sql } from 'kysely';
 import type { Db } from '../database/connect';
 
-export const verifySignature: Verifier = (text, signature, publicKey) => {
+function toVerify(...[text, signature, publicKey]: Parameters<Verifier>) {
   const x = Buffer.from(publicKey, 'hex').toString('base64url');
   const key = { kty: 'OKP', crv: 'Ed25519', x };
-  return verify(null, Buffer.from(text), { key, format: 'jwk' }, Buffer.from(signature, 'hex'));
-};
+  return [null, Buffer.from(text), { key, format: 'jwk' }, Buffer.from(signature, 'hex')] as const;
+}
+
+const verifyHere: Verifier = (...signed) => verify(...toVerify(...signed));
+const verifyOnAnotherThread = promisify(verify);
+
+/** For this token alone. A check is a fifth of a tap's work, so the likeliest key is tried ahead, on another thread. */
+export async function verifierFor(token: TapToken | null, likeliest?: TapKey): Promise<Verifier> {
+  if (!token || !likeliest) return verifyHere;
+  const fits = await verifyOnAnotherThread(
+    ...toVerify(token.signedText, token.signature, likeliest.publicKey),
+  );
+  return (text, signature, publicKey) =>
+    publicKey === likeliest.publicKey ? fits : verifyHere(text, signature, publicKey);
+}
 
 type KeyHolder = { sign_in_id: string } | { company_id: string; staff_id: string };
 

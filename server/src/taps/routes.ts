@@ -2,45 +2,19 @@ import { randomUUID } from 'node:crypto';
 import {
   addMissedTap,
   answerTap,
+  found,
   readArrival,
-  receiveTap,
   Refusal,
   toSeconds,
-  type Arrival,
   type tapEndpoints,
 } from '@tallyshift/core';
 import { retryOnDuplicate, type Db } from '../database/connect';
 import type { Routes } from '../http/routes';
-import { lockIfPresent, withPerson } from '../team/queries';
+import { withPerson } from '../team/queries';
 import { correcting } from '../time/correcting';
-import { enrolKey, verifySignature } from './keys';
-import { findAnswered, loadAround, sendToReview, storeTap } from './tap-log';
-
-async function takeTap(transaction: Db, arrival: Arrival) {
-  const { sender, token } = arrival;
-  const companyId = sender.company.id;
-  const person =
-    token?.companyId === companyId
-      ? await lockIfPresent(transaction, companyId, token.staffId)
-      : undefined;
-  const { answered, ...known } =
-    token && person
-      ? await loadAround(transaction, person, arrival, token.nonce)
-      : {
-          answered: await findAnswered(transaction, companyId, arrival.id),
-          nonceUsed: false,
-          signer: undefined,
-          scene: undefined,
-        };
-  // The refusal never reached the recorder, which has since told the person "Saved".
-  if (answered?.result === 'refused' && arrival.queued)
-    await sendToReview(transaction, companyId, arrival.id);
-  if (answered) return answerTap(answered, answered.name);
-
-  const effect = receiveTap(arrival, { ...known, verify: verifySignature }, randomUUID);
-  await storeTap(transaction, sender, effect);
-  return answerTap(effect.record, person?.name);
-}
+import { enrolKey } from './keys';
+import { takeTap } from './take-tap';
+import { loadAround, storeTap } from './tap-log';
 
 export const tapRoutes: Routes<typeof tapEndpoints> = {
   enrolKey: ({ db, caller, body, now }) =>
@@ -53,24 +27,21 @@ export const tapRoutes: Routes<typeof tapEndpoints> = {
 
   sendTap({ db, caller, body, now }) {
     const arrival = readArrival(body, caller, now, randomUUID);
-    return retryOnDuplicate(() =>
-      db.transaction().execute((transaction) => takeTap(transaction, arrival)),
-    );
+    return retryOnDuplicate(() => takeTap(db, arrival));
   },
 
   addMissedTap: (call) =>
-    correcting(call, call.body.staffId, async (transaction, person, corrector) => {
-      const { caller, body } = call;
-      const id = body.id ?? randomUUID();
-      const { answered, scene } = await loadAround(
+    correcting(call, call.body.staffId, async (transaction, { companyId }, corrector) => {
+      const missed = { ...call.body, id: call.body.id ?? randomUUID() };
+      const { answered, person } = await loadAround(
         transaction,
-        person,
-        { id, seenAt: toSeconds(body.at) },
-        null,
+        { companyId, staffId: missed.staffId },
+        { id: missed.id, seenAt: toSeconds(missed.at) },
       );
       if (answered) return answerTap(answered, answered.name);
-      const effect = addMissedTap(scene, { ...body, id }, corrector, randomUUID);
-      await storeTap(transaction, caller, effect);
-      return answerTap(effect.record, person.name);
+      const { scene, revision, name } = found(person);
+      const effect = addMissedTap(scene, missed, corrector, randomUUID);
+      await storeTap(transaction, call.caller, effect, revision);
+      return answerTap(effect.record, name);
     }),
 };

@@ -22,38 +22,35 @@ import { readSheet, sheetColumns, storing, type SheetRow } from '../time/timeshe
 /** The first answer to a tap, and whose tap it was. */
 type Answered = TapOutcome & { name: string | null };
 
-const answeredColumn = (companyId: string, tapId: string) => sql`
-  (select json_build_object('result', t.result, 'reason', t.reason, 'entryId', t.entry_id,
-     'entrySeconds', t.entry_seconds, 'name', ${nameOf(companyId, 't.staff_id')})
-   from taps t where t.company_id = ${companyId} and t.id = ${tapId}) as answered`;
-
-export async function findAnswered(db: Db, companyId: string, tapId: string) {
-  const { rows } = await sql<{
-    answered: Answered | null;
-  }>`select ${answeredColumn(companyId, tapId)}`.execute(db);
-  return found(rows[0]).answered;
-}
+/** Stands for the person where a token names nobody in the company. */
+const NOBODY = '00000000-0000-0000-0000-000000000000';
 
 interface AroundRow extends SheetRow {
   answered: Answered | null;
   nonce_used: boolean;
+  person: (Pick<Person, 'id' | 'name' | 'terms' | 'archivedAt'> & { revision: number }) | null;
   keys: TapKey[] | null;
   log: LoggedTap[] | null;
   corrected: (EntryTimes | null)[][] | null;
 }
 
-/** All that deciding a person's tap needs, in one trip. The caller holds their lock. */
+/** All that deciding a tap needs. It is one statement, so all of it is of the person's revision. */
 export async function loadAround(
-  transaction: Db,
-  person: Person,
+  db: Db,
+  { companyId, staffId }: { companyId: string; staffId: string | null },
   tap: { id: string; seenAt: Seconds },
-  nonce: string | null,
+  nonce: string | null = null,
 ) {
-  const { companyId } = person;
-  const theirs = sql`company_id = ${companyId} and staff_id = ${person.id}`;
+  const theirs = sql`company_id = ${companyId} and staff_id = ${staffId}`;
   const { rows } = await prepared(sql<AroundRow>`
-    select ${answeredColumn(companyId, tap.id)}, ${sheetColumns(person, tap.seenAt)},
+    select ${sheetColumns({ companyId, id: staffId ?? NOBODY }, tap.seenAt)},
+      (select json_build_object('result', t.result, 'reason', t.reason, 'entryId', t.entry_id,
+         'entrySeconds', t.entry_seconds, 'name', ${nameOf(companyId, 't.staff_id')})
+       from taps t where t.company_id = ${companyId} and t.id = ${tap.id}) as answered,
       exists (select from taps where company_id = ${companyId} and nonce = ${nonce}) as nonce_used,
+      (select json_build_object('id', id, 'name', name, 'terms', terms, 'revision', revision,
+         'archivedAt', date_part('epoch', archived_at))
+       from staff where company_id = ${companyId} and id = ${staffId}) as person,
       (select json_agg(json_build_object('publicKey', public_key,
          'retiredAt', date_part('epoch', retired_at)) order by position desc)
        from tap_keys where ${theirs}) as keys,
@@ -63,23 +60,32 @@ export async function loadAround(
          and seen_at >= ${toInstant(firstTapAffected(tap.seenAt))}) as log,
       (select json_agg(json_build_array(before, after))
        from entry_changes where ${theirs} and cause <> 'tap'
-         and changed_at >= ${toInstant(tap.seenAt)}) as corrected`).execute(transaction);
+         and changed_at >= ${toInstant(tap.seenAt)}) as corrected`).execute(db);
 
   const row = found(rows[0]);
-  const scene: TapScene = {
-    sheet: readSheet(person, tap.seenAt, row),
-    log: row.log ?? [],
-    correctedMeanwhile: row.corrected?.flat().filter((times) => times !== null) ?? [],
-  };
-  const signer = { archivedAt: person.archivedAt, keys: row.keys ?? [] };
-  return { answered: row.answered, nonceUsed: row.nonce_used, signer, scene };
+  const person = row.person
+    ? {
+        keys: row.keys ?? [],
+        scene: {
+          sheet: readSheet(row.person, tap.seenAt, row),
+          log: row.log ?? [],
+          correctedMeanwhile: row.corrected?.flat().filter((times) => times !== null) ?? [],
+        } satisfies TapScene,
+        ...row.person,
+      }
+    : undefined;
+  return { answered: row.answered, nonceUsed: row.nonce_used, person };
 }
 
-/** Appends a tap to the log and stores what it did, in one statement. */
+/**
+ * Appends a tap to the log and stores what it did, in one statement. If its person has moved on from
+ * the revision that it was decided on, this stores nothing and gives false.
+ */
 export async function storeTap(
-  transaction: Db,
+  db: Db,
   sender: Admitted['door'],
   { record, update }: TapEffect,
+  revision: number | null = null,
 ) {
   const row: Tables['taps'] = {
     company_id: sender.company.id,
@@ -99,10 +105,16 @@ export async function storeTap(
     needs_review: record.needsReview,
     spent: record.spent,
   };
-  await prepared(sql`${storing(row.company_id, update)}
-    insert into taps select * from json_populate_record(null::taps, ${JSON.stringify(row)})`).execute(
-    transaction,
-  );
+  const claimed = sql`exists (select from claim)`;
+  const { numAffectedRows } = await prepared(sql`
+    with claim as (
+      update staff set revision = revision + 1
+      where company_id = ${row.company_id} and id = ${row.staff_id} and revision = ${revision}
+      returning id
+    ), ${storing(row.company_id, update, claimed)}
+    insert into taps select * from json_populate_record(null::taps, ${JSON.stringify(row)})
+    where ${claimed} or staff_id is null`).execute(db);
+  return numAffectedRows === 1n;
 }
 
 export async function sendToReview(db: Db, companyId: string, tapId: string) {

@@ -4,7 +4,7 @@ import { asJson, prepared, type Db } from '../database/connect';
 import type { Tables } from '../database/tables';
 import { instantOrNull, secondsOrNull } from '../database/timestamps';
 
-type PersonRow = Tables['staff'] & { email: string };
+type PersonRow = Omit<Tables['staff'], 'revision'> & { email: string };
 
 export const readPerson = (row: PersonRow): Person => ({
   id: row.id,
@@ -67,11 +67,11 @@ export async function readApprovers(db: Db, companyId: string) {
   return rows.map(readPerson);
 }
 
-/** Every write to a person or to their time takes this lock first. */
+/** Every write to a person or to their time takes this lock first. A tap under way sees the new revision. */
 export async function lockIfPresent(transaction: Db, companyId: string, id: string) {
   const { rows } = await prepared(sql<PersonRow>`
-    select *, ${email} as email from staff
-    where company_id = ${companyId} and id = ${id} for no key update`).execute(transaction);
+    update staff set revision = revision + 1 where company_id = ${companyId} and id = ${id}
+    returning *, ${email} as email`).execute(transaction);
   return rows[0] && readPerson(rows[0]);
 }
 
@@ -79,7 +79,7 @@ export const lockPerson = async (transaction: Db, companyId: string, id: string)
   found(await lockIfPresent(transaction, companyId, id));
 
 export async function lockEveryone(transaction: Db, companyId: string) {
-  await sql`select from staff where company_id = ${companyId} order by id for no key update`.execute(
+  await sql`update staff set revision = revision + 1 where company_id = ${companyId}`.execute(
     transaction,
   );
 }
@@ -122,10 +122,9 @@ export async function savePerson<Saved extends Person>(transaction: Db, person: 
 }
 
 export async function addPeople(transaction: Db, people: Person[]) {
+  const rows = people.map((person) => ({ revision: 0, ...personRow(person) }));
   await sql`insert into staff
-    select * from json_populate_recordset(null::staff, ${asJson(people.map(personRow))})`.execute(
-    transaction,
-  );
+    select * from json_populate_recordset(null::staff, ${asJson(rows)})`.execute(transaction);
 }
 
 export async function countPeople(db: Db, companyId: string) {

@@ -1,3 +1,4 @@
+import { toSeconds } from '@tallyshift/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { withConnection } from '../../../dev/database';
 import { openCompany } from '../../../dev/scenario';
@@ -20,25 +21,49 @@ const untilWaiting = (count) =>
     .poll(() => connected((client) => client.query(WAITING)), { timeout: 30_000 })
     .toHaveProperty('rowCount', count);
 
-test('a tap that lands while a company is recounted is counted by the new rules', async () => {
-  const { company, owner, hire, tap, typeEntry } = await openCompany(backend);
-  const [ana, bob] = [await hire('Ana'), await hire('Bob')];
-  await typeEntry(bob, '2026-03-02 08:00', '14:00');
-  await tap(ana, '2026-03-02 08:00');
-
-  const underWay = await holding('lock taps in exclusive mode', async () => {
-    const tapped = tap(ana, '2026-03-02 16:00');
+/** Lets a tap be decided, and holds its storing back until the other work is done. */
+async function overtake(tapping, work) {
+  const [answer] = await holding('lock taps in exclusive mode', async () => {
+    const tapped = tapping();
     await untilWaiting(1);
-    const changed = owner.api.changeCompany({ id: company.id, weeklyOvertimeHours: 5 });
-    await untilWaiting(2);
-    return [tapped, changed];
+    await work();
+    return [tapped];
   });
-  await Promise.all(underWay);
+  return answer;
+}
+
+test('a tap that new rules or terms overtake is counted by them, once', async () => {
+  const { company, owner, hire, tap } = await openCompany(backend);
+  const [ana, bob] = [await hire('Ana'), await hire('Bob')];
+  for (const person of [ana, bob]) await tap(person, '2026-03-02 08:00');
+
+  await overtake(
+    () => tap(bob, '2026-03-02 14:00'),
+    () => owner.api.changeStaff({ id: bob.id, hourlyRate: 10 }),
+  );
+  expect((await owner.api.getReport(DAY)).totals.pay).toBe(60);
+  const { entryId } = await overtake(
+    () => tap(ana, '2026-03-02 16:00'),
+    () => owner.api.changeCompany({ id: company.id, weeklyOvertimeHours: 5 }),
+  );
 
   expect((await owner.api.getReport(DAY)).people).toMatchObject([
     { name: 'Ana', overtimeHours: 3, pay: 190 },
-    { name: 'Bob', overtimeHours: 1, pay: 130 },
+    { name: 'Bob', overtimeHours: 1, pay: 65 },
   ]);
+  expect((await owner.api.getEntryHistory({ id: entryId })).items).toHaveLength(2);
+});
+
+test('a tap that the closing of its period overtakes is held', async () => {
+  const { company, owner, tokenOf, at } = await openCompany(backend);
+  backend.clock.set(at('2026-03-03 12:00'));
+  const seenAt = at('2026-03-02 08:00');
+  const answer = await overtake(
+    () => owner.api.sendTap({ token: tokenOf(owner, { ts: toSeconds(seenAt) }), seenAt }),
+    () => owner.api.changeCompany({ id: company.id, lockedThrough: DAY.to }),
+  );
+  expect(answer).toMatchObject({ result: 'ignored', reason: 'needs_review' });
+  expect((await owner.api.listEntries()).items).toEqual([]);
 });
 
 test('while a recount stores old entries, taps pass and an edit waits its turn', async () => {

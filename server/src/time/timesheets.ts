@@ -24,10 +24,13 @@ export interface SheetRow {
 }
 
 /**
- * The columns that load what a change at this instant can touch. Read them under the person's
- * lock, the company's rules too, since a change to them may have been holding that lock.
+ * The columns that load what a change at this instant can touch. The company's rules are among
+ * them, since a change to those takes the person's lock and may have been holding it.
  */
-export const sheetColumns = ({ companyId, id }: Person, changeAt: Seconds) => sql`
+export const sheetColumns = (
+  { companyId, id }: Pick<Person, 'companyId' | 'id'>,
+  changeAt: Seconds,
+) => sql`
   (select json_build_object('timeZone', time_zone, 'payRules', pay_rules, 'lockedThrough', locked_through)
    from companies where id = ${companyId}) as company,
   (select json_agg(to_jsonb(e) || jsonb_build_object('exact_pay', e.exact_pay::text) order by e.starts_at)
@@ -35,7 +38,7 @@ export const sheetColumns = ({ companyId, id }: Person, changeAt: Seconds) => sq
    where ${entriesIn({ companyId, staffId: id, from: firstDateToLoad(changeAt) })}) as entries`;
 
 export const readSheet = (
-  { id, terms }: Person,
+  { id, terms }: Pick<Person, 'id' | 'terms'>,
   changeAt: Seconds,
   { company, entries }: SheetRow,
 ) => sheetAround(changeAt, { staffId: id, company, terms, entries: entries?.map(readEntry) ?? [] });
@@ -61,20 +64,20 @@ const historyRow = (companyId: string, line: HistoryLine): Insertable<Tables['en
   after: line.after,
 });
 
-/** A `with` clause that stores an update, for a statement to follow. */
-export function storing(companyId: string, update: SheetUpdate) {
+/** The parts of a `with` clause that store an update. */
+export function storing(companyId: string, update: SheetUpdate, onlyIf = sql`true`) {
   const entries = JSON.stringify(update.saved.map((entry) => entryRow(companyId, entry)));
   const history = JSON.stringify(update.history.map((line) => historyRow(companyId, line)));
   return sql`
-    with removed as (
+    removed as (
       delete from time_entries using unnest(${update.removedIds}::uuid[]) as gone (entry_id)
-      where company_id = ${companyId} and id = gone.entry_id
+      where company_id = ${companyId} and id = gone.entry_id and ${onlyIf}
     ), spent as (
       update taps set spent = true from unnest(${update.spentTapIds}::uuid[]) as used (tap_id)
-      where company_id = ${companyId} and id = used.tap_id
+      where company_id = ${companyId} and id = used.tap_id and ${onlyIf}
     ), saved as (
       insert into time_entries
-      select * from json_populate_recordset(null::time_entries, ${entries})
+      select * from json_populate_recordset(null::time_entries, ${entries}) where ${onlyIf}
       on conflict (company_id, id) do update set
         starts_at = excluded.starts_at, ends_at = excluded.ends_at, breaks = excluded.breaks,
         edited_by = excluded.edited_by, edit_reason = excluded.edit_reason,
@@ -88,13 +91,13 @@ export function storing(companyId: string, update: SheetUpdate) {
         action, cause, by_id, reason, before, after)
       select company_id, entry_id, staff_id, work_date, changed_at,
         action, cause, by_id, reason, before, after
-      from json_populate_recordset(null::entry_changes, ${history})
+      from json_populate_recordset(null::entry_changes, ${history}) where ${onlyIf}
     )`;
 }
 
 export async function storeUpdate(transaction: Db, companyId: string, update: SheetUpdate) {
   if (update.saved.length + update.removedIds.length === 0) return;
-  await prepared(sql`${storing(companyId, update)} select`).execute(transaction);
+  await prepared(sql`with ${storing(companyId, update)} select`).execute(transaction);
 }
 
 export async function recountPerson(transaction: Db, person: Person, from: IsoDate) {

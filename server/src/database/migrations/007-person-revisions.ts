@@ -1,0 +1,3 @@
+export const personRevisions = `
+alter table staff add revision bigint not null default 0;
+`;
