@@ -90,7 +90,7 @@ function DayTotal({ date, width }: { date: IsoDate; width: number }) {
       style={[styles.day, { width, backgroundColor }]}
     >
       <Text
-        variant="label"
+        variant={count < 100 ? 'label' : 'small'}
         color={count > 0 ? 'text' : 'muted'}
         tabular
         maxFontSizeMultiplier={1.2}

@@ -71,8 +71,8 @@ export function DraftQuestions({ saving, count }: { saving: DraftSaving; count: 
       {clashes ? (
         <>
           <Text color="muted">
-            Nothing was saved, and your draft is kept. Choose whose cells stand, and the rest of it
-            is saved too.
+            Nothing is saved yet. Choose which version to keep, and your other changes are saved
+            with it.
           </Text>
           <ClashRows clashes={clashes} />
           <Button label="Save mine over theirs" onPress={() => saving.settle('mine', onSaved)} />

@@ -24,6 +24,9 @@ export const DAY_STATES = [
   { state: 'pending', label: 'Pending' },
 ] as const;
 
+/** Keeps a line from breaking inside a count. */
+const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');
+
 /** Mar 9 – Mar 13 */
 export const showRun = ({ from, to }: Period) =>
   [...new Set([from, to])].map((date) => showDate(date, 'short')).join(' – ');
@@ -34,7 +37,7 @@ export const showDays = (dates: IsoDate[]) => runsOf(dates).map(showRun).join(',
 /** 2 taken · 1 pending */
 export const describeTally = (tally: Pick<LeaveBalance, 'taken' | 'planned' | 'pending'>) =>
   DAY_STATES.filter(({ state }) => tally[state] > 0)
-    .map(({ state }) => `${tally[state]}\u00A0${state}`)
+    .map(({ state }) => unbroken(`${tally[state]} ${state}`))
     .join(' · ');
 
 export function describeShifts(shifts: LeavePreview['shifts']) {
@@ -51,7 +54,7 @@ export function describeOthersAway(away: LeavePreview['away'], mostNamed: number
     .slice(0, mostNamed)
     .map(
       ({ name, days, pending }) =>
-        `${name} (${showCount(days, 'day')}${pending ? ', pending' : ''})`,
+        `${name} (${unbroken(showCount(days, 'day'))}${pending ? ', pending' : ''})`,
     );
   const rest = away.length - named.length;
   return `Also away: ${named.join(', ')}${rest > 0 ? ` and ${rest} more` : ''}`;
