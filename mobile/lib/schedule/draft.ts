@@ -30,7 +30,7 @@ export interface GridDraft {
 export const NO_DRAFT: GridDraft = { changes: {}, earlier: [] };
 
 /** Sets a value at each place, or removes the one there if `valueAt` gives none. */
-export function withCells<Value, Place extends CellPlace>(
+function withCells<Value, Place extends CellPlace>(
   rows: Rows<Value>,
   places: Place[],
   valueAt: (place: Place) => Value | undefined,
