@@ -1,5 +1,6 @@
 import { Refusal } from '@tallyshift/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
 
 // PostgreSQL's classes for a lost connection, no room and a shutdown; then the socket's; then pg's own.
 const OUTAGE_CODE = /^(08|53|57P|55000|ECONN|EPIPE|ETIMEDOUT)/;
@@ -8,8 +9,12 @@ const OUTAGE_MESSAGE = /Connection terminated|not queryable|trying to connect/;
 const isOutage = ({ code, message }: FastifyError) =>
   OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);
 
+const companyIsGone = (error: unknown) =>
+  error instanceof pg.DatabaseError && error.constraint?.endsWith('_company_id_fkey');
+
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  if (companyIsGone(error)) return new Refusal('no_company');
   if (error.statusCode === 413) return new Refusal('too_large');
   if (error.statusCode && error.statusCode < 500)
     return new Refusal('invalid', { message: error.message });

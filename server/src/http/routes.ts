@@ -5,12 +5,14 @@ import type { Db } from '../database/connect';
 import type { FileThread } from '../file-thread/thread';
 import type { Doorbell } from '../notifications/doorbell';
 import type { WithNotifier } from '../notifications/notifier';
+import type { DoorTurns } from '../taps/door-turns';
 import type { RateLimits } from './rate-limits';
 
 export interface Services {
   db: Db;
   /** What `db` is for a recorder's calls, so that nothing else keeps a tap waiting for a connection. */
   doorDb: Db;
+  doorTurns: DoorTurns;
   /** For downloads of a whole company, which last as long as their reader takes. */
   companyDataDb: Db;
   databaseUrl: string;

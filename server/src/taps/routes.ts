@@ -25,9 +25,9 @@ export const tapRoutes: Routes<typeof tapEndpoints> = {
       return body;
     }),
 
-  sendTap({ db, caller, body, now }) {
+  sendTap({ db, doorTurns, caller, body, now }) {
     const arrival = readArrival(body, caller, now, randomUUID);
-    return retryOnDuplicate(() => takeTap(db, arrival));
+    return doorTurns(caller.company.id, () => retryOnDuplicate(() => takeTap(db, arrival)));
   },
 
   addMissedTap: (call) =>

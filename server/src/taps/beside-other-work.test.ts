@@ -3,6 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { withConnection } from '../../../dev/database';
 import { openCompany } from '../../../dev/scenario';
 import { startRealBackend } from '../../../test/support/real-backend';
+import { DOOR_CONNECTIONS } from './door-turns';
 
 const DAY = { from: '2026-03-02', to: '2026-03-02' };
 const WAITING = `select from pg_stat_activity
@@ -107,4 +108,30 @@ test('requests that queue for a company’s lock leave connections for taps and 
   });
   await Promise.all(queued);
   expect((await owner.api.listStaff()).items).toHaveLength(31);
+});
+
+test('taps that wait for one company’s people leave another company’s door open', async () => {
+  const [busy, other] = [await openCompany(backend), await openCompany(backend)];
+  const lock = `select from staff where company_id = '${busy.company.id}' for no key update`;
+  const waiting = await holding(lock, async () => {
+    const taps = Array.from({ length: 20 }, () =>
+      busy.owner.api.sendTap({ token: busy.tokenOf(busy.owner) }),
+    );
+    await untilWaiting(DOOR_CONNECTIONS - 1);
+    expect(await other.tap(other.owner)).toMatchObject({ result: 'started' });
+    return taps;
+  });
+  await Promise.all(waiting);
+  expect((await busy.owner.api.listEntries()).items).toHaveLength(1);
+});
+
+test('a tap that its company’s deletion overtakes is refused', async () => {
+  const { company, owner } = await openCompany(backend);
+  await connected(async (client) => {
+    await client.query(`begin; delete from companies where id = '${company.id}'`);
+    const tapped = owner.send('POST', '/taps', { token: 'smudged' });
+    await untilWaiting(1);
+    await client.query('commit');
+    expect((await tapped).status).toBe(403);
+  });
 });
