@@ -22,6 +22,7 @@ async function readReportWithPlan(api: Api, query: TimeSelection) {
 }
 
 export type ReportWithPlan = Awaited<ReturnType<typeof readReportWithPlan>>;
+export type PersonFigures = ReportWithPlan['people'][number];
 
 export const reportWithPlanQuery = (api: Api, query: TimeSelection) =>
   queryOptions({

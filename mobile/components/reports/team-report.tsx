@@ -6,9 +6,11 @@ import { space } from '@/constants/theme';
 import { useReportWithPlan } from '@/hooks/use-report';
 import { useMember } from '@/hooks/use-standing';
 import { useWideWindow } from '@/hooks/use-wide-window';
+import { tableColumns } from '@/lib/reports/report-columns';
 import { mayOpen } from '@/lib/route-access';
 import type { TimeSelection } from '@/lib/time/period-choice';
-import { FiguresCard, FiguresTableHead, FiguresTableRow } from './person-figures';
+import { FiguresCard } from './figures-card';
+import { FiguresTableHead, FiguresTableRow } from './figures-table';
 import { ReportBody } from './report-body';
 
 interface Props {
@@ -24,16 +26,20 @@ export function TeamReport({ selection, onOpenPerson, children }: Props) {
   const mayClose = mayOpen(useMember(), 'close-period');
   const { from, to } = selection;
   const report = query.data;
-  const Figures = wide ? FiguresTableRow : FiguresCard;
+  const columns = wide && report && tableColumns(report);
   return (
     <CardList
       data={report?.people}
       keyExtractor={(person) => person.staffId}
-      renderItem={({ item }) =>
-        report ? (
-          <Figures report={report} person={item} onPress={() => onOpenPerson(item.staffId)} />
-        ) : null
-      }
+      renderItem={({ item }) => {
+        if (!report) return null;
+        const row = { person: item, onPress: () => onOpenPerson(item.staffId) };
+        return columns ? (
+          <FiguresTableRow columns={columns} {...row} />
+        ) : (
+          <FiguresCard currency={report.currency} {...row} />
+        );
+      }}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
@@ -50,7 +56,7 @@ export function TeamReport({ selection, onOpenPerson, children }: Props) {
           </ReportBody>
           {report && report.people.length > 0 && (
             <View style={styles.caption}>
-              {wide ? <FiguresTableHead report={report} /> : <Caption>People</Caption>}
+              {columns ? <FiguresTableHead columns={columns} /> : <Caption>People</Caption>}
             </View>
           )}
         </View>

@@ -46,8 +46,24 @@ const PLAN_COLUMNS: Column<WorkedAndPlanned>[] = [
 ];
 
 /** Where there is a plan, the table sets it beside the worked hours. */
-export function columnsWithPlan(report: ReportWithPlan): Column<WorkedAndPlanned>[] {
+function columnsWithPlan(report: ReportWithPlan): Column<WorkedAndPlanned>[] {
   const columns = reportColumns(report);
   if (report.totals.plannedHours === 0) return columns;
   return [...columns.slice(0, 1), ...PLAN_COLUMNS, ...columns.slice(1)];
+}
+
+export type TableColumn = Column<WorkedAndPlanned> & { flex: number };
+
+/** Each column's share of the width follows its largest figure, so that no amount breaks in two. */
+export function tableColumns(report: ReportWithPlan): TableColumn[] {
+  const largest = { ...report.totals };
+  for (const figure of Object.keys(largest) as (keyof WorkedAndPlanned)[]) {
+    const sizes = report.people.map((person) => Math.abs(person[figure] ?? 0));
+    // With two decimals, which a smaller figure may have.
+    largest[figure] = Math.floor(Math.max(0, ...sizes)) + 0.25;
+  }
+  return columnsWithPlan(report).map((column) => ({
+    ...column,
+    flex: Math.max(8, column.show(largest)?.length ?? 0),
+  }));
 }
