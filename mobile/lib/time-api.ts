@@ -67,10 +67,9 @@ export async function saveNewEntry(
     const message = `An earlier try already saved this entry for ${saved.staffName}. Delete it if that is wrong.`;
     throw new CallFailure(409, { code: 'id_in_use', message, fields: { staffId: message } });
   }
-  if (superseded.length === 0) return;
   const stored = readTimes(saved);
   const moved = Object.keys(changedTimes(stored, times)).length > 0;
-  if (moved || (await lacksReason(api, id, typed.editReason)))
+  if (moved || (superseded.length > 0 && (await lacksReason(api, id, typed.editReason))))
     await saveEntryEdit(api, id, [stored], typed);
 }
 

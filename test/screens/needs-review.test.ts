@@ -156,3 +156,13 @@ describe('a missing clock-out offers no fix that would fail', () => {
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   });
 });
+
+test('a missed tap in a day that really was long warns that it unpairs the next', async () => {
+  const { backend, bakery } = await fakeBakery();
+  const ana = await bakery.hire('Ana');
+  for (const when of ['09:00', '22:00', '2026-03-03 09:00', '17:00']) await bakery.tap(ana, when);
+  backend.clock.set(bakery.at('2026-03-05 08:00'));
+  await launch(backend, { as: bakery.owner, at: '/needs-review' });
+  await press('Add a missed tap');
+  expect(await screen.findByText(/leave a later shift without an end/)).toBeOnTheScreen();
+});

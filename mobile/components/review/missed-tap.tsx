@@ -1,3 +1,4 @@
+import { isMissingClockOut, MINUTE } from '@tallyshift/core';
 import {
   DateField,
   FieldPair,
@@ -7,6 +8,7 @@ import {
   TextField,
   TimeField,
 } from '@/components/ui';
+import { useNow } from '@/hooks/use-now';
 import { useMissedTapForm, type PersonItem } from '@/hooks/use-review-fixes';
 import type { WorkAround } from '@/lib/review-api';
 import { TimesRow } from './times-row';
@@ -22,6 +24,8 @@ export function MissedTapFields({
 }) {
   const { foreseen, ...form } = useMissedTapForm(item, work, onDone);
   const time = form.field('at');
+  const now = useNow(MINUTE);
+  const unpairs = foreseen?.slice(1).some((times) => isMissingClockOut(times, now));
   return (
     <>
       <FieldPair>
@@ -42,6 +46,13 @@ export function MissedTapFields({
             <TimesRow key={times.start} times={times} />
           ))}
         </RowGroup>
+      )}
+      {unpairs && (
+        <Notice
+          tone="warning"
+          title="This would leave a later shift without an end"
+          detail="If no tap was forgotten, edit the entry or dismiss the item instead."
+        />
       )}
       <FormEnd form={form} label="Add tap" guarded={false} />
     </>

@@ -22,7 +22,7 @@ interface Props {
 
 /** The likeliest comes first. */
 function actionsFor(
-  { item: { date, staffId, entry, tap, change }, asked, onFix }: Props,
+  { item: { kind, date, staffId, entry, tap, change }, asked, onFix }: Props,
   member: ReturnType<typeof useMember>,
 ) {
   const opens = (fix: Fix, label: string) => ({ label, onPress: () => onFix(fix) });
@@ -38,7 +38,9 @@ function actionsFor(
     return mayOpen(member, 'close-period') ? [unlock, dismiss] : [dismiss];
   }
   if (asked) return [];
-  if (tap) return staffId ? [addTap, opens('day', 'Check the day'), dismiss] : [dismiss];
+  const checkDay = opens('day', 'Check the day');
+  if (kind === 'held_tap') return [checkDay, addTap, dismiss];
+  if (tap) return staffId ? [addTap, checkDay, dismiss] : [dismiss];
   if (!entry) return [dismiss];
   return [
     addTap,
