@@ -2,6 +2,7 @@ import { toSeconds } from '@tallyshift/core';
 import readWorkbook from 'read-excel-file/node';
 import { openRota } from '../support/rota';
 import { expect, test } from './harness';
+import { startFileThread } from './harness/file-thread';
 import { approveShown } from './harness/leave';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -24,6 +25,7 @@ test('a messy month is closed, and its workbook adds up to the report', async ({
   openDevice,
 }) => {
   test.slow();
+  await startFileThread(bakery);
   const { api } = bakery.owner;
   const rota = await openRota(bakery);
   const ana = await bakery.hire('Ana', { hourlyRate: 18.35 });

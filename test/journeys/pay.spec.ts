@@ -2,6 +2,7 @@ import readWorkbook from 'read-excel-file/node';
 import { signInAgain } from '../../dev/scenario';
 import { expect, test } from './harness';
 import { startRecorder } from './harness/door';
+import { startFileThread } from './harness/file-thread';
 
 test.describe(() => {
   test.use({ entry: 'dev' });
@@ -43,6 +44,7 @@ test('acceptance check 7: the Excel file has a row for each entry', async ({
   openDevice,
   setClock,
 }) => {
+  await startFileThread(bakery);
   const [ana, bob] = [await bakery.add('Ana'), await bakery.add('Bob', { hourlyRate: 16.15 })];
   await setClock(bakery.at('2026-03-06 12:00'));
   await bakery.typeEntry(ana, '2026-02-27 08:00', '16:00');

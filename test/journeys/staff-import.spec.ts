@@ -1,5 +1,6 @@
 import ExcelJS from 'exceljs';
 import { expect, test } from './harness';
+import { startFileThread } from './harness/file-thread';
 
 async function choose(page, name, buffer) {
   const choosing = page.waitForEvent('filechooser');
@@ -11,6 +12,7 @@ test('a file with a bad row adds nobody, and once it is fixed adds everyone once
   bakery,
   openDevice,
 }) => {
+  await startFileThread(bakery);
   const page = await openDevice({ as: bakery.owner, at: '/team', expectedErrors: /status of 400/ });
   const rates = async () =>
     (await bakery.owner.api.listStaff()).items
