@@ -3,9 +3,14 @@ import { act, screen } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { routesByStage } from '@/lib/route-access';
-import * as staffWords from '@/lib/staff-words';
+import { describeRole } from '@/lib/staff-words';
 import { signUp } from '../../dev/scenario';
 import { fakeBakery, launch, press } from './harness';
+
+jest.mock('@/lib/staff-words', () => {
+  const words = jest.requireActual('@/lib/staff-words');
+  return { ...words, describeRole: jest.fn(words.describeRole) };
+});
 
 const tab = (name: string) => screen.queryByRole('tab', { name });
 
@@ -69,13 +74,14 @@ test('a screen that fails to draw says so, and Retry brings the app back', async
   const { backend, bakery } = await fakeBakery();
   await launch(backend, { as: bakery.owner, at: '/more' });
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const fault = jest.spyOn(staffWords, 'describeRole').mockImplementation(() => {
+  const fault = () => {
     throw new Error('A fault in a screen');
+  };
+  await jest.mocked(describeRole).withImplementation(fault, async () => {
+    await press(/^Account/);
+    expect(await screen.findByText('Something went wrong')).toBeVisible();
   });
-  await press(/^Account/);
-  expect(await screen.findByText('Something went wrong')).toBeVisible();
 
-  fault.mockRestore();
   log.mockRestore();
   await press('Retry');
   expect(await screen.findByText('Bakery')).toBeVisible();

@@ -61,7 +61,10 @@ export async function launch(backend: Backend, options: DeviceOptions = {}) {
     restart(address?: string, whileClosed?: () => void) {
       screen.unmount();
       whileClosed?.();
+      // Clearing the timers also winds Jest's clock back to the test's start.
+      const later = Date.now() + 1000;
       jest.clearAllTimers();
+      jest.setSystemTime(later);
       return start(address);
     },
   };
