@@ -63,3 +63,15 @@ test('the keyboard never lands on a tab that is out of sight', async ({ bakery, 
     expect(await page.locator('[aria-hidden=true] :focus').allInnerTexts()).toEqual([]);
   }
 });
+
+test('a reload stays on a tab’s view, also after a visit to another tab', async ({
+  bakery,
+  openDevice,
+}) => {
+  const page = await openDevice({ as: bakery.owner, at: '/time' });
+  const tab = (name) => page.getByRole('tab', { name, exact: true });
+  for (const name of ['Report', 'Team', 'Time']) await tab(name).click();
+  await expect(page).toHaveURL('/time?view=report');
+  await page.reload();
+  await expect(tab('Report')).toHaveAttribute('aria-selected', 'true');
+});

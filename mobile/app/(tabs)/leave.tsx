@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LeaveCalendar } from '@/components/leave-calendar/leave-calendar';
 import { RequestButton } from '@/components/leave/request-button';
@@ -7,6 +6,7 @@ import { TeamLeave } from '@/components/leave/team-leave';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { Button, Segments } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useSegment } from '@/hooks/use-segment';
 import { useMember } from '@/hooks/use-standing';
 import { useTextScale } from '@/hooks/use-text-scale';
 
@@ -18,7 +18,7 @@ const VIEWS = [
 export default function LeaveTab() {
   const { staff } = useMember();
   const scale = useTextScale();
-  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('requests');
+  const [view, setView] = useSegment(VIEWS);
   return (
     <TabScreen
       title="Leave"

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { TeamReport } from '@/components/reports/team-report';
 import { ReviewWarning } from '@/components/review/review-warning';
 import { TabScreen } from '@/components/shell/tab-screen';
@@ -10,6 +9,7 @@ import { PeriodFilter } from '@/components/time/period-filter';
 import { PersonChip } from '@/components/time/person-choice';
 import { PresenceBoard } from '@/components/today/presence-board';
 import { AddButton, Button, Segments } from '@/components/ui';
+import { useSegment } from '@/hooks/use-segment';
 import { useTimeFilter } from '@/hooks/use-time-filter';
 import { openEntryEditor } from '@/lib/time/entry-routes';
 
@@ -20,7 +20,7 @@ const VIEWS = [
 ] as const;
 
 export default function TimeTab() {
-  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('today');
+  const [view, setView] = useSegment(VIEWS);
   const filter = useTimeFilter('week');
   const { selection, dateOnShow } = filter;
   const filters = (

@@ -59,7 +59,8 @@ export function HomeTabs() {
             ...tab,
             active: state.routes[state.index]?.name === name,
             onPress() {
-              if (state.routes[state.index]?.name !== name) exit(() => navigation.navigate(name));
+              if (state.routes[state.index]?.name !== name)
+                exit(() => navigation.navigate(name, undefined, { merge: true }));
               // Tabs stay mounted, so a revisited one is read again. By then the last has let go of its data.
               setTimeout(() => void queryClient.invalidateQueries({}, { cancelRefetch: false }));
             },
