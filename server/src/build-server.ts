@@ -63,6 +63,8 @@ export async function buildServer(options: ServerOptions) {
     trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 120_000,
+    // A reader who stops must not keep a workbook's temporary file for ever.
+    connectionTimeout: 300_000,
     logController: new LogController({ disableRequestLogging: true }),
     return503OnClosing: false,
     frameworkErrors: answerError,

@@ -39,6 +39,7 @@ export function summarySheet(report: Report, planned: PlannedReport): Sheet {
     name: 'Summary',
     columns,
     rows: [people.map((person) => [person.name, ...cellsOf(person)])],
+    rowCount: people.length,
     total: ['Total', ...cellsOf(totals)],
   };
 }

@@ -1,4 +1,5 @@
 import ExcelJS from 'exceljs';
+import { strFromU8, unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openCompany } from '../../../dev/scenario';
@@ -133,4 +134,19 @@ test('with pay hidden, a delegate’s workbook holds their own pay and no other,
       rows.map((row) => row[headings.indexOf('Pay (USD)')]),
     ),
   ).toEqual([[null, 11], [null], [null, 11, null]]);
+});
+
+test('each sheet states its extent', async () => {
+  const { owner, typeEntry } = await openCompany(backend);
+  for (const day of [2, 3, 4]) await typeEntry(owner, `2026-03-0${day} 08:00`, '09:00');
+  const vacation = (await owner.api.listOffTypes()).items.find((type) => type.paid);
+  await owner.api.saveCells({
+    cells: [{ staffId: owner.id, date: '2026-03-05', kind: 'off', typeId: vacation.id }],
+  });
+  const parts = Object.values(unzipSync(await download(owner)));
+  expect(parts.flatMap((xml) => /<dimension ref="(.+?)"/.exec(strFromU8(xml))?.[1] ?? [])).toEqual([
+    'A1:I4',
+    'A1:E2',
+    'A1:G3',
+  ]);
 });

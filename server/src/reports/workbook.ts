@@ -25,6 +25,7 @@ interface WorkbookContent {
   planned: PlannedReport;
   /** Each person of the report in turn, with their entries by start. */
   timesheets: AsyncIterable<{ staffId: string; name: string; entries: EntryLine[] }>;
+  entryCount: number;
   paidDays: PaidDays[];
   zone: string;
   now: Seconds;
@@ -39,7 +40,10 @@ function noteOn(entry: EntryLine, now: Seconds): string | null {
   return entry.editReason && `Edited: ${entry.editReason}`;
 }
 
-function entrySheet({ report, timesheets, zone, now }: WorkbookContent, payers: Payers): Sheet {
+function entrySheet(
+  { report, timesheets, entryCount, zone, now }: WorkbookContent,
+  payers: Payers,
+): Sheet {
   const { name, date, hours, overtime, pay } = sharedColumns(report.currency);
   const companyTime = (at: Seconds) => dayNumber(wallClock(at, zone));
   async function* rows() {
@@ -72,6 +76,7 @@ function entrySheet({ report, timesheets, zone, now }: WorkbookContent, payers: 
       ['Note', 'text', 36],
     ],
     rows: rows(),
+    rowCount: entryCount,
   };
 }
 
@@ -96,6 +101,7 @@ function paidDaySheet({ report, paidDays }: WorkbookContent, payers: Payers): Sh
     name: 'Paid days off',
     columns: [name, date, ['Type', 'text', 20], hours, pay],
     rows: rows(),
+    rowCount: report.totals.paidOffDays,
   };
 }
 

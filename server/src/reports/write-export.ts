@@ -43,6 +43,7 @@ async function write(
     paidDays: await readPaidDays(snapshot, selection),
     // A stream reads ahead, so the database finds the next rows while these are written.
     timesheets: Readable.from(timesheets, { highWaterMark: 4 }),
+    entryCount: people.reduce((count, person) => count + person.entryCount, 0),
     zone: company.timeZone,
     now,
   });

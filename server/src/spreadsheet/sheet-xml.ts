@@ -15,9 +15,11 @@ function cellContent(value: string | number, texts: Texts) {
 }
 
 /** For sheets of up to 26 columns. */
+const letterOf = (column: number) => String.fromCharCode(65 + column);
+
 function rowWriter(columns: Column[], kind: RowKind, texts: Texts) {
   const cells = columns.map(([, format], index) => ({
-    letter: String.fromCharCode(65 + index),
+    letter: letterOf(index),
     style: styleNumber(kind, format),
   }));
   return (row: Row, number: number) => {
@@ -31,12 +33,14 @@ function rowWriter(columns: Column[], kind: RowKind, texts: Texts) {
   };
 }
 
-export async function* sheetXml({ columns, rows, total }: Sheet, texts: Texts) {
+export async function* sheetXml({ columns, rows, rowCount, total }: Sheet, texts: Texts) {
   const widths = columns.map(
     ([, , width], index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
   );
-  yield `${PROLOGUE}<worksheet ${SPREADSHEET}>${FROZEN_HEADINGS}<cols>${widths.join('')}</cols><sheetData>`;
+  const lastCell = `${letterOf(columns.length - 1)}${rowCount + (total ? 2 : 1)}`;
+  yield `${PROLOGUE}<worksheet ${SPREADSHEET}><dimension ref="A1:${lastCell}"/>`;
+  yield `${FROZEN_HEADINGS}<cols>${widths.join('')}</cols><sheetData>`;
 
   let written = 0;
   const headings = columns.map(([heading]) => heading);

@@ -12,6 +12,8 @@ export interface Sheet {
   columns: Column[];
   /** In batches, which are asked for only as fast as they are written. */
   rows: Iterable<Row[]> | AsyncIterable<Row[]>;
+  /** Of all batches together. Programs that read row by row want to know ahead. */
+  rowCount: number;
   /** A last row, in bold. */
   total?: Row;
 }

@@ -11,7 +11,11 @@ const COLUMNS = [
 ];
 
 const readBack = async (sheets) =>
-  (await new ExcelJS.Workbook().xlsx.load(await buffer(xlsxOf(sheets)))).worksheets;
+  (
+    await new ExcelJS.Workbook().xlsx.load(
+      await buffer(xlsxOf(sheets.map((sheet) => ({ rowCount: 1, ...sheet })))),
+    )
+  ).worksheets;
 
 test('any text and any number is read back as it was, in any batches', async () => {
   const awkward = fc.constantFrom(...'<>&"\' \t\n\r\u0000\u0085\uffff=', '_x0041_', ']]>', '&amp;');

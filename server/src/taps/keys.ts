@@ -1,5 +1,5 @@
 import { verify } from 'node:crypto';
-import { promisify } from 'node:util';
+import { isDeepStrictEqual, promisify } from 'node:util';
 import {
   LIMITS,
   toInstant,
@@ -21,14 +21,12 @@ function toVerify(...[text, signature, publicKey]: Parameters<Verifier>) {
 const verifyHere: Verifier = (...signed) => verify(...toVerify(...signed));
 const verifyOnAnotherThread = promisify(verify);
 
-/** For this token alone. A check is a fifth of a tap's work, so the likeliest key is tried ahead, on another thread. */
-export async function verifierFor(token: TapToken | null, likeliest?: TapKey): Promise<Verifier> {
-  if (!token || !likeliest) return verifyHere;
-  const fits = await verifyOnAnotherThread(
-    ...toVerify(token.signedText, token.signature, likeliest.publicKey),
-  );
-  return (text, signature, publicKey) =>
-    publicKey === likeliest.publicKey ? fits : verifyHere(text, signature, publicKey);
+/** A check is a fifth of a tap's work, so the likeliest one is made ahead, on another thread. */
+export async function verifierFor(token: TapToken | null, newest?: TapKey): Promise<Verifier> {
+  if (!token || !newest) return verifyHere;
+  const likeliest = [token.signedText, token.signature, newest.publicKey] as const;
+  const fits = await verifyOnAnotherThread(...toVerify(...likeliest));
+  return (...signed) => (isDeepStrictEqual(signed, likeliest) ? fits : verifyHere(...signed));
 }
 
 type KeyHolder = { sign_in_id: string } | { company_id: string; staff_id: string };

@@ -1,11 +1,9 @@
 import {
-  DAY,
   earliestStartTapsReach,
   firstDateToLoad,
   found,
   recount,
   sheetAround,
-  toInstant,
   toSeconds,
   type Company,
   type IsoDate,
@@ -58,13 +56,13 @@ async function storeFigures(transaction: Db, companyId: string, figures: Figures
     where e.company_id = ${companyId} and e.id = fresh.id`.execute(transaction);
 }
 
-/** For everyone. Every change to someone's times makes their history longer. */
-async function measureHistories(db: Db, companyId: string, since: Seconds) {
-  const { rows } = await sql<{ id: string; lines: number }>`
-    select s.id, (select count(*) from entry_changes c
-      where c.company_id = s.company_id and c.staff_id = s.id and c.changed_at >= ${toInstant(since)}) as lines
-    from staff s where s.company_id = ${companyId}`.execute(db);
-  return new Map(rows.map((row) => [row.id, row.lines]));
+async function readRevisions(db: Db, companyId: string) {
+  const rows = await db
+    .selectFrom('staff')
+    .select(['id', 'revision'])
+    .where('company_id', '=', companyId)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row.revision]));
 }
 
 /**
@@ -80,12 +78,12 @@ export async function recountCompany(
 ) {
   const reach = earliestStartTapsReach(now);
   const recent = new Map<string, Figures[]>();
-  let histories = new Map<string, number>();
+  let revisions = new Map<string, number>();
 
   async function countChangedPeople(at: Seconds) {
-    const before = histories;
-    histories = await measureHistories(transaction, company.id, now - DAY);
-    const changed = [...histories.keys()].filter((id) => histories.get(id) !== before.get(id));
+    const before = revisions;
+    revisions = await readRevisions(transaction, company.id);
+    const changed = [...revisions.keys()].filter((id) => revisions.get(id) !== before.get(id));
     changed.forEach((staffId) => recent.delete(staffId));
     for await (const { staffId, outdated } of countAfresh(transaction, company, at, changed)) {
       const old = outdated.filter((entry) => entry.start < reach);
@@ -99,6 +97,8 @@ export async function recountCompany(
   await countChangedPeople(toSeconds(from));
   for (let pass = 0; pass < MOST_PASSES_UNLOCKED; pass++) if ((await catchUp()) < FEW_PEOPLE) break;
   await lockEveryone(transaction, company.id);
+  // The lock itself is a revision.
+  revisions.forEach((revision, staffId) => revisions.set(staffId, revision + 1));
   await catchUp();
   await storeFigures(transaction, company.id, [...recent.values()].flat());
 }
