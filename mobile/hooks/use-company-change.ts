@@ -1,5 +1,5 @@
 import type { CompanyChange } from '@tallyshift/core';
-import { ME_KEY } from '@/lib/accounts-api';
+import { rereadMe } from '@/lib/accounts-api';
 import { useServices } from './use-services';
 import { useMember } from './use-standing';
 
@@ -9,6 +9,6 @@ export function useCompanyChange() {
   const { id } = useMember().company;
   return async (body: CompanyChange) => {
     await api.changeCompany({ params: { id }, body });
-    await queryClient.refetchQueries({ queryKey: ME_KEY });
+    await rereadMe(queryClient);
   };
 }

@@ -1,6 +1,6 @@
 import { LIMITS, newCompanyInput, type Company } from '@tallyshift/core';
 import { showBanner } from '@/components/ui';
-import { ME_KEY } from '@/lib/accounts-api';
+import { rereadMe } from '@/lib/accounts-api';
 import { changedFields } from '@/lib/changed-fields';
 import { leaveScreen } from '@/lib/leave-screen';
 import { deviceSettings } from '@/lib/places';
@@ -34,7 +34,7 @@ export function useNewCompanyForm() {
           body: { ...values, termsFrom: LIMITS.firstDate },
         });
       addressOffer.setState({ open: true });
-      await queryClient.refetchQueries({ queryKey: ME_KEY });
+      await rereadMe(queryClient);
     },
   });
 }

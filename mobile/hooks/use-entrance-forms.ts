@@ -1,6 +1,6 @@
 import { loginInput, redeemInput, registerInput } from '@tallyshift/core';
 import * as z from '@tallyshift/core/zod';
-import { ME_KEY } from '@/lib/accounts-api';
+import { rereadMe } from '@/lib/accounts-api';
 import { useSavingForm } from './use-saving-form';
 import { useServices } from './use-services';
 
@@ -37,7 +37,7 @@ export function useJoinForm() {
     async save(body) {
       await api.redeemInvite({ body });
       addressOffer.setState({ open: true });
-      await queryClient.refetchQueries({ queryKey: ME_KEY });
+      await rereadMe(queryClient);
     },
   });
 }

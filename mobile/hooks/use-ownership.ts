@@ -1,7 +1,7 @@
 import { COMPANY_DATA_TYPE, companyDataName, handOverInput } from '@tallyshift/core';
 import { router } from 'expo-router';
 import { showBanner } from '@/components/ui';
-import { ME_KEY } from '@/lib/accounts-api';
+import { rereadMe } from '@/lib/accounts-api';
 import { handOverFile } from '@/lib/device/hand-over-file';
 import type { GraveStep } from './use-own-account';
 import { useSavingForm } from './use-saving-form';
@@ -22,7 +22,7 @@ export function useCompanySteps(): Record<'download' | 'erase', GraveStep> {
     },
     async erase(body) {
       await api.eraseCompany({ params, body });
-      await queryClient.refetchQueries({ queryKey: ME_KEY });
+      await rereadMe(queryClient);
       showBanner('Company deleted');
     },
   };

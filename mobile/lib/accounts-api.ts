@@ -1,9 +1,13 @@
 import type { Me } from '@tallyshift/core';
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { Api } from './api/client';
 import { CallFailure } from './api/failure';
 
 export const ME_KEY = ['me'];
+
+/** Resolves once the screens know the user's company and role as they are now. */
+export const rereadMe = (queryClient: QueryClient) =>
+  queryClient.refetchQueries({ queryKey: ME_KEY });
 
 type Identity = Me | 'archived';
 

@@ -96,8 +96,10 @@ describe('terms', () => {
   test('a raise applies from its date, and leaves a planned norm alone', async () => {
     const { api, id, open, stored } = await ownerAt('/person/:id/edit');
     await api.changeStaff({ id, dailyNormHours: 6, termsFrom: '2026-05-01' });
-    await open();
+    const phone = await open();
     await fill('Hourly rate', '22');
+    fireEvent(screen.getByLabelText('Hourly rate'), 'submitEditing');
+    await phone.wait(100);
     await pick(/^Applies from/, '2026-04-01');
     await press('Save');
 

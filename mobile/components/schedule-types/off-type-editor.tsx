@@ -1,4 +1,4 @@
-import { FormEnd, Notice, RowGroup, Screen, SwitchRow, TextField } from '@/components/ui';
+import { Form, FormEnd, Notice, RowGroup, Screen, SwitchRow, TextField } from '@/components/ui';
 import { useMember } from '@/hooks/use-standing';
 import { useOffTypeForm } from '@/hooks/use-type-forms';
 import type { ShownOff } from '@/lib/schedule/type-looks';
@@ -14,24 +14,26 @@ export function OffTypeEditor({ type }: { type?: ShownOff }) {
       back="/schedule-types?kind=off"
       footer={<FormEnd form={form} label="Save" />}
     >
-      <TextField label="Name" autoFocus={!type} {...form.field('name')} />
-      <RowGroup>
-        <SwitchRow
-          label="Paid"
-          detail="Each day pays the person’s daily norm at their rate."
-          {...paid}
-        />
-      </RowGroup>
-      {error ? <Notice tone="danger" title={error} /> : null}
-      {modules.leave && (
-        <TextField
-          label="Yearly allowance"
-          unit="days"
-          inputMode="decimal"
-          hint="For each person. Leave it empty for no allowance."
-          {...form.field('yearlyDays')}
-        />
-      )}
+      <Form onSubmit={form.submit}>
+        <TextField label="Name" autoFocus={!type} {...form.field('name')} />
+        <RowGroup>
+          <SwitchRow
+            label="Paid"
+            detail="Each day pays the person’s daily norm at their rate."
+            {...paid}
+          />
+        </RowGroup>
+        {error ? <Notice tone="danger" title={error} /> : null}
+        {modules.leave && (
+          <TextField
+            label="Yearly allowance"
+            unit="days"
+            inputMode="decimal"
+            hint="For each person. Leave it empty for no allowance."
+            {...form.field('yearlyDays')}
+          />
+        )}
+      </Form>
       {type && <RetireType type={type} />}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { IsoDate, Staff } from '@tallyshift/core';
+import { Keyboard } from 'react-native';
 import { FormEnd, Screen } from '@/components/ui';
 import { usePersonEditForm } from '@/hooks/use-person-forms';
 import { AppliesFrom } from './applies-from';
@@ -15,7 +16,8 @@ export function PersonEditor({ person, from }: { person: Staff; from?: IsoDate }
     >
       <PersonFields
         field={form.field}
-        onSubmit={form.submit}
+        // Enter must not save a new rate before its date, which shows beneath it, has been seen.
+        onSubmit={Keyboard.dismiss}
         workDays={form.field('workDays')}
         perms={person.isOwner ? undefined : form.field('perms')}
       >
