@@ -64,23 +64,6 @@ test('Enter keeps the focus for a second try, and a password manager can submit'
   await expect(page).toHaveURL('/team');
 });
 
-test('the keyboard circles inside a sheet, and then returns to its button', async ({
-  bakery,
-  openDevice,
-}) => {
-  const page = await openDevice({ as: bakery.owner, at: '/modules' });
-  const opener = page.getByRole('switch', { name: 'Leave' });
-  await opener.press('Space');
-  await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
-  await page.keyboard.press('Shift+Tab');
-  await expect(page.getByRole('button', { name: 'Cancel' })).toBeFocused();
-  await page.keyboard.press('Tab');
-  await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
-
-  await page.mouse.click(200, 20);
-  await expect(opener).toBeFocused();
-});
-
 test('a sheet closes when its head is pulled down far enough', async ({ bakery, openDevice }) => {
   const page = await openDevice({ as: await bakery.hire('Ana') });
   await page.getByRole('button', { name: 'Show code' }).click();

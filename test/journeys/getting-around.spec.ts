@@ -50,7 +50,14 @@ test('a sheet takes the keyboard’s focus, keeps it, and gives it back', async 
     await expect(inSheet(next)).toBeFocused();
     await expect(inSheet(next)).toHaveCSS('outline-style', 'auto');
   }
+  await page.keyboard.press('Shift+Tab');
+  await expect(inSheet('Cancel')).toBeFocused();
   await page.keyboard.press('Escape');
+  await expect(opener).toBeFocused();
+
+  await opener.press('Enter');
+  await expect(inSheet('Close')).toBeFocused();
+  await page.mouse.click(200, 20);
   await expect(opener).toBeFocused();
 });
 
