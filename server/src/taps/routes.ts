@@ -8,7 +8,7 @@ import {
   toSeconds,
   type tapEndpoints,
 } from '@tallyshift/core';
-import { retryOnDuplicate, type Db } from '../database/connect';
+import { retryOnDuplicate } from '../database/connect';
 import type { Routes } from '../http/routes';
 import { withPerson } from '../team/queries';
 import { correcting } from '../time/correcting';
