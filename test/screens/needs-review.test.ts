@@ -72,6 +72,8 @@ test.each([
     note: 'My phone was flat',
   });
   await review();
+  await screen.findByText(answer);
+  expect(screen.queryByText('Dismiss')).toBeNull();
   await press(answer);
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   expect(await entries()).toHaveLength(count);

@@ -22,26 +22,28 @@ interface Props {
 
 /** The likeliest comes first. */
 function actionsFor(
-  { item: { kind, date, staffId, entry, tap, change }, asked, onFix }: Props,
+  { item: { kind, date, staffId, entry, tap, change, correction }, asked, onFix }: Props,
   member: ReturnType<typeof useMember>,
 ) {
   const opens = (fix: Fix, label: string) => ({ label, onPress: () => onFix(fix) });
   const dismiss = opens('dismiss', 'Dismiss');
   const addTap = opens('tap', 'Add a missed tap');
   if (change) return [{ label: 'Open entry', onPress: () => openEntry(change.entryId) }, dismiss];
+  // A request is accepted or declined, and cannot be dismissed.
+  const lastResort = correction ? [] : [dismiss];
   if (isLocked(member.company, date)) {
     const params = { from: date, to: member.company.lockedThrough };
     const unlock = {
       label: 'Move the lock back',
       onPress: () => router.push({ pathname: '/close-period', params }),
     };
-    return mayOpen(member, 'close-period') ? [unlock, dismiss] : [dismiss];
+    return mayOpen(member, 'close-period') ? [unlock, ...lastResort] : lastResort;
   }
   if (asked) return [];
   const checkDay = opens('day', 'Check the day');
   if (kind === 'held_tap') return [checkDay, addTap, dismiss];
   if (tap) return staffId ? [addTap, checkDay, dismiss] : [dismiss];
-  if (!entry) return [dismiss];
+  if (!entry) return lastResort;
   return [
     addTap,
     { label: 'Edit entry', onPress: () => openEntryEditor({ id: entry.id }) },
