@@ -155,3 +155,18 @@ test('a phone turned sideways keeps the draft, and shows four rows and every tab
   await expect(cell(page, 'Ana', 3)).toBeInViewport(wholly);
   await expect(button(page, 'Save 2 changes')).toBeInViewport(wholly);
 });
+
+test('a window that widens to hold the month shows its first days', async ({
+  bakery,
+  openDevice,
+  setClock,
+}) => {
+  await bakery.add('Ana');
+  await withShifts(bakery);
+  await setClock(bakery.at('2026-03-19 09:00'));
+  const page = await openDevice({ as: bakery.owner, at: '/schedule' });
+  await expect(cell(page, 'Ana', 19)).toBeInViewport();
+
+  await page.setViewportSize(DESK);
+  await expect(cell(page, 'Ana', 1)).toBeInViewport();
+});

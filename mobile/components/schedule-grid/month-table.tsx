@@ -27,6 +27,13 @@ interface Props {
   likelyHeight: number | undefined;
 }
 
+/** A view that grows to hold everything is scrolled back to its start, and no event says so. */
+function useFirstInView(opening: number, outOfView: number) {
+  const [first, setFirst] = useState(Math.floor(opening));
+  if (first > 0 && outOfView < 1) setFirst(0);
+  return [first, setFirst] as const;
+}
+
 /** Staff by day. Only the rows and columns in view are mounted. */
 export function MonthTable({ likelyHeight }: Props) {
   const { people, dates, today, company } = useOpenGrid().grid;
@@ -43,8 +50,8 @@ export function MonthTable({ likelyHeight }: Props) {
   const rowsHeight = view.height - HEAD_HEIGHT - FOOT_HEIGHT;
 
   const startColumn = openingColumn(dates, today, company.weekStart, daysWidth / dayWidth);
-  const [row, setRow] = useState(0);
-  const [column, setColumn] = useState(Math.floor(startColumn));
+  const [row, setRow] = useFirstInView(0, people.length - rowsHeight / ROW_HEIGHT);
+  const [column, setColumn] = useFirstInView(startColumn, dates.length - daysWidth / dayWidth);
   // The first drawing holds only what shows. The rest follows without holding up a press.
   const spare = useDeferredValue<number>(SPARE, 0);
   const [firstRow, endRow] = sliceInView(row, rowsHeight, ROW_HEIGHT, spare);
