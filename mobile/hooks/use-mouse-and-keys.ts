@@ -68,14 +68,14 @@ export function useMouseAndKeys(
   };
 
   const mouse: Handlers = {
+    // Passed on, not prevented: a browser that saw no focus by mouse rings the sheet's first button.
+    onFocus: () => scroller.current?.focus(),
     onMouseDown(event) {
-      event.preventDefault();
       if (event.button !== 0) return;
       const at = spotUnder(event);
       const paintTo = actions.startBlock((event.shiftKey && cursorSpot()) || at);
       if (event.shiftKey) paintTo(at);
       else if (!cursorSpot()) actions.moveTo(at);
-      scroller.current?.focus();
       drag.current = { at, paintTo };
       addEventListener('mouseup', () => (drag.current = null), { once: true });
     },

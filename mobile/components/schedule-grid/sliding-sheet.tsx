@@ -1,5 +1,5 @@
 import Slider, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,8 @@ export function SlidingSheet({ open, children, ...head }: Props) {
   const { card, scrim } = usePalette();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, useWindowDimensions().width - sizes.column.regular) / 2;
+  // The backdrop shows its focus only once Tab has come back round to it.
+  const [focusMoved, setFocusMoved] = useState(false);
   // The modal covers the tab bar, keeps the focus inside, and closes on Back or Escape.
   return (
     <Modal
@@ -36,7 +38,8 @@ export function SlidingSheet({ open, children, ...head }: Props) {
           aria-label="Dismiss"
           tabIndex={-1}
           onPress={head.onClose}
-          style={[styles.scrim, { backgroundColor: scrim }]}
+          onBlur={() => setFocusMoved(true)}
+          style={[styles.scrim, !focusMoved && styles.ringless, { backgroundColor: scrim }]}
         />
         <Slider
           accessible={false}
@@ -63,7 +66,8 @@ export function SlidingSheet({ open, children, ...head }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scrim: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  scrim: { position: 'absolute', inset: 0, outlineOffset: -4 },
+  ringless: { outlineStyle: 'solid', outlineWidth: 0 },
   sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   content: { gap: space.md, paddingHorizontal: space.xl },
 });
