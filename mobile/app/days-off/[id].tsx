@@ -16,7 +16,9 @@ export default function PersonLeaveRoute() {
       subtitle={person?.name}
       back="/leave"
       scroll={false}
-      actions={person && person.status !== 'archived' && <RequestButton staffId={id} />}
+      actions={
+        person && person.status !== 'archived' && <RequestButton staffId={id} variant="quiet" />
+      }
     >
       <PersonLeave staffId={id} />
     </Screen>

@@ -35,7 +35,7 @@ export interface HeadWords {
   /** Names the browser's tab, where the title alone would not tell the page from others. */
   pageTitle?: string;
   subtitle?: string;
-  /** Buttons at the right of Back, or else of the title. */
+  /** Buttons at the right of the title. On an inner screen they are quiet ones, beside Back. */
   actions?: ReactNode;
 }
 
