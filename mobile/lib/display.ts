@@ -44,6 +44,9 @@ type Moment = string | Seconds;
 
 const secondsOf = (at: Moment) => (typeof at === 'string' ? toSeconds(at) : at);
 
+/** Keeps a line from breaking inside these words. */
+export const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');
+
 export const showDate = (date: IsoDate, style: DateStyle = 'full') =>
   DATE_STYLES[style].format(new Date(date));
 
@@ -58,8 +61,9 @@ export function showPeriod({ from, to }: Period) {
   return `${showDate(from, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'full')} – ${showDate(to)}`;
 }
 
-/** From `HH:mm`. */
-export const showTimeOfDay = (time: string) => TIME.format(new Date(`2000-01-01T${time}:00Z`));
+/** From `HH:mm`. A line never breaks before its AM or PM. */
+export const showTimeOfDay = (time: string) =>
+  unbroken(TIME.format(new Date(`2000-01-01T${time}:00Z`)));
 
 export const showTimeAt = (at: Moment, zone: string) =>
   showTimeOfDay(localTime(secondsOf(at), zone));

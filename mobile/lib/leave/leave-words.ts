@@ -8,7 +8,7 @@ import {
   type Period,
 } from '@tallyshift/core';
 import type { Tone } from '@/constants/theme';
-import { showCount, showDate } from '../display';
+import { showCount, showDate, unbroken } from '../display';
 import { runsOf } from './runs';
 
 export const LEAVE_STATUSES: Record<LeaveStatus, { label: string; tone: Tone }> = {
@@ -23,9 +23,6 @@ export const DAY_STATES = [
   { state: 'planned', label: 'Planned' },
   { state: 'pending', label: 'Pending' },
 ] as const;
-
-/** Keeps a line from breaking inside a count. */
-const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');
 
 /** Mar 9 – Mar 13 */
 export const showRun = ({ from, to }: Period) =>
