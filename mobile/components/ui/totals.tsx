@@ -19,7 +19,7 @@ function Figure({ label, value, color, share }: Total & { share?: `${number}%` }
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.column, share && { minWidth: share, flexGrow: 0 }]}
+      style={[styles.column, share && { minWidth: share, flexGrow: 1 }]}
     >
       <View style={[styles.divider, { backgroundColor: line }]} />
       <Text variant="figure" color={color} tabular centered>
@@ -66,11 +66,17 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     flexShrink: 1,
     rowGap: space.md,
   },
-  column: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.sm },
+  // It outgrows a figure with a share, which therefore widens only when alone on its line.
+  column: {
+    flexGrow: 1000,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: space.sm,
+  },
   // Just outside its column, where the card clips it from the first column of each line.
   divider: { position: 'absolute', left: -1, top: 6, bottom: 6, width: 1 },
 });
