@@ -1,7 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { knowsZone, UnknownZone } from '@/components/time/unknown-zone';
 import { GlyphButton, PageTitle, Text } from '@/components/ui';
@@ -54,14 +61,18 @@ export function Kiosk({ setup, token }: { setup: RecorderSetup; token: string })
               onPress={() => setLeaving(true)}
             />
           </View>
-          <View style={[styles.stage, width > height && styles.sideBySide]}>
+          {/* In large text, a warning and its buttons can outgrow a small screen. */}
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.stage, width > height && styles.sideBySide]}
+          >
             {knowsZone(company.timeZone) ? (
               <DoorClock timeZone={company.timeZone} />
             ) : (
               <UnknownZone zone={company.timeZone} />
             )}
             <TapTarget withCamera={setup.camera} onCode={readCode} />
-          </View>
+          </ScrollView>
         </SafeAreaView>
         {notice && <NoticeCover {...notice} />}
         <QueueBadge waiting={waiting} link={link} />
@@ -75,7 +86,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   head: { flexDirection: 'row', alignItems: 'center', padding: space.lg, paddingBottom: 0 },
   stage: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'space-evenly',
     gap: space.lg,
