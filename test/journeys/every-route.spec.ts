@@ -33,13 +33,12 @@ const textOffScreen = () =>
     })
     .map((text) => text.textContent);
 
-/** Controls too small for a finger. Only a calendar's days may be narrower, since seven share a row. */
+/** Controls too small for a finger. */
 const smallTargets = () =>
   [...document.querySelectorAll('button, input, [role][tabindex="0"]:not([role=presentation])')]
     .filter((control) => {
       const { width, height } = control.getBoundingClientRect();
-      const isDay = /^\w+day, /.test(control.ariaLabel ?? '');
-      return control.checkVisibility() && (height < 43.5 || width < (isDay ? 38 : 43.5));
+      return control.checkVisibility() && Math.min(width, height) < 43.5;
     })
     .map((control) => control.ariaLabel ?? control.textContent);
 
