@@ -33,7 +33,8 @@ export function checkTeamSize(count: number) {
 }
 
 export const newPerson = (key: PersonKey, input: NewStaff): Person => ({
-  ...key,
+  id: key.id,
+  companyId: key.companyId,
   name: input.name,
   isOwner: false,
   perms: { time: false, schedule: false, leave: false, ...input.perms },

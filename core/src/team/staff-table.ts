@@ -136,7 +136,7 @@ export function readStaffTable(table: StaffTable): ListedPerson[] {
 /** Marks the names that the team already has, so that nobody is added twice. */
 export function markOnTeam(listed: ListedPerson[], team: Pick<Person, 'name'>[]): ImportedPerson[] {
   const names = new Set(team.map((person) => keyOf(person.name)));
-  const items = listed.map((person) => ({ ...person, onTeam: names.has(keyOf(person.name)) }));
+  const items = listed.map((person) => ({ onTeam: names.has(keyOf(person.name)), ...person }));
   checkTeamSize(team.length + items.filter((person) => !person.onTeam).length);
   return items;
 }
