@@ -28,8 +28,7 @@ export function summariser(types: ScheduleTypes, rules: CountingRules, from: Iso
     for (const cell of cells.filter(({ date }) => date >= from)) {
       const typeId = found(typeIdOf(cell));
       counts[typeId] = (counts[typeId] ?? 0) + 1;
-      if (cell.offTypeId && types.off.get(typeId)?.paid)
-        pay += dayOffPay(termsOn(person.terms, cell.date));
+      if (types.off.get(typeId)?.paid) pay += dayOffPay(termsOn(person.terms, cell.date));
     }
     const plannedSeconds = shifts.reduce((sum, shift) => sum + shift.workedSeconds, 0);
     return {

@@ -25,7 +25,7 @@ export interface CompanyWork {
   notify(notices: Notice[]): void;
 }
 
-/** Schedule, leave and settings change one request at a time in a company. Taps do not wait for this lock. */
+/** Corrections, schedule, leave and settings go one request at a time in a company. Taps do not wait for this lock. */
 export async function withCompany<Result>(
   { db, companyTurns, withNotifier, caller, now }: MemberCall,
   work: (scene: CompanyWork) => Promise<Result>,

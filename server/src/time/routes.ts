@@ -83,8 +83,6 @@ export const timeRoutes: Routes<typeof timeEndpoints> = {
       }
       const entry = await findEntry(transaction, person.companyId, id, now);
       if (!entry) throw new Refusal('entry_deleted');
-      // The same id, sent at the same moment for someone else, must not overwrite their entry.
-      if (!savedBefore && entry.staffId !== person.id) throw new Refusal('id_in_use');
       return entry;
     }),
 
